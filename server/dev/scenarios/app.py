@@ -1,0 +1,40 @@
+"""Serves the exported preview, and the routes with which end-to-end tests arrange data."""
+
+import importlib
+import json
+import logging
+import pkgutil
+
+from flask import Flask, Response, send_from_directory
+
+import dev.scenarios
+from dev.settings import SERVER_DIRECTORY
+from vitrin.app import create_app
+from vitrin.core.settings import Settings
+
+PREVIEW_DIRECTORY = SERVER_DIRECTORY.parent / "dev" / "dist"
+
+
+def create_scenario_app(settings: Settings) -> Flask:
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    scenario_app = create_app(settings)
+    for module in pkgutil.iter_modules(dev.scenarios.__path__, "dev.scenarios."):
+        if module.name.endswith("_routes"):
+            blueprint = importlib.import_module(module.name).blueprint
+            scenario_app.register_blueprint(blueprint, url_prefix="/scenarios")
+
+    app = Flask(__name__, static_folder=None)
+
+    @app.get("/")
+    @app.get("/<path:path>")
+    def serve_preview(path: str = "") -> Response:
+        if path.startswith(("_expo/", "assets/", "favicon")):
+            return send_from_directory(PREVIEW_DIRECTORY, path)
+        script = f"<script>VITRIN_API_URL = {json.dumps(settings.public_url)}</script></head>"
+        return Response((PREVIEW_DIRECTORY / "index.html").read_text().replace("</head>", script))
+
+    @app.route("/scenarios/<path:_path>", methods=["GET", "POST"])
+    def forward_to_scenarios(_path: str) -> Flask:
+        return scenario_app
+
+    return app

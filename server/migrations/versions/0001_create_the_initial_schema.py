@@ -1,0 +1,724 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-x-icu"), nullable=False),
+        sa.Column(
+            "default_language",
+            sa.Enum("tr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
+    )
+    op.create_table(
+        "brand_posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "distribution",
+            sa.Enum("offer", "schedule", name="distribution", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_brand_posts_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brand_posts")),
+    )
+    op.create_index(
+        op.f("ix_brand_posts_organization_id"), "brand_posts", ["organization_id"], unique=False
+    )
+    op.create_table(
+        "brand_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("banned_words", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_brand_rules_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brand_rules")),
+    )
+    op.create_index(
+        op.f("ix_brand_rules_organization_id"), "brand_rules", ["organization_id"], unique=False
+    )
+    op.create_table(
+        "regions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-x-icu"), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_regions_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_regions")),
+    )
+    op.create_index(
+        op.f("ix_regions_organization_id"), "regions", ["organization_id"], unique=False
+    )
+    op.create_table(
+        "dealers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-x-icu"), nullable=False),
+        sa.Column(
+            "sector",
+            sa.Enum("automotive", "retail", name="sector", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("requires_approval", sa.Boolean(), nullable=False),
+        sa.Column("monthly_ad_cap", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("city", sa.Text(collation="tr-x-icu"), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_dealers_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_dealers_region_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dealers")),
+    )
+    op.create_index(
+        op.f("ix_dealers_organization_id"), "dealers", ["organization_id"], unique=False
+    )
+    op.create_index(op.f("ix_dealers_region_id"), "dealers", ["region_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "video", name="mediakind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("frame_rate", sa.Double(), nullable=True),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealers.id"], name=op.f("fk_media_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_media_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_dealer_id"), "media", ["dealer_id"], unique=False)
+    op.create_table(
+        "meta_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("meta_user_id", sa.Text(), nullable=False),
+        sa.Column("user_token", sa.LargeBinary(), nullable=False),
+        sa.Column("token_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "connected",
+                "expired",
+                "revoked",
+                name="accountstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ad_account_id", sa.Text(), nullable=True),
+        sa.Column("ad_account_name", sa.Text(), nullable=True),
+        sa.Column("ad_account_timezone", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_meta_connections_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meta_connections")),
+        sa.UniqueConstraint("dealer_id", name=op.f("uq_meta_connections_dealer_id")),
+    )
+    op.create_index(
+        op.f("ix_meta_connections_meta_user_id"), "meta_connections", ["meta_user_id"], unique=False
+    )
+    op.create_table(
+        "social_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("facebook", "instagram", name="platform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("access_token", sa.LargeBinary(), nullable=False),
+        sa.Column("token_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "connected",
+                "expired",
+                "revoked",
+                name="accountstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_social_accounts_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_social_accounts")),
+        sa.UniqueConstraint(
+            "dealer_id", "platform", name=op.f("uq_social_accounts_dealer_id_platform")
+        ),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(collation="tr-x-icu"), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("dealer", "hq_manager", "hq_admin", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("dealer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("tr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("muted_notification_types", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(role = 'dealer') = (dealer_id IS NOT NULL)", name=op.f("ck_users_dealer_role")
+        ),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealers.id"], name=op.f("fk_users_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_users_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_dealer_id"), "users", ["dealer_id"], unique=False)
+    op.create_index(op.f("ix_users_organization_id"), "users", ["organization_id"], unique=False)
+    op.create_table(
+        "approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("content", "ad", name="approvalsubjecttype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "decision",
+            sa.Enum(
+                "pending", "approved", "rejected", name="decision", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealers.id"], name=op.f("fk_approvals_dealer_id")),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"],
+            ["users.id"],
+            name=op.f("fk_approvals_reviewer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approvals")),
+    )
+    op.create_index(op.f("ix_approvals_dealer_id"), "approvals", ["dealer_id"], unique=False)
+    op.create_index(op.f("ix_approvals_subject_id"), "approvals", ["subject_id"], unique=False)
+    op.create_index(
+        "uq_approvals_pending_subject",
+        "approvals",
+        ["subject_id"],
+        unique=True,
+        postgresql_where=sa.text("decision = 'pending'"),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_name", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "organization_created",
+                "region_created",
+                "region_updated",
+                "region_deleted",
+                "dealer_created",
+                "dealer_updated",
+                "dealer_deleted",
+                "dealer_archived",
+                "user_created",
+                "user_updated",
+                "user_deleted",
+                "import_applied",
+                "brand_rule_created",
+                "brand_rule_updated",
+                "brand_rule_deleted",
+                "cap_changed",
+                "content_approved",
+                "content_rejected",
+                "ad_approved",
+                "ad_rejected",
+                "publishing_suspended",
+                "publishing_resumed",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_name", sa.Text(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_audit_entries_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_organization_id_created_at_id"),
+        "audit_entries",
+        ["organization_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "content_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("brand_post_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "format",
+            sa.Enum("post", "story", "reel", name="contentformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "platforms",
+            sa.ARRAY(
+                sa.Enum("facebook", "instagram", name="platform", native_enum=False, length=40)
+            ),
+            nullable=False,
+        ),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("publish_now", sa.Boolean(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "pending",
+                "approved",
+                "rejected",
+                "scheduled",
+                "publishing",
+                "published",
+                "failed",
+                name="contentstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_content_items_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["brand_post_id"], ["brand_posts.id"], name=op.f("fk_content_items_brand_post_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealers.id"], name=op.f("fk_content_items_dealer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_items")),
+    )
+    op.create_index(
+        op.f("ix_content_items_brand_post_id"), "content_items", ["brand_post_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_items_dealer_id_scheduled_at"),
+        "content_items",
+        ["dealer_id", "scheduled_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_content_items_due",
+        "content_items",
+        ["scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("ix_content_items_scheduled_at"), "content_items", ["scheduled_at"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "approval",
+                "publishing",
+                "performance",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "content_submitted",
+                "content_due_soon",
+                "content_approved",
+                "content_approved_late",
+                "content_rejected",
+                "content_published",
+                "content_failed",
+                "content_high_reach",
+                "ad_submitted",
+                "ad_approved",
+                "ad_started",
+                "ad_failed",
+                "ad_needs_attention",
+                "ad_paused_by_headquarters",
+                "lead_received",
+                "ad_rejected",
+                "ad_half_spent",
+                "ad_fully_spent",
+                "cap_nearly_reached",
+                "account_expiring",
+                "reconnect_required",
+                "brand_post_offered",
+                "brand_post_scheduled",
+                "brand_post_finished",
+                "publishing_suspended",
+                "publishing_resumed",
+                name="notificationcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_sign_in_codes_user_id")),
+    )
+    op.create_table(
+        "suspensions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("region_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("resumed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_suspensions_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_suspensions_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["region_id"], ["regions.id"], name=op.f("fk_suspensions_region_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suspensions")),
+    )
+    op.create_index(
+        op.f("ix_suspensions_organization_id"), "suspensions", ["organization_id"], unique=False
+    )
+    op.create_table(
+        "user_regions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["region_id"],
+            ["regions.id"],
+            name=op.f("fk_user_regions_region_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_regions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "region_id", name=op.f("pk_user_regions")),
+    )
+    op.create_index(op.f("ix_user_regions_region_id"), "user_regions", ["region_id"], unique=False)
+    op.create_table(
+        "content_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "previous_state",
+            sa.Enum(
+                "draft",
+                "pending",
+                "approved",
+                "rejected",
+                "scheduled",
+                "publishing",
+                "published",
+                "failed",
+                name="contentstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "pending",
+                "approved",
+                "rejected",
+                "scheduled",
+                "publishing",
+                "published",
+                "failed",
+                name="contentstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_content_events_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_content_events_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_events")),
+    )
+    op.create_index(
+        op.f("ix_content_events_content_item_id"),
+        "content_events",
+        ["content_item_id"],
+        unique=False,
+    )
+    op.create_table(
+        "content_media",
+        sa.Column("content_item_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_content_media_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_content_media_media_id")),
+        sa.PrimaryKeyConstraint("content_item_id", "position", name=op.f("pk_content_media")),
+    )
+    op.create_index(op.f("ix_content_media_media_id"), "content_media", ["media_id"], unique=False)
+    op.create_table(
+        "publications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("facebook", "instagram", name="platform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "publishing",
+                "published",
+                "failed",
+                name="publicationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_post_id", sa.Text(), nullable=True),
+        sa.Column("permalink", sa.Text(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_publications_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_publications")),
+        sa.UniqueConstraint(
+            "content_item_id", "platform", name=op.f("uq_publications_content_item_id_platform")
+        ),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("publications")
+    op.drop_index(op.f("ix_content_media_media_id"), table_name="content_media")
+    op.drop_table("content_media")
+    op.drop_index(op.f("ix_content_events_content_item_id"), table_name="content_events")
+    op.drop_table("content_events")
+    op.drop_index(op.f("ix_user_regions_region_id"), table_name="user_regions")
+    op.drop_table("user_regions")
+    op.drop_index(op.f("ix_suspensions_organization_id"), table_name="suspensions")
+    op.drop_table("suspensions")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
+    )
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
+    op.drop_index(
+        "ix_content_items_due",
+        table_name="content_items",
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.drop_index(op.f("ix_content_items_dealer_id_scheduled_at"), table_name="content_items")
+    op.drop_index(op.f("ix_content_items_brand_post_id"), table_name="content_items")
+    op.drop_table("content_items")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_index(
+        op.f("ix_audit_entries_organization_id_created_at_id"), table_name="audit_entries"
+    )
+    op.drop_table("audit_entries")
+    op.drop_index(
+        "uq_approvals_pending_subject",
+        table_name="approvals",
+        postgresql_where=sa.text("decision = 'pending'"),
+    )
+    op.drop_index(op.f("ix_approvals_subject_id"), table_name="approvals")
+    op.drop_index(op.f("ix_approvals_dealer_id"), table_name="approvals")
+    op.drop_table("approvals")
+    op.drop_index(op.f("ix_users_organization_id"), table_name="users")
+    op.drop_index(op.f("ix_users_dealer_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("social_accounts")
+    op.drop_index(op.f("ix_meta_connections_meta_user_id"), table_name="meta_connections")
+    op.drop_table("meta_connections")
+    op.drop_index(op.f("ix_media_dealer_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_dealers_region_id"), table_name="dealers")
+    op.drop_index(op.f("ix_dealers_organization_id"), table_name="dealers")
+    op.drop_table("dealers")
+    op.drop_index(op.f("ix_regions_organization_id"), table_name="regions")
+    op.drop_table("regions")
+    op.drop_index(op.f("ix_brand_rules_organization_id"), table_name="brand_rules")
+    op.drop_table("brand_rules")
+    op.drop_index(op.f("ix_brand_posts_organization_id"), table_name="brand_posts")
+    op.drop_table("brand_posts")
+    op.drop_table("organizations")

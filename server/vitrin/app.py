@@ -1,0 +1,58 @@
+from flask import Flask
+from pydantic import ValidationError
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from vitrin.core.database import db
+from vitrin.core.error_handlers import register_error_handlers
+from vitrin.core.jobs import configure_celery
+from vitrin.core.logs import configure_logging
+from vitrin.core.mail import configure_mail
+from vitrin.core.modules import import_feature_modules
+from vitrin.core.rate_limits import configure_rate_limits
+from vitrin.core.settings import Settings
+from vitrin.notifications.sockets import configure_sockets
+
+# Upload routes raise `request.max_content_length` for themselves.
+MAX_BODY_BYTES = 1024 * 1024
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("Invalid settings. " + "; ".join(problems)) from None
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    settings = settings or load_settings()
+    app = Flask("vitrin", static_folder=None)
+    app.config.update(
+        SETTINGS=settings,
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+        },
+    )
+    db.init_app(app)
+    configure_logging(app, settings)
+    configure_rate_limits(app, settings)
+    configure_mail(app, settings)
+    configure_celery(app, settings)
+    configure_sockets(app, settings)
+    register_error_handlers(app)
+    register_features(app)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def register_features(app: Flask) -> None:
+    import_feature_modules("models")
+    import_feature_modules("tasks")
+    for module in import_feature_modules("routes") + import_feature_modules("commands"):
+        app.register_blueprint(module.blueprint)

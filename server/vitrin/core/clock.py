@@ -1,0 +1,15 @@
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def to_local_time(instant: datetime, timezone_name: str) -> datetime:
+    """Return the naive wall-clock time of `instant` in `timezone_name`, in whole seconds."""
+    return instant.astimezone(ZoneInfo(timezone_name)).replace(tzinfo=None, microsecond=0)
+
+
+def get_local_date(timezone_name: str) -> date:
+    return to_local_time(get_current_time(), timezone_name).date()

@@ -1,0 +1,16 @@
+from sqlalchemy import ColumnElement, SQLColumnExpression, func
+
+# People type "izmir" for "İzmir" and "corlu" for "Çorlu".
+ACCENTED_LETTERS = "ÇĞIİÖŞÜÂÎÛçğıöşüâîû"
+PLAIN_LETTERS = "cgiiosuaiucgiosuaiu"
+PLAIN_LETTER_TABLE = str.maketrans(ACCENTED_LETTERS, PLAIN_LETTERS)
+
+
+def fold_text(text: str) -> str:
+    """Remove case, Turkish diacritics and surrounding whitespace."""
+    return text.strip().translate(PLAIN_LETTER_TABLE).lower()
+
+
+def build_search_condition(column: SQLColumnExpression[str], term: str) -> ColumnElement[bool]:
+    folded_column = func.lower(func.translate(column, ACCENTED_LETTERS, PLAIN_LETTERS))
+    return folded_column.contains(fold_text(term), autoescape=True)

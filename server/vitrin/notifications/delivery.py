@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.dialects.postgresql import insert
+
+from vitrin.core.database import db
+from vitrin.core.schemas import Params, Schema
+from vitrin.notifications.codes import NotificationCode
+from vitrin.notifications.models import Notification, NotificationType
+from vitrin.notifications.sockets import emit_to_users
+from vitrin.organizations.models import User
+
+APPROVAL_CODES = {
+    NotificationCode.CONTENT_SUBMITTED,
+    NotificationCode.CONTENT_DUE_SOON,
+    NotificationCode.CONTENT_APPROVED,
+    NotificationCode.CONTENT_APPROVED_LATE,
+    NotificationCode.CONTENT_REJECTED,
+    NotificationCode.AD_SUBMITTED,
+    NotificationCode.AD_APPROVED,
+    NotificationCode.AD_REJECTED,
+}
+PERFORMANCE_CODES = {
+    NotificationCode.CONTENT_HIGH_REACH,
+    NotificationCode.AD_HALF_SPENT,
+    NotificationCode.AD_FULLY_SPENT,
+    NotificationCode.CAP_NEARLY_REACHED,
+    NotificationCode.LEAD_RECEIVED,
+}
+
+
+class NotificationEvent(Schema):
+    type: NotificationType
+    code: NotificationCode
+    subject_id: UUID
+    params: Params
+
+
+def get_notification_type(code: NotificationCode) -> NotificationType:
+    if code in APPROVAL_CODES:
+        return NotificationType.APPROVAL
+    if code in PERFORMANCE_CODES:
+        return NotificationType.PERFORMANCE
+    return NotificationType.PUBLISHING
+
+
+def notify_users(
+    recipients: ColumnElement[bool],
+    code: NotificationCode,
+    subject_id: UUID,
+    params: Params,
+    *,
+    deduplication_key: str | None = None,
+) -> None:
+    """Notify the active users that match `recipients` and have not muted the code's type.
+
+    A user receives at most one notification per `code` and `deduplication_key`.
+    """
+    event = NotificationEvent(
+        type=get_notification_type(code), code=code, subject_id=subject_id, params=params
+    )
+    is_enabled = User.muted_notification_types.all_() != event.type.value
+    user_ids = db.session.scalars(select(User.id).where(recipients, User.active, is_enabled)).all()
+    if not user_ids:
+        return
+    values = dict(event) | {
+        "deduplication_key": deduplication_key and f"{code}:{deduplication_key}"
+    }
+    notified_ids = db.session.scalars(
+        insert(Notification).on_conflict_do_nothing().returning(Notification.user_id),
+        [values | {"user_id": user_id} for user_id in user_ids],
+    ).all()
+    emit_to_users(User.id.in_(notified_ids), "notification", event)
