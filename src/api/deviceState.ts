@@ -1,0 +1,23 @@
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { useConnectionStore } from "../stores/connection";
+
+// Only the link state is used. The reachability probe would contact a third party.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Refetches queries on reconnect and on return to the foreground. Returns an unsubscribe. */
+export function subscribeToDeviceState(): () => void {
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    const isOnline = isConnected !== false;
+    useConnectionStore.setState({ isOnline });
+    onlineManager.setOnline(isOnline);
+  });
+  const appStateSubscription = AppState.addEventListener("change", (state) =>
+    focusManager.setFocused(state === "active"),
+  );
+  return () => {
+    unsubscribeFromNetwork();
+    appStateSubscription.remove();
+  };
+}

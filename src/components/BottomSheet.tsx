@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radii, spacing } from "../constants/theme";
+import { AppText } from "./AppText";
+import { IconButton } from "./Button";
+import { Row } from "./Layout";
+
+interface Props {
+  isOpen: boolean;
+  title: string;
+  onClose(): void;
+  /** Rendered in a portal, which updates late: keep the state of text inputs inside it. */
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to a list among the children. */
+  hasList?: boolean;
+}
+
+export function BottomSheet({
+  isOpen,
+  title,
+  onClose,
+  children,
+  footer,
+  hasList,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <Modal
+        visible={isOpen}
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t("common.cancel")}
+        style={styles.wrapper}
+        contentContainerStyle={styles.container}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={insets.top - insets.bottom}
+          style={styles.container}
+        >
+          <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            role="dialog"
+            aria-label={title}
+            style={[styles.sheet, hasList && styles.fullHeight, { paddingBottom: insets.bottom }]}
+          >
+            <Row style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+            </Row>
+            {hasList ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {!!footer && <View style={styles.content}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { marginBottom: 0 },
+  container: { flex: 1, justifyContent: "flex-end" },
+  sheet: {
+    maxHeight: "92%",
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  fullHeight: { flex: 1 },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,17 @@
+export { accounts } from "./accounts";
+export { admin } from "./admin";
+export { ads } from "./ads";
+export { approvals } from "./approvals";
+export { auth } from "./auth";
+export { brandPosts } from "./brandPosts";
+export { brandRules } from "./brandRules";
+export { calendar } from "./calendar";
+export { composer } from "./composer";
+export { content } from "./content";
+export { home } from "./home";
+export { inbox } from "./inbox";
+export { panel } from "./panel";
+export { reports } from "./reports";
+export { settings } from "./settings";
+export { suspensions } from "./suspensions";
+export { common, errors, tabs, time } from "./common";

@@ -1,0 +1,3 @@
+import type { suspensions as english } from "../en/suspensions";
+
+export const suspensions: typeof english = { errors: {} };

@@ -1,0 +1,3 @@
+export function OfferCarousel(): null {
+  return null;
+}

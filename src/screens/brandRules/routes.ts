@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/routes";
+
+export type BrandRuleRoutes = {
+  BrandRules: undefined;
+};
+
+export const brandRuleScreens: Partial<StackScreens<BrandRuleRoutes>> = {};

@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/routes";
+
+export type ContentRoutes = {
+  ContentDetail: { contentId: string };
+};
+
+export const contentScreens: Partial<StackScreens<ContentRoutes>> = {};

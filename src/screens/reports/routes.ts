@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/routes";
+
+export type ReportRoutes = {
+  DealerReport: { dealerId: string };
+};
+
+export const reportScreens: Partial<StackScreens<ReportRoutes>> = {};

@@ -1,0 +1,3 @@
+export function SuspensionBanner(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/routes";
+
+export type SuspensionRoutes = {
+  Suspensions: undefined;
+};
+
+export const suspensionScreens: Partial<StackScreens<SuspensionRoutes>> = {};

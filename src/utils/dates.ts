@@ -1,0 +1,51 @@
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { enGB } from "date-fns/locale/en-GB";
+import { tr } from "date-fns/locale/tr";
+import { parseISO } from "date-fns/parseISO";
+
+const DATE_PATTERNS = {
+  short: "d MMM",
+  medium: "d MMM yyyy",
+  month: "LLLL yyyy",
+  shortMonth: "LLL yy",
+  monthName: "LLLL",
+  weekday: "EEE",
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS | "full";
+
+/** `localDate` is "2027-01-12", or a local time that starts with it. */
+export function formatDate(localDate: string, style: DateStyle, language: string): string {
+  const isTurkish = language === "tr";
+  const fullPattern = isTurkish ? "d MMMM EEEE" : "EEEE d MMMM";
+  return format(
+    parseISO(extractDate(localDate)),
+    style === "full" ? fullPattern : DATE_PATTERNS[style],
+    {
+      locale: isTurkish ? tr : enGB,
+    },
+  );
+}
+
+export function extractDate(localTime: string): string {
+  return localTime.slice(0, 10);
+}
+
+export function extractTime(localTime: string): string {
+  return localTime.slice(11, 16);
+}
+
+export function shiftDate(localDate: string, dayCount: number): string {
+  return format(addDays(parseISO(localDate), dayCount), "yyyy-MM-dd");
+}
+
+/** The phone's wall-clock time at an instant. */
+export function toPhoneTime(instant: string | number): string {
+  return format(instant, "yyyy-MM-dd'T'HH:mm:ss");
+}
+
+/** "America/New_York" gives "New York". */
+export function getTimezoneCity(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
