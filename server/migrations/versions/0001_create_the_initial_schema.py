@@ -649,8 +649,47 @@ def upgrade() -> None:
         sa.Column("external_post_id", sa.Text(), nullable=True),
         sa.Column("permalink", sa.Text(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "meta_refused",
+                "meta_unavailable",
+                "could_not_confirm",
+                "banned_words",
+                "account_not_connected",
+                "suspended",
+                "rate_limited",
+                "processing_timeout",
+                "overdue",
+                name="failurecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("external_account_id", sa.Text(), nullable=True),
+        sa.Column(
+            "upload", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "resend_policy",
+            sa.Enum(
+                "if_not_published",
+                "never",
+                "unless_found",
+                name="resendpolicy",
+                native_enum=False,
+                length=40,
+            ),
+            server_default="if_not_published",
+            nullable=False,
+        ),
+        sa.Column("error_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["content_item_id"],
             ["content_items.id"],
@@ -662,9 +701,20 @@ def upgrade() -> None:
             "content_item_id", "platform", name=op.f("uq_publications_content_item_id_platform")
         ),
     )
+    op.create_index(
+        op.f("ix_publications_external_account_id"),
+        "publications",
+        ["external_account_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_publications_next_attempt_at"), "publications", ["next_attempt_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_publications_next_attempt_at"), table_name="publications")
+    op.drop_index(op.f("ix_publications_external_account_id"), table_name="publications")
     op.drop_table("publications")
     op.drop_index(op.f("ix_content_media_media_id"), table_name="content_media")
     op.drop_table("content_media")
