@@ -150,6 +150,9 @@ def upgrade() -> None:
         sa.Column("ad_account_id", sa.Text(), nullable=True),
         sa.Column("ad_account_name", sa.Text(), nullable=True),
         sa.Column("ad_account_timezone", sa.Text(), nullable=True),
+        sa.Column("missing_permissions", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["dealer_id"],
             ["dealers.id"],
@@ -161,6 +164,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_meta_connections_meta_user_id"), "meta_connections", ["meta_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_meta_connections_next_check_at"),
+        "meta_connections",
+        ["next_check_at"],
+        unique=False,
     )
     op.create_table(
         "social_accounts",
@@ -419,6 +428,27 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_content_items_scheduled_at"), "content_items", ["scheduled_at"], unique=False
     )
+    op.create_table(
+        "meta_logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state", sa.Text(), nullable=True),
+        sa.Column("meta_user_id", sa.Text(), nullable=True),
+        sa.Column("user_token", sa.LargeBinary(), nullable=True),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealers.id"], name=op.f("fk_meta_logins_dealer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_meta_logins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meta_logins")),
+        sa.UniqueConstraint("state", name=op.f("uq_meta_logins_state")),
+    )
+    op.create_index(op.f("ix_meta_logins_user_id"), "meta_logins", ["user_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -730,6 +760,8 @@ def downgrade() -> None:
         "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
     )
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_meta_logins_user_id"), table_name="meta_logins")
+    op.drop_table("meta_logins")
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
     op.drop_index(
         "ix_content_items_due",
@@ -758,6 +790,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_dealer_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("social_accounts")
+    op.drop_index(op.f("ix_meta_connections_next_check_at"), table_name="meta_connections")
     op.drop_index(op.f("ix_meta_connections_meta_user_id"), table_name="meta_connections")
     op.drop_table("meta_connections")
     op.drop_index(op.f("ix_media_dealer_id"), table_name="media")

@@ -1,13 +1,17 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ARRAY, ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from vitrin.core.clock import get_current_time
 from vitrin.core.database import Entity
 from vitrin.core.encryption import EncryptedText
 from vitrin.organizations.models import Dealer
+
+TOKEN_CHECK_INTERVAL = timedelta(hours=6)
 
 
 class Platform(StrEnum):
@@ -55,5 +59,28 @@ class MetaConnection(Entity):
     ad_account_id: Mapped[str | None]
     ad_account_name: Mapped[str | None]
     ad_account_timezone: Mapped[str | None]
+    missing_permissions: Mapped[list[str]] = mapped_column(ARRAY(String), default=list)
+    connected_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # When the token check is due. A claim moves it forward, so it is also the lease.
+    next_check_at: Mapped[datetime] = mapped_column(
+        default=lambda: get_current_time() + TOKEN_CHECK_INTERVAL, index=True
+    )
 
     dealer: Mapped[Dealer] = relationship()
+
+
+class MetaLogin(Entity):
+    """A login in progress, from the dialog to the selection of accounts."""
+
+    __tablename__ = "meta_logins"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    dealer_id: Mapped[UUID] = mapped_column(ForeignKey("dealers.id", ondelete="CASCADE"))
+    expires_at: Mapped[datetime]
+    # The OAuth state. Null once it has been redeemed.
+    state: Mapped[str | None] = mapped_column(unique=True)
+    # The remaining columns are set by the code exchange.
+    meta_user_id: Mapped[str | None]
+    user_token: Mapped[str | None] = mapped_column(EncryptedText)
+    # A serialized LoginOptions. It contains no token.
+    options: Mapped[dict[str, Any] | None]
