@@ -6,10 +6,12 @@ from uuid import UUID
 
 from vitrin.core.clock import get_current_time
 from vitrin.core.settings import get_settings
-from vitrin.core.signing import compute_signature
+from vitrin.core.signing import compute_signature, verify_signature
 from vitrin.media.models import Media, MediaKind
 
 SIGNATURE_PURPOSE = "media-url"
+IMAGE_FILE_NAME = "image.jpg"
+VIDEO_FILE_NAME = "video.mp4"
 THUMBNAIL_FILE_NAME = "thumbnail.jpg"
 SECONDS_PER_DAY = int(timedelta(days=1).total_seconds())
 
@@ -19,7 +21,7 @@ def get_media_directory(media_id: UUID) -> Path:
 
 
 def get_file_name(media: Media) -> str:
-    return "image.jpg" if media.kind == MediaKind.IMAGE else "video.mp4"
+    return IMAGE_FILE_NAME if media.kind == MediaKind.IMAGE else VIDEO_FILE_NAME
 
 
 def get_media_path(media: Media) -> Path:
@@ -32,6 +34,11 @@ def build_signed_url(media_id: UUID, file_name: str) -> str:
     path = f"/media/{media_id}/{file_name}"
     signature = compute_signature(SIGNATURE_PURPOSE, f"{path}:{expires}")
     return f"{get_settings().public_url}{path}?expires={expires}&signature={signature}"
+
+
+def is_signed_url_valid(path: str, expires: int, signature: str) -> bool:
+    is_authentic = verify_signature(SIGNATURE_PURPOSE, f"{path}:{expires}", signature)
+    return is_authentic and get_current_time().timestamp() < expires
 
 
 def build_media_url(media: Media) -> str:
