@@ -105,6 +105,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_dealers_region_id"), "dealers", ["region_id"], unique=False)
     op.create_table(
+        "daily_rollups",
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("reach", sa.BigInteger(), nullable=True),
+        sa.Column("impressions", sa.BigInteger(), nullable=True),
+        sa.Column("engagements", sa.BigInteger(), nullable=True),
+        sa.Column("clicks", sa.BigInteger(), nullable=True),
+        sa.Column("spend", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("pulled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_daily_rollups_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("dealer_id", "date", name=op.f("pk_daily_rollups")),
+    )
+    op.create_index(op.f("ix_daily_rollups_date"), "daily_rollups", ["date"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -171,6 +190,55 @@ def upgrade() -> None:
         ["next_check_at"],
         unique=False,
     )
+    op.create_table(
+        "metric_snapshots",
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("account", "ad", "content", name="subjecttype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("reach", sa.BigInteger(), nullable=True),
+        sa.Column("impressions", sa.BigInteger(), nullable=True),
+        sa.Column("engagements", sa.BigInteger(), nullable=True),
+        sa.Column("clicks", sa.BigInteger(), nullable=True),
+        sa.Column("spend", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("pulled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_metric_snapshots_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("subject_id", "date", name=op.f("pk_metric_snapshots")),
+    )
+    op.create_index(
+        op.f("ix_metric_snapshots_dealer_id_date"),
+        "metric_snapshots",
+        ["dealer_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "monthly_rollups",
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("reach", sa.BigInteger(), nullable=True),
+        sa.Column("impressions", sa.BigInteger(), nullable=True),
+        sa.Column("engagements", sa.BigInteger(), nullable=True),
+        sa.Column("clicks", sa.BigInteger(), nullable=True),
+        sa.Column("spend", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("pulled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_monthly_rollups_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("dealer_id", "date", name=op.f("pk_monthly_rollups")),
+    )
+    op.create_index(op.f("ix_monthly_rollups_date"), "monthly_rollups", ["date"], unique=False)
     op.create_table(
         "social_accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -243,6 +311,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_dealer_id"), "users", ["dealer_id"], unique=False)
     op.create_index(op.f("ix_users_organization_id"), "users", ["organization_id"], unique=False)
+    op.create_table(
+        "account_pulls",
+        sa.Column("social_account_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("pulled_through", sa.Date(), nullable=True),
+        sa.Column("next_pull_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["social_account_id"],
+            ["social_accounts.id"],
+            name=op.f("fk_account_pulls_social_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("social_account_id", name=op.f("pk_account_pulls")),
+    )
     op.create_table(
         "approvals",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -655,6 +738,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_content_media_media_id"), "content_media", ["media_id"], unique=False)
     op.create_table(
+        "content_totals",
+        sa.Column("content_item_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("published_date", sa.Date(), nullable=False),
+        sa.Column("reach", sa.BigInteger(), nullable=True),
+        sa.Column("impressions", sa.BigInteger(), nullable=True),
+        sa.Column("engagements", sa.BigInteger(), nullable=True),
+        sa.Column("clicks", sa.BigInteger(), nullable=True),
+        sa.Column("spend", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("pulled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_content_totals_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_content_totals_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("content_item_id", name=op.f("pk_content_totals")),
+    )
+    op.create_index(
+        op.f("ix_content_totals_dealer_id_published_date"),
+        "content_totals",
+        ["dealer_id", "published_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_content_totals_published_date"), "content_totals", ["published_date"], unique=False
+    )
+    op.create_index(
+        "ix_content_totals_reach",
+        "content_totals",
+        [sa.literal_column("coalesce(reach, -1)"), "content_item_id"],
+        unique=False,
+    )
+    op.create_table(
         "publications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -740,12 +863,52 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_publications_next_attempt_at"), "publications", ["next_attempt_at"], unique=False
     )
+    op.create_table(
+        "post_pulls",
+        sa.Column("publication_id", sa.Uuid(), nullable=False),
+        sa.Column("social_account_id", sa.Uuid(), nullable=False),
+        sa.Column("next_pull_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["publication_id"],
+            ["publications.id"],
+            name=op.f("fk_post_pulls_publication_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["social_account_id"],
+            ["social_accounts.id"],
+            name=op.f("fk_post_pulls_social_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("publication_id", name=op.f("pk_post_pulls")),
+    )
+    op.create_index(
+        "ix_post_pulls_due",
+        "post_pulls",
+        ["next_pull_at"],
+        unique=False,
+        postgresql_where=sa.text("next_pull_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_post_pulls_social_account_id"), "post_pulls", ["social_account_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_post_pulls_social_account_id"), table_name="post_pulls")
+    op.drop_index(
+        "ix_post_pulls_due",
+        table_name="post_pulls",
+        postgresql_where=sa.text("next_pull_at IS NOT NULL"),
+    )
+    op.drop_table("post_pulls")
     op.drop_index(op.f("ix_publications_next_attempt_at"), table_name="publications")
     op.drop_index(op.f("ix_publications_external_account_id"), table_name="publications")
     op.drop_table("publications")
+    op.drop_index("ix_content_totals_reach", table_name="content_totals")
+    op.drop_index(op.f("ix_content_totals_published_date"), table_name="content_totals")
+    op.drop_index(op.f("ix_content_totals_dealer_id_published_date"), table_name="content_totals")
+    op.drop_table("content_totals")
     op.drop_index(op.f("ix_content_media_media_id"), table_name="content_media")
     op.drop_table("content_media")
     op.drop_index(op.f("ix_content_events_content_item_id"), table_name="content_events")
@@ -786,15 +949,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_approvals_subject_id"), table_name="approvals")
     op.drop_index(op.f("ix_approvals_dealer_id"), table_name="approvals")
     op.drop_table("approvals")
+    op.drop_table("account_pulls")
     op.drop_index(op.f("ix_users_organization_id"), table_name="users")
     op.drop_index(op.f("ix_users_dealer_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("social_accounts")
+    op.drop_index(op.f("ix_monthly_rollups_date"), table_name="monthly_rollups")
+    op.drop_table("monthly_rollups")
+    op.drop_index(op.f("ix_metric_snapshots_dealer_id_date"), table_name="metric_snapshots")
+    op.drop_table("metric_snapshots")
     op.drop_index(op.f("ix_meta_connections_next_check_at"), table_name="meta_connections")
     op.drop_index(op.f("ix_meta_connections_meta_user_id"), table_name="meta_connections")
     op.drop_table("meta_connections")
     op.drop_index(op.f("ix_media_dealer_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_daily_rollups_date"), table_name="daily_rollups")
+    op.drop_table("daily_rollups")
     op.drop_index(op.f("ix_dealers_region_id"), table_name="dealers")
     op.drop_index(op.f("ix_dealers_organization_id"), table_name="dealers")
     op.drop_table("dealers")
