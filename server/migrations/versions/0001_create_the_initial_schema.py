@@ -664,6 +664,168 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_regions_region_id"), "user_regions", ["region_id"], unique=False)
     op.create_table(
+        "ad_campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "objective",
+            sa.Enum(
+                "traffic", "engagement", "leads", name="adobjective", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("destination_url", sa.Text(), nullable=True),
+        sa.Column("privacy_policy_url", sa.Text(), nullable=True),
+        sa.Column("is_financing_offer", sa.Boolean(), nullable=False),
+        sa.Column("radius_km", sa.Integer(), nullable=False),
+        sa.Column("age_min", sa.Integer(), nullable=False),
+        sa.Column("age_max", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("daily_budget", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("total_budget", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("requested_daily_budget", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("requested_total_budget", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "pending",
+                "submitting",
+                "active",
+                "paused",
+                "completed",
+                "failed",
+                name="adstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "pause_reason",
+            sa.Enum(
+                "dealer",
+                "headquarters",
+                "suspension",
+                name="adpausereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "problem_code",
+            sa.Enum(
+                "rejected",
+                "increase_rejected",
+                "expired",
+                "banned_words",
+                "reconnect_required",
+                "lead_terms_required",
+                "payment_method_required",
+                "disapproved",
+                "delivery_issue",
+                "budget_refused",
+                "meta_refused",
+                "meta_unavailable",
+                name="adproblemcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("problem_message", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("external_account_id", sa.Text(), nullable=True),
+        sa.Column("external_campaign_id", sa.Text(), nullable=True),
+        sa.Column("external_ad_set_id", sa.Text(), nullable=True),
+        sa.Column("external_video_id", sa.Text(), nullable=True),
+        sa.Column("external_lead_form_id", sa.Text(), nullable=True),
+        sa.Column("external_creative_id", sa.Text(), nullable=True),
+        sa.Column("external_ad_id", sa.Text(), nullable=True),
+        sa.Column("is_in_meta_review", sa.Boolean(), nullable=False),
+        sa.Column("confirmed_active", sa.Boolean(), nullable=True),
+        sa.Column("confirmed_budget", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("provider_budget", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("launched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_sync_requested", sa.Boolean(), nullable=False),
+        sa.Column("lease_id", sa.Uuid(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_failure_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "sync_error_code",
+            sa.Enum(
+                "rejected",
+                "increase_rejected",
+                "expired",
+                "banned_words",
+                "reconnect_required",
+                "lead_terms_required",
+                "payment_method_required",
+                "disapproved",
+                "delivery_issue",
+                "budget_refused",
+                "meta_refused",
+                "meta_unavailable",
+                name="adproblemcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sync_error_message", sa.Text(), nullable=True),
+        sa.Column("spend", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("reach", sa.Integer(), nullable=True),
+        sa.Column("impressions", sa.Integer(), nullable=True),
+        sa.Column("engagements", sa.Integer(), nullable=True),
+        sa.Column("clicks", sa.Integer(), nullable=True),
+        sa.Column("lead_count", sa.Integer(), nullable=False),
+        sa.Column("results_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_ad_campaigns_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_ad_campaigns_content_item_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealers.id"], name=op.f("fk_ad_campaigns_dealer_id")
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_ad_campaigns_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ad_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_ad_campaigns_content_item_id"), "ad_campaigns", ["content_item_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ad_campaigns_dealer_id_created_at"),
+        "ad_campaigns",
+        ["dealer_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ad_campaigns_media_id"), "ad_campaigns", ["media_id"], unique=False)
+    op.create_index(
+        op.f("ix_ad_campaigns_next_sync_at"), "ad_campaigns", ["next_sync_at"], unique=False
+    )
+    op.create_index(
+        "ix_ad_campaigns_unsettled",
+        "ad_campaigns",
+        ["dealer_id"],
+        unique=False,
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.create_table(
         "content_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -864,6 +1026,29 @@ def upgrade() -> None:
         op.f("ix_publications_next_attempt_at"), "publications", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "ad_monthly_spend",
+        sa.Column("ad_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ad_id"],
+            ["ad_campaigns.id"],
+            name=op.f("fk_ad_monthly_spend_ad_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealers.id"], name=op.f("fk_ad_monthly_spend_dealer_id")
+        ),
+        sa.PrimaryKeyConstraint("ad_id", "month", name=op.f("pk_ad_monthly_spend")),
+    )
+    op.create_index(
+        op.f("ix_ad_monthly_spend_dealer_id_month"),
+        "ad_monthly_spend",
+        ["dealer_id", "month"],
+        unique=False,
+    )
+    op.create_table(
         "post_pulls",
         sa.Column("publication_id", sa.Uuid(), nullable=False),
         sa.Column("social_account_id", sa.Uuid(), nullable=False),
@@ -902,6 +1087,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_pull_at IS NOT NULL"),
     )
     op.drop_table("post_pulls")
+    op.drop_index(op.f("ix_ad_monthly_spend_dealer_id_month"), table_name="ad_monthly_spend")
+    op.drop_table("ad_monthly_spend")
     op.drop_index(op.f("ix_publications_next_attempt_at"), table_name="publications")
     op.drop_index(op.f("ix_publications_external_account_id"), table_name="publications")
     op.drop_table("publications")
@@ -913,6 +1100,16 @@ def downgrade() -> None:
     op.drop_table("content_media")
     op.drop_index(op.f("ix_content_events_content_item_id"), table_name="content_events")
     op.drop_table("content_events")
+    op.drop_index(
+        "ix_ad_campaigns_unsettled",
+        table_name="ad_campaigns",
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_ad_campaigns_next_sync_at"), table_name="ad_campaigns")
+    op.drop_index(op.f("ix_ad_campaigns_media_id"), table_name="ad_campaigns")
+    op.drop_index(op.f("ix_ad_campaigns_dealer_id_created_at"), table_name="ad_campaigns")
+    op.drop_index(op.f("ix_ad_campaigns_content_item_id"), table_name="ad_campaigns")
+    op.drop_table("ad_campaigns")
     op.drop_index(op.f("ix_user_regions_region_id"), table_name="user_regions")
     op.drop_table("user_regions")
     op.drop_index(op.f("ix_suspensions_organization_id"), table_name="suspensions")
