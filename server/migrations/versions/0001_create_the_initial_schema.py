@@ -24,24 +24,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
     )
     op.create_table(
-        "brand_posts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("organization_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "distribution",
-            sa.Enum("offer", "schedule", name="distribution", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.ForeignKeyConstraint(
-            ["organization_id"], ["organizations.id"], name=op.f("fk_brand_posts_organization_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_brand_posts")),
-    )
-    op.create_index(
-        op.f("ix_brand_posts_organization_id"), "brand_posts", ["organization_id"], unique=False
-    )
-    op.create_table(
         "brand_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -437,12 +419,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
-        "content_items",
+        "brand_posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
-        sa.Column("brand_post_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "distribution",
+            sa.Enum("offer", "schedule", name="distribution", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
         sa.Column(
             "format",
             sa.Enum("post", "story", "reel", name="contentformat", native_enum=False, length=40),
@@ -456,60 +443,30 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("caption", sa.Text(), nullable=False),
-        sa.Column("publish_now", sa.Boolean(), nullable=False),
-        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "draft",
-                "pending",
-                "approved",
-                "rejected",
-                "scheduled",
-                "publishing",
-                "published",
-                "failed",
-                name="contentstate",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_time", sa.DateTime(), nullable=True),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("summarized_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
-            ["author_id"],
-            ["users.id"],
-            name=op.f("fk_content_items_author_id"),
-            ondelete="SET NULL",
+            ["author_id"], ["users.id"], name=op.f("fk_brand_posts_author_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
-            ["brand_post_id"], ["brand_posts.id"], name=op.f("fk_content_items_brand_post_id")
+            ["organization_id"], ["organizations.id"], name=op.f("fk_brand_posts_organization_id")
         ),
-        sa.ForeignKeyConstraint(
-            ["dealer_id"], ["dealers.id"], name=op.f("fk_content_items_dealer_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_items")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brand_posts")),
     )
     op.create_index(
-        op.f("ix_content_items_brand_post_id"), "content_items", ["brand_post_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_content_items_dealer_id_scheduled_at"),
-        "content_items",
-        ["dealer_id", "scheduled_at"],
+        op.f("ix_brand_posts_organization_id_created_at_id"),
+        "brand_posts",
+        ["organization_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
-        "ix_content_items_due",
-        "content_items",
-        ["scheduled_at"],
+        "ix_brand_posts_unsummarized",
+        "brand_posts",
+        ["ends_at"],
         unique=False,
-        postgresql_where=sa.text("state = 'scheduled'"),
-    )
-    op.create_index(
-        op.f("ix_content_items_scheduled_at"), "content_items", ["scheduled_at"], unique=False
+        postgresql_where=sa.text("summarized_at IS NULL"),
     )
     op.create_table(
         "meta_logins",
@@ -663,6 +620,100 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "region_id", name=op.f("pk_user_regions")),
     )
     op.create_index(op.f("ix_user_regions_region_id"), "user_regions", ["region_id"], unique=False)
+    op.create_table(
+        "brand_post_media",
+        sa.Column("brand_post_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_post_id"],
+            ["brand_posts.id"],
+            name=op.f("fk_brand_post_media_brand_post_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_brand_post_media_media_id")
+        ),
+        sa.PrimaryKeyConstraint("brand_post_id", "position", name=op.f("pk_brand_post_media")),
+    )
+    op.create_index(
+        op.f("ix_brand_post_media_media_id"), "brand_post_media", ["media_id"], unique=False
+    )
+    op.create_table(
+        "content_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("brand_post_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "format",
+            sa.Enum("post", "story", "reel", name="contentformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "platforms",
+            sa.ARRAY(
+                sa.Enum("facebook", "instagram", name="platform", native_enum=False, length=40)
+            ),
+            nullable=False,
+        ),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("publish_now", sa.Boolean(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "pending",
+                "approved",
+                "rejected",
+                "scheduled",
+                "publishing",
+                "published",
+                "failed",
+                name="contentstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_content_items_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["brand_post_id"], ["brand_posts.id"], name=op.f("fk_content_items_brand_post_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"], ["dealers.id"], name=op.f("fk_content_items_dealer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_items")),
+    )
+    op.create_index(
+        op.f("ix_content_items_brand_post_id"), "content_items", ["brand_post_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_items_dealer_id_scheduled_at"),
+        "content_items",
+        ["dealer_id", "scheduled_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_content_items_due",
+        "content_items",
+        ["scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("ix_content_items_scheduled_at"), "content_items", ["scheduled_at"], unique=False
+    )
     op.create_table(
         "ad_campaigns",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -824,6 +875,47 @@ def upgrade() -> None:
         ["dealer_id"],
         unique=False,
         postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.create_table(
+        "brand_post_recipients",
+        sa.Column("brand_post_id", sa.Uuid(), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("original_caption", sa.Text(), nullable=True),
+        sa.Column(
+            "blocker", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["brand_post_id"],
+            ["brand_posts.id"],
+            name=op.f("fk_brand_post_recipients_brand_post_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_brand_post_recipients_content_item_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_brand_post_recipients_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "brand_post_id", "dealer_id", name=op.f("pk_brand_post_recipients")
+        ),
+        sa.UniqueConstraint(
+            "content_item_id", name=op.f("uq_brand_post_recipients_content_item_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_brand_post_recipients_dealer_id"),
+        "brand_post_recipients",
+        ["dealer_id"],
+        unique=False,
     )
     op.create_table(
         "content_events",
@@ -1100,6 +1192,8 @@ def downgrade() -> None:
     op.drop_table("content_media")
     op.drop_index(op.f("ix_content_events_content_item_id"), table_name="content_events")
     op.drop_table("content_events")
+    op.drop_index(op.f("ix_brand_post_recipients_dealer_id"), table_name="brand_post_recipients")
+    op.drop_table("brand_post_recipients")
     op.drop_index(
         "ix_ad_campaigns_unsettled",
         table_name="ad_campaigns",
@@ -1110,6 +1204,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ad_campaigns_dealer_id_created_at"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_content_item_id"), table_name="ad_campaigns")
     op.drop_table("ad_campaigns")
+    op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
+    op.drop_index(
+        "ix_content_items_due",
+        table_name="content_items",
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.drop_index(op.f("ix_content_items_dealer_id_scheduled_at"), table_name="content_items")
+    op.drop_index(op.f("ix_content_items_brand_post_id"), table_name="content_items")
+    op.drop_table("content_items")
+    op.drop_index(op.f("ix_brand_post_media_media_id"), table_name="brand_post_media")
+    op.drop_table("brand_post_media")
     op.drop_index(op.f("ix_user_regions_region_id"), table_name="user_regions")
     op.drop_table("user_regions")
     op.drop_index(op.f("ix_suspensions_organization_id"), table_name="suspensions")
@@ -1122,15 +1227,13 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_meta_logins_user_id"), table_name="meta_logins")
     op.drop_table("meta_logins")
-    op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
     op.drop_index(
-        "ix_content_items_due",
-        table_name="content_items",
-        postgresql_where=sa.text("state = 'scheduled'"),
+        "ix_brand_posts_unsummarized",
+        table_name="brand_posts",
+        postgresql_where=sa.text("summarized_at IS NULL"),
     )
-    op.drop_index(op.f("ix_content_items_dealer_id_scheduled_at"), table_name="content_items")
-    op.drop_index(op.f("ix_content_items_brand_post_id"), table_name="content_items")
-    op.drop_table("content_items")
+    op.drop_index(op.f("ix_brand_posts_organization_id_created_at_id"), table_name="brand_posts")
+    op.drop_table("brand_posts")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
@@ -1169,6 +1272,4 @@ def downgrade() -> None:
     op.drop_table("regions")
     op.drop_index(op.f("ix_brand_rules_organization_id"), table_name="brand_rules")
     op.drop_table("brand_rules")
-    op.drop_index(op.f("ix_brand_posts_organization_id"), table_name="brand_posts")
-    op.drop_table("brand_posts")
     op.drop_table("organizations")

@@ -2,10 +2,10 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ForeignKey, and_, exists, or_
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.core.database import Entity
-from vitrin.organizations.models import Dealer
+from vitrin.organizations.models import Dealer, Region, User
 
 
 class Suspension(Entity):
@@ -17,6 +17,9 @@ class Suspension(Entity):
     reason: Mapped[str]
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     resumed_at: Mapped[datetime | None]
+
+    region: Mapped[Region | None] = relationship()
+    author: Mapped[User | None] = relationship()
 
 
 def build_coverage_condition() -> ColumnElement[bool]:

@@ -1,3 +1,46 @@
 import type { suspensions as english } from "../en/suspensions";
 
-export const suspensions: typeof english = { errors: {} };
+export const suspensions: typeof english = {
+  title: "Yayın kontrolü",
+  suspend: "Yayınları durdur",
+  suspended: "Durduruldu",
+  resumed: "Sona erdi",
+  wholeNetwork: "Tüm bayi ağı",
+  adminOnly: "Tüm ağdaki durdurmayı yalnızca bir yönetici kaldırabilir.",
+  tabs: { current: "Şu an", history: "Geçmiş" },
+  running: {
+    title: "Yayınlar devam ediyor",
+    message: "Kriz anında tüm paylaşım ve reklamları buradan tek adımda durdurabilirsiniz.",
+  },
+  noHistory: {
+    title: "Geçmiş kayıt yok",
+    message: "Sona eren yayın durdurmaları burada listelenir.",
+  },
+  banner: {
+    title: "Yayınlar durduruldu",
+    region: "Yayınlar durduruldu: {{name}}",
+    regions: "{{regionCount}} bölgede yayınlar durduruldu",
+    canDraft: "Taslak hazırlamaya devam edebilirsiniz.",
+    manage: "Yönet",
+  },
+  form: {
+    effect:
+      "Siz yeniden başlatana kadar yeni paylaşım yapılmaz ve yayındaki reklamlar duraklatılır. Bayiler taslak hazırlamaya devam edebilir.",
+    reason: "Gerekçe",
+    reasonHint: "Bayiler bu metni ana sayfalarında görür.",
+    noReason: "Bayilere yayınların neden durdurulduğunu yazın.",
+    scope: "Kapsam",
+    noScope: "Yayınların nerede durdurulacağını seçin.",
+    confirm: "Şimdi durdur",
+    done: "Yayınlar durduruldu.",
+  },
+  resume: {
+    action: "Yayınları başlat",
+    title: "{{name}}: yayınlar başlatılsın mı?",
+    message:
+      "Bu nedenle duraklatılan reklamlar yeniden harcamaya başlar. Bir saatten fazla geciken içerikler, yeniden denenmedikçe yayınlanmaz.",
+    confirm: "Başlat",
+    done: "Yayın durdurma kaldırıldı.",
+  },
+  errors: { already_suspended: "Yayınlar zaten durdurulmuş: {{name}}." },
+};

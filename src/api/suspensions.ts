@@ -1,0 +1,29 @@
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import {
+  listActiveSuspensionsOptions,
+  listPastSuspensionsInfiniteOptions,
+  resumePublishingMutation,
+  suspendPublishingMutation,
+} from "./generated/@tanstack/react-query.gen";
+import { cursorPagination } from "./queryClient";
+
+const invalidates = ["suspensions", "ads", "audit"];
+
+export function useActiveSuspensions(query: { regionId?: string; dealerId?: string }) {
+  return useQuery(listActiveSuspensionsOptions({ query }));
+}
+
+export function usePastSuspensions() {
+  return useInfiniteQuery({ ...listPastSuspensionsInfiniteOptions(), ...cursorPagination });
+}
+
+export function useSuspendPublishing() {
+  return useMutation({
+    ...suspendPublishingMutation(),
+    meta: { invalidates, hasInlineError: true },
+  });
+}
+
+export function useResumePublishing() {
+  return useMutation({ ...resumePublishingMutation(), meta: { invalidates } });
+}
