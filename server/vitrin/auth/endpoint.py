@@ -59,6 +59,8 @@ def endpoint(
                 authenticate_request(roles)
             if max_body_bytes is not None:
                 request.max_content_length = max_body_bytes
+                # A large body can take minutes to arrive, and must not hold a connection.
+                db.session.commit()
             return validated_view(**path_parameters)
 
         return handle_request

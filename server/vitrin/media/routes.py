@@ -2,10 +2,16 @@ from uuid import UUID
 
 from flask import Blueprint, Response, request, send_from_directory
 
+from vitrin.auth.endpoint import endpoint, get_current_user
 from vitrin.core.errors import ForbiddenError
+from vitrin.core.resources import Resource
+from vitrin.media.schemas import MediaFile, MediaUploadForm, build_media_file
 from vitrin.media.storage import SECONDS_PER_DAY, get_media_directory, is_signed_url_valid
+from vitrin.media.uploads import MAX_FILE_BYTES, store_upload
 
 blueprint = Blueprint("media", __name__)
+
+MULTIPART_OVERHEAD_BYTES = 4096
 
 # Meta refuses a media URL whose host does not admit its crawler.
 ROBOTS_RULES = """\
@@ -15,6 +21,13 @@ Allow: /media/
 User-agent: *
 Disallow: /
 """
+
+
+@blueprint.post("/media")
+@endpoint(Resource.MEDIA, max_body_bytes=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+def upload_media(form: MediaUploadForm) -> MediaFile:
+    media = store_upload(get_current_user(), form.id, form.file.stream, form.pad_to_ratio)
+    return build_media_file(media)
 
 
 @blueprint.get("/media/<uuid:media_id>/<file_name>")

@@ -20,6 +20,10 @@ def get_media_directory(media_id: UUID) -> Path:
     return get_settings().media_root / "media" / media_id.hex[:2] / media_id.hex
 
 
+def get_staging_directory() -> Path:
+    return get_settings().media_root / "staging"
+
+
 def get_file_name(media: Media) -> str:
     return IMAGE_FILE_NAME if media.kind == MediaKind.IMAGE else VIDEO_FILE_NAME
 
