@@ -1,7 +1,8 @@
 import type { ExpoConfig } from "expo/config";
 
 const appId = process.env.APP_ID ?? "com.vitrin.app";
-const passkeyDomain = process.env.PASSKEY_DOMAIN;
+// Passkeys belong to the domain of the API, which serves the association files.
+const passkeyDomain = process.env.EXPO_PUBLIC_API_URL?.match(/^https:\/\/([^/:]+)/)?.[1];
 
 const config: ExpoConfig = {
   name: "Vitrin",

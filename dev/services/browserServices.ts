@@ -1,9 +1,11 @@
 import type { AppServices } from "../../src/services/AppServices";
+import { nativePasskeyAuthenticator } from "../../src/services/passkeyAuthenticator";
 import { createSocketPushGateway } from "../../src/services/pushGateway";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { browserDocumentPicker, browserFileStore, browserShareSheet } from "./browserFiles";
 import { BrowserLocationMap } from "./BrowserLocationMap";
 import { BrowserPdfView } from "./BrowserPdfView";
+import { createScriptedPushGateway } from "./scriptedPushGateway";
 
 const TOKEN_KEY = "vitrin.token";
 const ANKARA = { latitude: 39.9208, longitude: 32.8541 };
@@ -15,8 +17,12 @@ export function createBrowserServices(apiUrl: string): AppServices {
     fileStore: browserFileStore,
     LocationMap: BrowserLocationMap,
     locationProvider: { getCurrentLocation: async () => ({ status: "found", ...ANKARA }) },
+    // The library uses the browser's own WebAuthn API here.
+    passkeyAuthenticator: nativePasskeyAuthenticator,
     PdfView: BrowserPdfView,
-    pushGateway: createSocketPushGateway(apiUrl),
+    pushGateway: location.search.includes("scripted-push")
+      ? createScriptedPushGateway()
+      : createSocketPushGateway(apiUrl),
     shareSheet: browserShareSheet,
     tokenStorage: {
       readToken: async () => localStorage.getItem(TOKEN_KEY),

@@ -86,6 +86,7 @@ def run_development() -> None:
         meta_graph_url=f"http://127.0.0.1:{META_PORT}",
         meta_login_url=f"http://{host}:{META_PORT}",
         log_level="WARNING",
+        passkey_origin=f"http://localhost:{PREVIEW_PORT}",
     )
     with ProcessGroup(settings) as group:
         group.start_stand_ins(bind_host)

@@ -17,7 +17,9 @@ def run_test_stack() -> None:
     preview_url = f"http://localhost:{preview_port}"
     with (
         create_temporary_settings(
-            log_level="WARNING", sign_in_address_rate_limit=UNLIMITED_RATE
+            log_level="WARNING",
+            passkey_origin=preview_url,
+            sign_in_address_rate_limit=UNLIMITED_RATE,
         ) as settings,
         ProcessGroup(settings) as group,
     ):

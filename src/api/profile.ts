@@ -1,7 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { storeProfile } from "../stores/session";
-import { getProfileOptions } from "./generated/@tanstack/react-query.gen";
+import {
+  getProfileOptions,
+  getProfileQueryKey,
+  updateProfileMutation,
+} from "./generated/@tanstack/react-query.gen";
 
 /** Keeps the stored profile current, so that a changed role or scope reaches the screens. */
 export function useProfileSync(): void {
@@ -11,4 +15,15 @@ export function useProfileSync(): void {
       void storeProfile(data);
     }
   }, [data]);
+}
+
+export function useUpdateProfile() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...updateProfileMutation(),
+    onSuccess: (profile) => {
+      queryClient.setQueryData(getProfileQueryKey(), profile);
+      return storeProfile(profile);
+    },
+  });
 }

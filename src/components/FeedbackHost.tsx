@@ -55,7 +55,7 @@ export function FeedbackHost(): ReactElement {
         >
           <Row>
             <Icon
-              name={snackbar.isError ? "alert-circle" : "checkmark-circle"}
+              name={snackbar.icon ?? (snackbar.isError ? "alert-circle" : "checkmark-circle")}
               color={colors.onPrimary}
             />
             <View style={styles.snackbarText}>

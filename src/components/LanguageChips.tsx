@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import type { Language } from "../api/generated";
+import { LANGUAGES } from "../constants/languages";
 import { Chip, ChipGroup } from "./Chip";
-
-// Each language is named in itself, so that a user can find theirs from the other.
-export const LANGUAGE_NAMES: Record<Language, string> = { en: "English", tr: "Türkçe" };
 
 interface Props {
   value: string;
@@ -13,10 +11,10 @@ interface Props {
 export function LanguageChips({ value, onChange }: Props): ReactElement {
   return (
     <ChipGroup>
-      {(["en", "tr"] as const).map((language) => (
+      {LANGUAGES.map(({ language, name }) => (
         <Chip
           key={language}
-          label={LANGUAGE_NAMES[language]}
+          label={name}
           isSelected={language === value}
           onPress={() => onChange(language)}
         />

@@ -5,6 +5,7 @@ import { useProfileSync } from "../api/profile";
 import { createQueryClient } from "../api/queryClient";
 import { QueryProvider } from "../api/QueryProvider";
 import { i18n } from "../i18n";
+import { PasskeyOffer } from "../screens/auth/PasskeyOffer";
 import { SignInScreen } from "../screens/auth/SignInScreen";
 import { DraftSync } from "../screens/composer/DraftSync";
 import { NotificationListener } from "../screens/inbox/NotificationListener";
@@ -44,6 +45,7 @@ function SignedInApp(): ReactElement {
     <RootNavigator key={`${role}:${dealer?.id}`}>
       <DraftSync />
       <NotificationListener />
+      <PasskeyOffer />
     </RootNavigator>
   );
 }

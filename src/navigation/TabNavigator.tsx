@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { useUnreadCount } from "../api/notifications";
 import { AdsScreen } from "../screens/ads/AdsScreen";
 import { ApprovalsScreen } from "../screens/approvals/ApprovalsScreen";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const isDealer = useProfile().role === "dealer";
+  const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -31,7 +33,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Ads" component={AdsScreen} />
       <Tab.Screen name="Reports" component={ReportsScreen} />
-      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: unreadCount }} />
     </Tab.Navigator>
   );
 }

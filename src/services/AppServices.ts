@@ -4,6 +4,7 @@ import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
 import type { LocationProvider } from "./locationProvider";
 import type { LocationMapProps } from "./LocationMap";
+import type { PasskeyAuthenticator } from "./passkeyAuthenticator";
 import type { PdfViewProps } from "./PdfView";
 import type { PushGateway } from "./pushGateway";
 import type { ShareSheet } from "./shareSheet";
@@ -16,6 +17,7 @@ export interface AppServices {
   fileStore: FileStore;
   LocationMap: ComponentType<LocationMapProps>;
   locationProvider: LocationProvider;
+  passkeyAuthenticator: PasskeyAuthenticator;
   PdfView: ComponentType<PdfViewProps>;
   pushGateway: PushGateway;
   shareSheet: ShareSheet;

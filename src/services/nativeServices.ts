@@ -4,6 +4,7 @@ import { nativeDocumentPicker } from "./documentPicker";
 import { nativeFileStore } from "./fileStore";
 import { NativeLocationMap } from "./LocationMap";
 import { nativeLocationProvider } from "./locationProvider";
+import { nativePasskeyAuthenticator } from "./passkeyAuthenticator";
 import { NativePdfView } from "./PdfView";
 import { createSocketPushGateway } from "./pushGateway";
 import { nativeShareSheet } from "./shareSheet";
@@ -16,6 +17,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     fileStore: nativeFileStore,
     LocationMap: NativeLocationMap,
     locationProvider: nativeLocationProvider,
+    passkeyAuthenticator: nativePasskeyAuthenticator,
     PdfView: NativePdfView,
     pushGateway: createSocketPushGateway(apiUrl),
     shareSheet: nativeShareSheet,

@@ -1,8 +1,10 @@
+import type Ionicons from "@expo/vector-icons/Ionicons";
 import { create } from "zustand";
 
 export interface SnackbarMessage {
   text: string;
   isError?: boolean;
+  icon?: keyof typeof Ionicons.glyphMap;
   action?: { label: string; onPress(): void };
 }
 

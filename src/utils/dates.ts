@@ -49,3 +49,7 @@ export function toPhoneTime(instant: string | number): string {
 export function getTimezoneCity(timezone: string): string {
   return timezone.slice(timezone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
+
+export function getPhoneDate(): string {
+  return extractDate(toPhoneTime(Date.now()));
+}

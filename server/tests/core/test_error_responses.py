@@ -2,12 +2,12 @@ import pytest
 
 
 def test_invalid_body_returns_field_errors(anonymous_client):
-    response = anonymous_client.post("/auth/verify", json={"email": "not an address"})
+    response = anonymous_client.post("/auth/verify", json={"email": "not an address", "code": "1"})
 
     assert response.status_code == 422
     assert response.json["fieldErrors"] == [
         {"field": "email", "code": "invalid", "params": {}},
-        {"field": "code", "code": "required", "params": {}},
+        {"field": "code", "code": "invalid", "params": {}},
     ]
 
 

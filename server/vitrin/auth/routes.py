@@ -1,14 +1,12 @@
 from flask import Blueprint
 
-from vitrin.auth.email_codes import redeem_sign_in_code, send_sign_in_code
+from vitrin.auth import service
 from vitrin.auth.endpoint import endpoint, get_current_session
-from vitrin.auth.schemas import ChallengeRequest, SignInResult, VerifyRequest
-from vitrin.auth.sessions import start_session
+from vitrin.auth.schemas import Challenge, ChallengeRequest, SignInResult, VerifyRequest
 from vitrin.core.database import db
 from vitrin.core.rate_limits import limiter
 from vitrin.core.resources import Resource
 from vitrin.core.settings import get_settings
-from vitrin.organizations.service import build_profile
 
 blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 
@@ -18,17 +16,15 @@ limit_by_address = limiter.limit(lambda: get_settings().sign_in_address_rate_lim
 @blueprint.post("/challenge")
 @limit_by_address
 @endpoint(Resource.PROFILE, public=True)
-def create_challenge(json: ChallengeRequest) -> None:
-    with limiter.limit(get_settings().sign_in_account_rate_limit, key_func=lambda: json.email):
-        send_sign_in_code(json.email)
+def create_challenge(json: ChallengeRequest) -> Challenge:
+    return service.create_challenge(json)
 
 
 @blueprint.post("/verify")
 @limit_by_address
 @endpoint(Resource.PROFILE, public=True)
 def verify_challenge(json: VerifyRequest) -> SignInResult:
-    user = redeem_sign_in_code(json.email, json.code)
-    return SignInResult(token=start_session(user), profile=build_profile(user))
+    return service.verify_challenge(json)
 
 
 @blueprint.post("/signout")

@@ -1,3 +1,5 @@
+from typing import Any, Literal
+
 from pydantic import Field
 
 from vitrin.core.schemas import Email, Schema
@@ -5,12 +7,21 @@ from vitrin.organizations.schemas import Profile
 
 
 class ChallengeRequest(Schema):
-    email: Email
+    method: Literal["email", "passkey"] = "email"
+    email: Email | None = None
+
+
+class Challenge(Schema):
+    # WebAuthn's PublicKeyCredentialRequestOptionsJSON. Null when a code was emailed.
+    passkey_options: dict[str, Any] | None = None
 
 
 class VerifyRequest(Schema):
-    email: Email
-    code: str = Field(pattern=r"^[0-9]{6}$")
+    """Either `email` and `code`, or `passkey` (WebAuthn's AuthenticationResponseJSON)."""
+
+    email: Email | None = None
+    code: str | None = Field(default=None, pattern=r"^[0-9]{6}$")
+    passkey: dict[str, Any] | None = None
 
 
 class SignInResult(Schema):

@@ -43,7 +43,8 @@ class Settings(BaseSettings):
     meta_timeout_seconds: float = 30
 
     app_scheme: str = "vitrin"
-    passkey_domain: str | None = None
+    # Passkeys belong to the host of PUBLIC_URL unless this names another origin.
+    passkey_origin: str | None = None
     ios_app_id: str | None = None
     android_package: str | None = None
     android_certificate_fingerprints: list[str] = []

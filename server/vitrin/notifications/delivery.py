@@ -4,9 +4,10 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 
 from vitrin.core.database import db
-from vitrin.core.schemas import Params, Schema
+from vitrin.core.schemas import Params
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.models import Notification, NotificationType
+from vitrin.notifications.schemas import NotificationEvent
 from vitrin.notifications.sockets import emit_to_users
 from vitrin.organizations.models import User
 
@@ -27,13 +28,6 @@ PERFORMANCE_CODES = {
     NotificationCode.CAP_NEARLY_REACHED,
     NotificationCode.LEAD_RECEIVED,
 }
-
-
-class NotificationEvent(Schema):
-    type: NotificationType
-    code: NotificationCode
-    subject_id: UUID
-    params: Params
 
 
 def get_notification_type(code: NotificationCode) -> NotificationType:

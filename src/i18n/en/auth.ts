@@ -11,7 +11,22 @@ export const auth = {
   resendCode: "Send a new code",
   codeResent: "A new code is on its way.",
   changeEmail: "Use another email",
+  or: "or",
+  passkey: {
+    use: "Use a passkey",
+    add: "Add a passkey",
+    added: "Passkey added.",
+    notNow: "Not now",
+    offerTitle: "Sign in faster next time",
+    explanation:
+      "A passkey lets you sign in with your face, fingerprint or screen lock, without waiting for a code.",
+    signInFailed: "No passkey could be used on this phone. Sign in with an emailed code.",
+    registrationFailed:
+      "The passkey was not added. This phone may already have one, or may have no screen lock.",
+  },
   errors: {
+    passkey_invalid: "The passkey could not be verified. Please try again.",
+    passkey_not_found: "This passkey was removed. Sign in with an emailed code.",
     account_not_found: "No account found; contact your headquarters.",
     code_incorrect: "That code is not correct. Check the email and try again.",
     code_expired: "That code is no longer valid. Ask for a new one.",

@@ -13,7 +13,23 @@ export const auth: typeof english = {
   resendCode: "Yeni kod gönder",
   codeResent: "Yeni kod gönderildi.",
   changeEmail: "Başka bir e-posta kullan",
+  or: "veya",
+  passkey: {
+    use: "Geçiş anahtarı kullan",
+    add: "Geçiş anahtarı ekle",
+    added: "Geçiş anahtarı eklendi.",
+    notNow: "Şimdi değil",
+    offerTitle: "Daha hızlı giriş yapın",
+    explanation:
+      "Geçiş anahtarıyla kod beklemeden; yüzünüz, parmak iziniz veya ekran kilidinizle giriş yaparsınız.",
+    signInFailed:
+      "Bu telefonda kullanılabilir bir geçiş anahtarı yok. E-posta koduyla giriş yapın.",
+    registrationFailed:
+      "Geçiş anahtarı eklenemedi. Bu telefonda zaten bir tane olabilir veya ekran kilidi kapalı olabilir.",
+  },
   errors: {
+    passkey_invalid: "Geçiş anahtarı doğrulanamadı. Lütfen tekrar deneyin.",
+    passkey_not_found: "Bu geçiş anahtarı kaldırılmış. E-posta koduyla giriş yapın.",
     account_not_found: "Hesap bulunamadı; genel merkezinizle iletişime geçin.",
     code_incorrect: "Kod hatalı. E-postayı kontrol edip tekrar deneyin.",
     code_expired: "Bu kod artık geçerli değil. Yeni bir kod isteyin.",

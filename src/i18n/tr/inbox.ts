@@ -1,3 +1,88 @@
 import type { inbox as english } from "../en/inbox";
 
-export const inbox: typeof english = { errors: {} };
+export const inbox: typeof english = {
+  title: "Bildirimler",
+  markAllRead: "Tümünü okundu say",
+  unread: "Okunmadı",
+  open: "Aç",
+  and: " ve ",
+  emptyTitle: "Yeni bildirim yok",
+  emptyMessage: "Onaylar, yayın sonuçları ve performans haberleri burada görünür.",
+  chooseNotifications: "Bildirimleri seç",
+  codes: {
+    content_submitted: { title: "{{format}} onayınızı bekliyor", body: "{{title}}" },
+    content_due_soon: {
+      title: "Yayın saati yaklaşıyor: {{format}}",
+      body: "“{{title}}” hâlâ kararınızı bekliyor.",
+    },
+    content_approved: { title: "{{format}} onaylandı", body: "{{title}}" },
+    content_approved_late: {
+      title: "{{format}} geç onaylandı",
+      body: "“{{title}}” hazır. Hemen yayınlayın veya yeni bir saat seçin.",
+    },
+    content_rejected: { title: "{{format}} reddedildi", body: "“{{comment}}”" },
+    content_published: {
+      title: "{{format}} yayınlandı",
+      body: "“{{title}}” artık {{platforms}} üzerinde yayında.",
+    },
+    content_failed: {
+      title: "{{format}} yayınlanamadı",
+      body: "“{{title}}”, {{platforms}} üzerinde yayınlanamadı.",
+    },
+    content_high_reach: {
+      title: "Bir gönderiniz çok ilgi görüyor",
+      body: "“{{title}}” {{reach, amount}} kişiye ulaştı.",
+    },
+    ad_submitted: { title: "Reklam onayınızı bekliyor", body: "{{title}}" },
+    ad_approved: { title: "Reklam onaylandı", body: "{{title}}" },
+    ad_rejected: { title: "Reklam reddedildi", body: "“{{comment}}”" },
+    ad_started: { title: "Reklam yayında", body: "{{title}}" },
+    ad_failed: {
+      title: "Reklam yayınlanamadı",
+      body: "Nedenini görmek için “{{title}}” reklamını açın.",
+    },
+    ad_needs_attention: {
+      title: "Reklamınızı kontrol edin",
+      body: "Ne yapmanız gerektiğini görmek için “{{title}}” reklamını açın.",
+    },
+    ad_paused_by_headquarters: { title: "Genel merkez bir reklamı duraklattı", body: "{{title}}" },
+    ad_half_spent: {
+      title: "Reklam bütçesinin yarısı harcandı",
+      body: "{{title}}: {{spend}} / {{totalBudget}}",
+    },
+    ad_fully_spent: {
+      title: "Reklam bütçesi tükendi",
+      body: "{{title}}: {{spend}} / {{totalBudget}}",
+    },
+    lead_received: { title: "Yeni müşteri adayı", body: "“{{title}}” reklamından geldi." },
+    cap_nearly_reached: {
+      title: "Aylık limit dolmak üzere",
+      body: "Harcanan ve ayrılan: {{committed}} / {{cap}}",
+    },
+    account_expiring: {
+      title: "Meta bağlantısının süresi doluyor",
+      body: "{{dayCount}} gün kaldı. Yayınların aksamaması için yeniden bağlanın.",
+    },
+    reconnect_required: {
+      title: "Hesaplarınızı yeniden bağlayın",
+      body: "O zamana kadar {{platforms}} üzerinde yayın yapılamaz.",
+    },
+    brand_post_offered: {
+      title: "Genel merkezden yeni içerik",
+      body: "“{{title}}” paylaşıma hazır.",
+    },
+    brand_post_scheduled: {
+      title: "Genel merkez bir içerik planladı",
+      body: "“{{title}}” takviminize eklendi.",
+    },
+    brand_post_finished: {
+      title: "Marka içeriği tamamlandı",
+      body: "“{{title}}”: {{publishedCount, amount}} bayide yayında, {{failedCount, amount}} bayide yayınlanamadı.",
+    },
+    publishing_suspended: { title: "Yayınlar durduruldu", body: "{{reason}}" },
+    publishing_resumed: {
+      title: "Yayınlar yeniden başladı",
+      body: "Gönderiler ve reklamlar yeniden yayınlanabilir.",
+    },
+  },
+};

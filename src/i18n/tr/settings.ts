@@ -1,3 +1,41 @@
 import type { settings as english } from "../en/settings";
 
-export const settings: typeof english = { errors: {} };
+export const settings: typeof english = {
+  workspace: "Yönetim",
+  connectAccounts: "Hesapları bağla",
+  drafts: "Taslaklar",
+  submissions: "Onaya gönderdiklerim",
+  brandRules: "Marka kuralları",
+  brandPosts: "Marka içerikleri",
+  budgetCaps: "Bütçe limitleri",
+  suspensions: "Yayınları durdur",
+  admin: "Sistem yönetimi",
+  language: "Dil",
+  notifications: {
+    title: "Bildirimler",
+    approval: "Onaylar",
+    approvalDescription: "Onay talepleri ve kararlar",
+    publishing: "Yayınlar",
+    publishingDescription: "Yayın sonuçları, hesap bağlantıları ve merkez içerikleri",
+    performance: "Performans",
+    performanceDescription: "Erişim, reklam harcaması ve yeni müşteri adayları",
+  },
+  account: "Hesap",
+  passkeys: {
+    title: "Geçiş anahtarları",
+    emptyTitle: "Henüz geçiş anahtarı yok",
+    unsupported: "Bu telefon geçiş anahtarlarını desteklemiyor.",
+    addedAt: "Eklenme: {{date}}",
+    lastUsed: "Son kullanım: {{age}}",
+    remove: "Kaldır",
+    removeLabel: "{{name}} geçiş anahtarını kaldır",
+    removeTitle: "Geçiş anahtarı kaldırılsın mı?",
+    removeMessage: "E-posta koduyla giriş yapmaya devam edebilirsiniz.",
+    removed: "Geçiş anahtarı kaldırıldı.",
+  },
+  signOut: "Çıkış yap",
+  unsyncedTitle: "Taslaklar silinip çıkış yapılsın mı?",
+  unsyncedMessage_one: "{{count}} taslak yalnızca bu telefonda. Çıkış yaparsanız silinir.",
+  unsyncedMessage_other: "{{count}} taslak yalnızca bu telefonda. Çıkış yaparsanız silinir.",
+  version: "Vitrin {{version}}",
+};

@@ -5,9 +5,18 @@ import { serveError, serveNetworkFailure, serveRoute } from "../../../test/serve
 import type { SignInResult } from "../../api/generated";
 import { SignInScreen } from "./SignInScreen";
 
+const passkeyAuthenticator = {
+  isSupported: () => true,
+  createCredential: jest.fn(),
+  getAssertion: jest.fn(),
+};
+
 function requestCode(email: string) {
   const tokenStorage = { readToken: jest.fn(), writeToken: jest.fn(), deleteToken: jest.fn() };
-  renderScreen(<SignInScreen />, { profile: null, services: { tokenStorage } });
+  renderScreen(<SignInScreen />, {
+    profile: null,
+    services: { tokenStorage, passkeyAuthenticator },
+  });
   fireEvent.changeText(screen.getByLabelText("Work email"), email);
   fireEvent.press(screen.getByRole("button", { name: "Email me a code" }));
   return tokenStorage;

@@ -10,6 +10,7 @@ import { Column } from "../../components/Layout";
 import { colors, spacing } from "../../constants/theme";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";
+import { PasskeySignIn } from "./PasskeySignIn";
 
 // Keeps the button under the focused field above the keyboard.
 const KEYBOARD_CLEARANCE = 110;
@@ -43,7 +44,10 @@ export function SignInScreen(): ReactElement {
         {isCodeSent ? (
           <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
         ) : (
-          <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
+          <Column gap="lg">
+            <EmailForm initialEmail={email} onCodeSent={handleCodeSent} />
+            <PasskeySignIn />
+          </Column>
         )}
         <View style={styles.languages}>
           <LanguageChips

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  useNotificationPreferences,
+  useUpdateNotificationPreference,
+} from "../../api/notifications";
+import { MenuGroup, SwitchRow } from "../../components/Menu";
+import { QueryView } from "../../components/QueryView";
+import { RowSkeleton } from "../../components/Skeleton";
+import { useIsOnline } from "../../stores/connection";
+
+const NOTIFICATION_TYPES = ["approval", "publishing", "performance"] as const;
+
+export function NotificationToggles(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const preferences = useNotificationPreferences();
+  const update = useUpdateNotificationPreference();
+  const pendingChange = update.isPending ? update.variables.body : undefined;
+
+  return (
+    <QueryView query={preferences} skeleton={<RowSkeleton rowCount={2} />}>
+      {(enabledByType) => (
+        <MenuGroup title={t("settings.notifications.title")}>
+          {NOTIFICATION_TYPES.map((type) => (
+            <SwitchRow
+              key={type}
+              label={t(`settings.notifications.${type}`)}
+              description={t(`settings.notifications.${type}Description`)}
+              value={pendingChange?.type === type ? pendingChange.enabled : enabledByType[type]}
+              disabled={!isOnline}
+              onChange={(enabled) => update.mutate({ body: { type, enabled } })}
+            />
+          ))}
+        </MenuGroup>
+      )}
+    </QueryView>
+  );
+}
