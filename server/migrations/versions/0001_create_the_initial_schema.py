@@ -330,6 +330,7 @@ def upgrade() -> None:
         sa.Column("reviewer_id", sa.Uuid(), nullable=True),
         sa.Column("comment", sa.Text(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reminded", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(["dealer_id"], ["dealers.id"], name=op.f("fk_approvals_dealer_id")),
         sa.ForeignKeyConstraint(
             ["reviewer_id"],
@@ -340,6 +341,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_approvals")),
     )
     op.create_index(op.f("ix_approvals_dealer_id"), "approvals", ["dealer_id"], unique=False)
+    op.create_index(
+        op.f("ix_approvals_decided_at_id"), "approvals", ["decided_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_approvals_queue",
+        "approvals",
+        ["due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("decision = 'pending'"),
+    )
     op.create_index(op.f("ix_approvals_subject_id"), "approvals", ["subject_id"], unique=False)
     op.create_index(
         "uq_approvals_pending_subject",
@@ -732,9 +743,18 @@ def upgrade() -> None:
         op.f("ix_content_items_brand_post_id"), "content_items", ["brand_post_id"], unique=False
     )
     op.create_index(
+        op.f("ix_content_items_created_at_id"), "content_items", ["created_at", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_content_items_dealer_id_scheduled_at"),
         "content_items",
         ["dealer_id", "scheduled_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_content_items_dealer_id_state_created_at"),
+        "content_items",
+        ["dealer_id", "state", "created_at"],
         unique=False,
     )
     op.create_index(
@@ -1243,7 +1263,9 @@ def downgrade() -> None:
         table_name="content_items",
         postgresql_where=sa.text("state = 'scheduled'"),
     )
+    op.drop_index(op.f("ix_content_items_dealer_id_state_created_at"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_dealer_id_scheduled_at"), table_name="content_items")
+    op.drop_index(op.f("ix_content_items_created_at_id"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_brand_post_id"), table_name="content_items")
     op.drop_table("content_items")
     op.drop_index(op.f("ix_brand_post_media_media_id"), table_name="brand_post_media")
@@ -1283,6 +1305,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("decision = 'pending'"),
     )
     op.drop_index(op.f("ix_approvals_subject_id"), table_name="approvals")
+    op.drop_index(
+        "ix_approvals_queue",
+        table_name="approvals",
+        postgresql_where=sa.text("decision = 'pending'"),
+    )
+    op.drop_index(op.f("ix_approvals_decided_at_id"), table_name="approvals")
     op.drop_index(op.f("ix_approvals_dealer_id"), table_name="approvals")
     op.drop_table("approvals")
     op.drop_table("account_pulls")

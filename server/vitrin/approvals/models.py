@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.core.database import Entity
@@ -29,6 +29,8 @@ class Approval(Entity):
             unique=True,
             postgresql_where=text("decision = 'pending'"),
         ),
+        Index("ix_approvals_queue", "due_at", "id", postgresql_where=text("decision = 'pending'")),
+        Index(None, "decided_at", "id"),
     )
 
     dealer_id: Mapped[UUID] = mapped_column(ForeignKey("dealers.id"), index=True)
@@ -40,6 +42,7 @@ class Approval(Entity):
     reviewer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     comment: Mapped[str | None]
     decided_at: Mapped[datetime | None]
+    is_reminded: Mapped[bool] = mapped_column(server_default=false())
 
     dealer: Mapped[Dealer] = relationship()
     reviewer: Mapped[User | None] = relationship()

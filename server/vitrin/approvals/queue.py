@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from vitrin.approvals.models import Approval, ApprovalSubjectType, Decision
 from vitrin.core.database import db
@@ -26,4 +26,13 @@ def cancel_approval(subject_id: UUID) -> None:
         delete(Approval).where(
             Approval.subject_id == subject_id, Approval.decision == Decision.PENDING
         )
+    )
+
+
+def move_approval(subject_id: UUID, due_at: datetime) -> None:
+    """Change the due time in place, so that a reviewer who saw the old version gets a conflict."""
+    db.session.execute(
+        update(Approval)
+        .where(Approval.subject_id == subject_id, Approval.decision == Decision.PENDING)
+        .values(due_at=due_at, is_reminded=Approval.is_reminded & (Approval.due_at == due_at))
     )

@@ -68,6 +68,8 @@ class ContentItem(Entity):
     __tablename__ = "content_items"
     __table_args__ = (
         Index(None, "dealer_id", "scheduled_at"),
+        Index(None, "dealer_id", "state", "created_at"),
+        Index(None, "created_at", "id"),
         Index("ix_content_items_due", "scheduled_at", postgresql_where=text("state = 'scheduled'")),
     )
 
