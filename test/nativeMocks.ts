@@ -18,3 +18,9 @@ jest.mock("@react-native-community/netinfo", () =>
 
 // Nothing has a size without a layout engine, and FlashList renders no row into zero height.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+
+// expo-video extends a native class on import and supplies no mock.
+jest.mock("expo-video", () => ({
+  useVideoPlayer: () => ({ play: jest.fn() }),
+  VideoView: require("react-native").View,
+}));
