@@ -860,10 +860,8 @@ def upgrade() -> None:
         sa.Column("launched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_syncing", sa.Boolean(), nullable=False),
         sa.Column("is_sync_requested", sa.Boolean(), nullable=False),
-        sa.Column("lease_id", sa.Uuid(), nullable=True),
-        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sync_failure_count", sa.Integer(), nullable=False),
         sa.Column(
             "sync_error_code",
@@ -894,6 +892,8 @@ def upgrade() -> None:
         sa.Column("clicks", sa.Integer(), nullable=True),
         sa.Column("lead_count", sa.Integer(), nullable=False),
         sa.Column("results_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_ad_campaigns_author_id"), ondelete="SET NULL"
         ),
@@ -920,7 +920,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ad_campaigns_media_id"), "ad_campaigns", ["media_id"], unique=False)
     op.create_index(
-        op.f("ix_ad_campaigns_next_sync_at"), "ad_campaigns", ["next_sync_at"], unique=False
+        op.f("ix_ad_campaigns_next_attempt_at"), "ad_campaigns", ["next_attempt_at"], unique=False
     )
     op.create_index(
         "ix_ad_campaigns_unsettled",
@@ -1194,6 +1194,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "leads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.Column("ad_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("contacted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ad_campaigns.id"], name=op.f("fk_leads_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["dealer_id"], ["dealers.id"], name=op.f("fk_leads_dealer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+        sa.UniqueConstraint("ad_id", "external_id", name=op.f("uq_leads_ad_id_external_id")),
+    )
+    op.create_index(op.f("ix_leads_dealer_id"), "leads", ["dealer_id"], unique=False)
+    op.create_index(op.f("ix_leads_submitted_at"), "leads", ["submitted_at"], unique=False)
+    op.create_table(
         "post_pulls",
         sa.Column("publication_id", sa.Uuid(), nullable=False),
         sa.Column("social_account_id", sa.Uuid(), nullable=False),
@@ -1232,6 +1253,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_pull_at IS NOT NULL"),
     )
     op.drop_table("post_pulls")
+    op.drop_index(op.f("ix_leads_submitted_at"), table_name="leads")
+    op.drop_index(op.f("ix_leads_dealer_id"), table_name="leads")
+    op.drop_table("leads")
     op.drop_index(op.f("ix_ad_monthly_spend_dealer_id_month"), table_name="ad_monthly_spend")
     op.drop_table("ad_monthly_spend")
     op.drop_index(op.f("ix_publications_next_attempt_at"), table_name="publications")
@@ -1252,7 +1276,7 @@ def downgrade() -> None:
         table_name="ad_campaigns",
         postgresql_where=sa.text("settled_at IS NULL"),
     )
-    op.drop_index(op.f("ix_ad_campaigns_next_sync_at"), table_name="ad_campaigns")
+    op.drop_index(op.f("ix_ad_campaigns_next_attempt_at"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_media_id"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_dealer_id_created_at"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_content_item_id"), table_name="ad_campaigns")

@@ -2,10 +2,11 @@
 
 from sqlalchemy import ColumnElement, exists, select
 
+from vitrin.ads.budget import calculate_total_budget
 from vitrin.ads.models import OPEN_STATES, AdCampaign, AdPauseReason, AdProblemCode, AdState
 from vitrin.approvals.queue import cancel_approval
 from vitrin.content.summaries import extract_title
-from vitrin.core.clock import get_current_time
+from vitrin.core.clock import get_current_time, get_local_date
 from vitrin.core.database import db
 from vitrin.core.errors import ConflictError
 from vitrin.core.jobs import enqueue_after_commit
@@ -37,9 +38,11 @@ def require_state(ad: AdCampaign, *states: AdState) -> None:
 
 
 def request_sync(ad: AdCampaign) -> None:
-    ad.next_sync_at = get_current_time()
-    ad.is_sync_requested = True
-    enqueue_after_commit(SYNC_TASK, ad.id)
+    if ad.is_syncing:
+        ad.is_sync_requested = True
+    else:
+        ad.next_attempt_at = get_current_time()
+        enqueue_after_commit(SYNC_TASK, ad.id)
 
 
 def record_change(ad: AdCampaign) -> None:
@@ -63,6 +66,14 @@ def set_problem(ad: AdCampaign, code: AdProblemCode | None, message: str | None 
 def clear_budget_request(ad: AdCampaign) -> None:
     ad.requested_daily_budget = None
     ad.requested_total_budget = None
+
+
+def drop_elapsed_days(ad: AdCampaign) -> None:
+    """An ad that starts late keeps its daily budget, so its total shrinks."""
+    today = get_local_date(ad.dealer.timezone)
+    if ad.start_date < today <= ad.end_date:
+        ad.start_date = today
+        ad.total_budget = calculate_total_budget(ad.daily_budget, today, ad.end_date)
 
 
 def close_ad(

@@ -7,7 +7,8 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.content.models import ContentItem
-from vitrin.core.database import Base, Entity
+from vitrin.core.database import Base
+from vitrin.core.leases import LeasedEntity
 from vitrin.media.models import Media
 from vitrin.organizations.models import Dealer
 
@@ -56,7 +57,7 @@ class AdProblemCode(StrEnum):
     META_UNAVAILABLE = "meta_unavailable"
 
 
-class AdCampaign(Entity):
+class AdCampaign(LeasedEntity):
     """`state` and `total_budget` are the desired state, to which the worker converges Meta."""
 
     __tablename__ = "ad_campaigns"
@@ -116,10 +117,10 @@ class AdCampaign(Entity):
     # When the final spend was known and the unspent budget was released.
     settled_at: Mapped[datetime | None]
 
-    next_sync_at: Mapped[datetime | None] = mapped_column(index=True)
+    # While a worker holds the lease, a change waits in `is_sync_requested`, so that two writes
+    # to one campaign are never in flight together.
+    is_syncing: Mapped[bool] = mapped_column(default=False)
     is_sync_requested: Mapped[bool] = mapped_column(default=False)
-    lease_id: Mapped[UUID | None]
-    lease_expires_at: Mapped[datetime | None]
     sync_failure_count: Mapped[int] = mapped_column(default=0)
     sync_error_code: Mapped[AdProblemCode | None]
     sync_error_message: Mapped[str | None]
