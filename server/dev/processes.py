@@ -106,6 +106,8 @@ class ProcessGroup:
                 *GUNICORN,
                 f"--bind={host}:{port}",
                 "--threads=256",
+                # Meta's upload host takes a header named file_url.
+                "--header-map=dangerous",
                 "dev.stand_ins:create_stand_ins()",
             ]
         )

@@ -1128,7 +1128,9 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("failure_message", sa.Text(), nullable=True),
-        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "due_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
         sa.Column("external_account_id", sa.Text(), nullable=True),
         sa.Column(
             "upload", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False
@@ -1148,6 +1150,25 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("error_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_error_message", sa.Text(), nullable=True),
+        sa.Column(
+            "wait_reason",
+            sa.Enum(
+                "meta_refused",
+                "meta_unavailable",
+                "could_not_confirm",
+                "banned_words",
+                "account_not_connected",
+                "suspended",
+                "rate_limited",
+                "processing_timeout",
+                "overdue",
+                name="failurecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(

@@ -67,6 +67,9 @@ def register_task(
     return register
 
 
-def enqueue_after_commit(name: str, *args: object, queue: Queue = Queue.BACKGROUND) -> None:
+def enqueue_after_commit(
+    name: str, *args: object, queue: Queue = Queue.BACKGROUND, expiry: timedelta | None = None
+) -> None:
     """Send the task `name` after the commit. Celery's JSON preserves UUID, date and Decimal."""
-    run_after_commit(lambda: celery.send_task(name, args=args, queue=queue.value))
+    expires = expiry.total_seconds() if expiry else None
+    run_after_commit(lambda: celery.send_task(name, args=args, queue=queue.value, expires=expires))

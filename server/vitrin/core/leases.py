@@ -53,7 +53,7 @@ def claim_due_records(
     return list(db.session.scalars(statement))
 
 
-def update_leased_record(record: LeasedEntity, lease_number: int, **values: object) -> None:
+def update_leased_record(record: LeasedEntity, lease_number: int, /, **values: object) -> None:
     """Write `values` and lock the row until the commit, or raise LeaseLostError."""
     model = type(record)
     updated_id = db.session.scalar(

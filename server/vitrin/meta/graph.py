@@ -63,6 +63,7 @@ class GraphClient:
         path: str,
         parameters: Mapping[str, object],
         headers: Mapping[str, str] | None = None,
+        files: Mapping[str, bytes] | None = None,
     ) -> Any:
         fields = encode_parameters(parameters)
         request_headers = dict(headers or {})
@@ -73,7 +74,7 @@ class GraphClient:
             fields["appsecret_proof"] = proof.hexdigest()
         url = f"{self.settings.meta_graph_url}/{self.settings.meta_api_version}/{path}"
         if method == "POST":
-            return self.send(method, url, request_headers, data=fields)
+            return self.send(method, url, request_headers, data=fields, files=files)
         return self.send(method, url, request_headers, params=fields)
 
     def send(self, method: str, url: str, headers: Mapping[str, str], **options: Any) -> Any:

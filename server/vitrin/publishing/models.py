@@ -3,10 +3,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.content.models import ContentItem
+from vitrin.core.clock import get_current_time
 from vitrin.core.leases import LeasedEntity
 from vitrin.publishing.failures import FailureCode
 from vitrin.social_accounts.models import Platform
@@ -49,7 +50,7 @@ class Publication(LeasedEntity):
     failure_message: Mapped[str | None]
 
     # The scheduled time, or the time of the last Retry.
-    due_at: Mapped[datetime | None]
+    due_at: Mapped[datetime] = mapped_column(default=get_current_time, server_default=func.now())
     # The Page or Instagram account that holds the upload.
     external_account_id: Mapped[str | None] = mapped_column(index=True)
     # A serialized meta.publishing.Upload.
@@ -60,5 +61,8 @@ class Publication(LeasedEntity):
         server_default=ResendPolicy.IF_NOT_PUBLISHED.value, default=ResendPolicy.IF_NOT_PUBLISHED
     )
     error_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    last_error_message: Mapped[str | None]
+    # Why the last attempt was postponed.
+    wait_reason: Mapped[FailureCode | None]
 
     content_item: Mapped[ContentItem] = relationship(back_populates="publications")
