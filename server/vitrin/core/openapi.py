@@ -27,7 +27,9 @@ class InputOmittingAdapter(PydanticModelAdapter):
 
 
 def convert_to_field_error(details: ErrorDetails) -> FieldError:
-    code, limit_key = FIELD_ERROR_BY_TYPE.get(details["type"], ("invalid", None))
+    # A validator names its own code by raising PydanticCustomError("invalid_<subject>", ...).
+    default_code = details["type"] if details["type"].startswith("invalid_") else "invalid"
+    code, limit_key = FIELD_ERROR_BY_TYPE.get(details["type"], (default_code, None))
     field = ".".join(str(part) for part in details["loc"])
     if limit_key is None:
         return FieldError(field=field, code=code)

@@ -8,12 +8,14 @@ from pydantic import (
     ConfigDict,
     EmailStr,
     Field,
+    InstanceOf,
     NaiveDatetime,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from werkzeug.datastructures import FileStorage
 
 from vitrin.core.clock import to_local_time
 
@@ -39,6 +41,9 @@ Money = Annotated[
 MoneyInput = Annotated[Money, Field(ge=0, max_digits=11, decimal_places=2)]
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+UploadedFile = Annotated[
+    InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})
+]
 LocalTime = Annotated[
     NaiveDatetime, WithJsonSchema({"type": "string", "examples": ["2027-03-29T09:00:00"]})
 ]

@@ -11,6 +11,12 @@ def fold_text(text: str) -> str:
     return text.strip().translate(PLAIN_LETTER_TABLE).lower()
 
 
-def build_search_condition(column: SQLColumnExpression[str], term: str) -> ColumnElement[bool]:
-    folded_column = func.lower(func.translate(column, ACCENTED_LETTERS, PLAIN_LETTERS))
-    return folded_column.contains(fold_text(term), autoescape=True)
+def build_folded_text(column: SQLColumnExpression[str | None]) -> ColumnElement[str]:
+    """`fold_text` in SQL."""
+    return func.lower(func.translate(column, ACCENTED_LETTERS, PLAIN_LETTERS))
+
+
+def build_search_condition(
+    column: SQLColumnExpression[str | None], term: str
+) -> ColumnElement[bool]:
+    return build_folded_text(column).contains(fold_text(term), autoescape=True)

@@ -1,10 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import InstanceOf, WithJsonSchema
-from werkzeug.datastructures import FileStorage
-
-from vitrin.core.schemas import Schema
+from vitrin.core.schemas import Schema, UploadedFile
 from vitrin.media.images import AspectRatio
 from vitrin.media.models import Media, MediaKind
 from vitrin.media.storage import build_media_url, build_thumbnail_url
@@ -12,7 +8,7 @@ from vitrin.media.storage import build_media_url, build_thumbnail_url
 
 class MediaUploadForm(Schema):
     id: UUID
-    file: Annotated[InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})]
+    file: UploadedFile
     # Adds white borders to an image until it has this ratio.
     pad_to_ratio: AspectRatio | None = None
 

@@ -1,15 +1,14 @@
 from dataclasses import asdict
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from threading import BoundedSemaphore
 from typing import IO
 from uuid import UUID
 
-from gevent.threadpool import ThreadPoolExecutor
 from sqlalchemy.dialects.postgresql import insert
 
 from vitrin.core.database import db
 from vitrin.core.errors import ForbiddenError
+from vitrin.core.threads import run_in_thread
 from vitrin.media.images import AspectRatio, convert_image
 from vitrin.media.measurements import Measurements
 from vitrin.media.models import Media
@@ -18,8 +17,6 @@ from vitrin.media.videos import convert_video, is_video_file
 from vitrin.organizations.models import User
 
 MAX_FILE_BYTES = 100 * 1024 * 1024
-# Bounds the memory that decoded images take in one process.
-conversion_slots = BoundedSemaphore(2)
 
 
 def store_upload(
@@ -33,7 +30,7 @@ def store_upload(
         staging_directory = get_staging_directory()
         staging_directory.mkdir(parents=True, exist_ok=True)
         with TemporaryDirectory(dir=staging_directory) as directory:
-            measurements = convert_in_thread(source, Path(directory), pad_to_ratio)
+            measurements = run_in_thread(convert_file, source, Path(directory), pad_to_ratio)
             if insert_media(user, media_id, measurements):
                 move_files(Path(directory), get_media_directory(media_id))
         media = db.session.get_one(Media, media_id)
@@ -42,17 +39,12 @@ def store_upload(
     return media
 
 
-def convert_in_thread(
+def convert_file(
     source: IO[bytes], output_directory: Path, pad_to_ratio: AspectRatio | None
 ) -> Measurements:
-    """Use a native thread, because CPU-bound work would block gevent's event loop."""
-    with conversion_slots, ThreadPoolExecutor(1) as executor:
-        if is_video_file(source):
-            future = executor.submit(convert_video, source, output_directory)
-        else:
-            future = executor.submit(convert_image, source, output_directory, pad_to_ratio)
-        measurements: Measurements = future.result()
-    return measurements
+    if is_video_file(source):
+        return convert_video(source, output_directory)
+    return convert_image(source, output_directory, pad_to_ratio)
 
 
 def insert_media(user: User, media_id: UUID, measurements: Measurements) -> bool:

@@ -43,6 +43,8 @@ class Region(Entity):
 
     organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
     name: Mapped[str] = mapped_column(TurkishText)
+    # A deleted region that archived dealers refer to. It appears only in past reports.
+    archived_at: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(default=1)
 
     organization: Mapped[Organization] = relationship()

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from vitrin.core.database import db
 from vitrin.core.pagination import PageQuery, paginate
@@ -17,12 +17,14 @@ class DealerSearchQuery(ScopeQuery, PageQuery):
     search: str = ""
 
 
+def select_current_regions(user: User) -> Select[Region]:
+    return select(Region).where(build_region_scope(user), Region.archived_at.is_(None))
+
+
 def build_profile(user: User) -> Profile:
     profile = Profile.model_validate(user)
     # An admin has no assigned regions and oversees all of them.
-    regions = db.session.scalars(
-        select(Region).where(build_region_scope(user)).order_by(Region.name)
-    )
+    regions = db.session.scalars(select_current_regions(user).order_by(Region.name))
     profile.regions = [RegionSummary.model_validate(region) for region in regions]
     return profile
 
