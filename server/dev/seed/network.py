@@ -18,6 +18,7 @@ from vitrin.core.schemas import Schema
 from vitrin.core.search import fold_text
 from vitrin.organizations.models import Dealer, Language, Organization, Region, Role, Sector, User
 from vitrin.social_accounts.models import AccountStatus, MetaConnection, Platform, SocialAccount
+from vitrin.social_accounts.token_checks import TOKEN_CHECK_INTERVAL
 
 REGION_NAMES = ("Marmara", "Ege", "İç Anadolu")
 USER_NAMES = (
@@ -92,6 +93,7 @@ def build_meta_connection(dealer: Dealer) -> MetaConnection:
         ad_account_id=get_ad_account_id(dealer),
         ad_account_name=dealer.name,
         ad_account_timezone=dealer.timezone,
+        next_attempt_at=get_current_time() + TOKEN_CHECK_INTERVAL,
     )
 
 

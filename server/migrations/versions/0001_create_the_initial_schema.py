@@ -154,7 +154,8 @@ def upgrade() -> None:
         sa.Column("ad_account_timezone", sa.Text(), nullable=True),
         sa.Column("missing_permissions", sa.ARRAY(sa.String()), nullable=False),
         sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["dealer_id"],
             ["dealers.id"],
@@ -168,9 +169,9 @@ def upgrade() -> None:
         op.f("ix_meta_connections_meta_user_id"), "meta_connections", ["meta_user_id"], unique=False
     )
     op.create_index(
-        op.f("ix_meta_connections_next_check_at"),
+        op.f("ix_meta_connections_next_attempt_at"),
         "meta_connections",
-        ["next_check_at"],
+        ["next_attempt_at"],
         unique=False,
     )
     op.create_table(
@@ -489,8 +490,7 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("state", sa.Text(), nullable=True),
         sa.Column("meta_user_id", sa.Text(), nullable=True),
-        sa.Column("user_token", sa.LargeBinary(), nullable=True),
-        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("grant_json", sa.LargeBinary(), nullable=True),
         sa.ForeignKeyConstraint(
             ["dealer_id"], ["dealers.id"], name=op.f("fk_meta_logins_dealer_id"), ondelete="CASCADE"
         ),
@@ -764,6 +764,12 @@ def upgrade() -> None:
         ["scheduled_at"],
         unique=False,
         postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("ix_content_items_published_at_dealer_id"),
+        "content_items",
+        ["published_at", "dealer_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_content_items_scheduled_at"), "content_items", ["scheduled_at"], unique=False
@@ -1304,6 +1310,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ad_campaigns_content_item_id"), table_name="ad_campaigns")
     op.drop_table("ad_campaigns")
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
+    op.drop_index(op.f("ix_content_items_published_at_dealer_id"), table_name="content_items")
     op.drop_index(
         "ix_content_items_due",
         table_name="content_items",
@@ -1368,7 +1375,7 @@ def downgrade() -> None:
     op.drop_table("monthly_rollups")
     op.drop_index(op.f("ix_metric_snapshots_dealer_id_date"), table_name="metric_snapshots")
     op.drop_table("metric_snapshots")
-    op.drop_index(op.f("ix_meta_connections_next_check_at"), table_name="meta_connections")
+    op.drop_index(op.f("ix_meta_connections_next_attempt_at"), table_name="meta_connections")
     op.drop_index(op.f("ix_meta_connections_meta_user_id"), table_name="meta_connections")
     op.drop_table("meta_connections")
     op.drop_index(op.f("ix_media_dealer_id"), table_name="media")

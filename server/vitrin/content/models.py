@@ -68,6 +68,7 @@ class ContentItem(Entity):
     __tablename__ = "content_items"
     __table_args__ = (
         Index(None, "dealer_id", "scheduled_at"),
+        Index(None, "published_at", "dealer_id"),
         Index(None, "dealer_id", "state", "created_at"),
         Index(None, "created_at", "id"),
         Index("ix_content_items_due", "scheduled_at", postgresql_where=text("state = 'scheduled'")),

@@ -1,6 +1,5 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ForeignKey, String, UniqueConstraint
@@ -9,9 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import Entity
 from vitrin.core.encryption import EncryptedText
+from vitrin.core.leases import LeasedEntity
 from vitrin.organizations.models import Dealer
-
-TOKEN_CHECK_INTERVAL = timedelta(hours=6)
 
 
 class Platform(StrEnum):
@@ -42,8 +40,11 @@ class SocialAccount(Entity):
     dealer: Mapped[Dealer] = relationship()
 
 
-class MetaConnection(Entity):
-    """The Facebook user who connected a dealer, and the ad account that they selected."""
+class MetaConnection(LeasedEntity):
+    """The Facebook user who connected a dealer, and the ad account that they selected.
+
+    `next_attempt_at` is the time of the next token check.
+    """
 
     __tablename__ = "meta_connections"
 
@@ -61,10 +62,6 @@ class MetaConnection(Entity):
     ad_account_timezone: Mapped[str | None]
     missing_permissions: Mapped[list[str]] = mapped_column(ARRAY(String), default=list)
     connected_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    # When the token check is due. A claim moves it forward, so it is also the lease.
-    next_check_at: Mapped[datetime] = mapped_column(
-        default=lambda: get_current_time() + TOKEN_CHECK_INTERVAL, index=True
-    )
 
     dealer: Mapped[Dealer] = relationship()
 
@@ -81,6 +78,5 @@ class MetaLogin(Entity):
     state: Mapped[str | None] = mapped_column(unique=True)
     # The remaining columns are set by the code exchange.
     meta_user_id: Mapped[str | None]
-    user_token: Mapped[str | None] = mapped_column(EncryptedText)
-    # A serialized LoginOptions. It contains no token.
-    options: Mapped[dict[str, Any] | None]
+    # A LoginGrant as JSON, which contains the user token and the Page tokens.
+    grant_json: Mapped[str | None] = mapped_column(EncryptedText)

@@ -8,6 +8,12 @@ from vitrin.social_accounts.schemas import AdAccountSummary, DealerAccounts, Soc
 from vitrin.social_accounts.status import build_connection_status, count_days_until
 
 
+def describe_ad_account(connection: MetaConnection) -> AdAccountSummary | None:
+    if connection.ad_account_id is None:
+        return None
+    return AdAccountSummary(id=connection.ad_account_id, name=connection.ad_account_name or "")
+
+
 def build_dealer_accounts(dealer: Dealer) -> DealerAccounts:
     status, connection = db.session.execute(
         select(build_connection_status(), MetaConnection)
@@ -30,8 +36,5 @@ def build_dealer_accounts(dealer: Dealer) -> DealerAccounts:
     overview.unavailable_features = list_unavailable_features(connection.missing_permissions)
     if connection.token_expires_at is not None:
         overview.days_until_expiry = count_days_until(connection.token_expires_at)
-    if connection.ad_account_id is not None:
-        overview.ad_account = AdAccountSummary(
-            id=connection.ad_account_id, name=connection.ad_account_name or ""
-        )
+    overview.ad_account = describe_ad_account(connection)
     return overview

@@ -60,7 +60,6 @@ class PageOption(Schema):
 
 class AdAccountOption(AdAccountSummary):
     currency: str
-    timezone: str
     is_active: bool
 
 
@@ -68,6 +67,8 @@ class LoginOptions(Schema):
     login_id: UUID
     pages: list[PageOption]
     ad_accounts: list[AdAccountOption]
+    # Set while ads are open: the selection must keep this ad account.
+    required_ad_account: AdAccountSummary | None
     unavailable_features: list[MetaFeature]
 
 

@@ -1,0 +1,18 @@
+import requests
+
+from dev.seed.network import SeededNetwork, get_account_number
+from vitrin.core.settings import get_settings
+
+
+def seed_step(network: SeededNetwork) -> None:
+    """Make the fake login page offer a dealer's seeded accounts for that dealer's name."""
+    businesses = [
+        {
+            "kind": "business",
+            "parent_id": dealer.name,
+            "fields": {"account_number": get_account_number(dealer)},
+        }
+        for dealer in network.dealers
+    ]
+    url = f"{get_settings().meta_graph_url}/control/objects"
+    requests.post(url, json=businesses, timeout=10).raise_for_status()
