@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager, timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { i18n } from "../src/i18n";
 import { useConnectionStore } from "../src/stores/connection";
 import { useFeedbackStore } from "../src/stores/feedback";
@@ -9,6 +9,8 @@ import { useSessionStore } from "../src/stores/session";
 import { server } from "./server";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Cache expiry timers last for days and must not keep the test process alive.
 timeoutManager.setTimeoutProvider({

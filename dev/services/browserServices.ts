@@ -27,7 +27,11 @@ export function createBrowserServices(apiUrl: string): AppServices {
     tokenStorage: {
       readToken: async () => localStorage.getItem(TOKEN_KEY),
       writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+      deleteToken: async () => {
+        localStorage.removeItem(TOKEN_KEY);
+        // The address bar would reopen the previous user's screen after the next sign-in.
+        history.replaceState(null, "", "/");
+      },
     },
   };
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
+import { Linking } from "react-native";
 import { Portal } from "react-native-paper";
 import { navigationTheme } from "../constants/theme";
 import { accountScreens } from "../screens/accounts/routes";
@@ -35,8 +36,18 @@ const screens = Object.entries({
   ...suspensionScreens,
 });
 
+let isLaunchUrlConsumed = false;
+
+/** The URL that launched the app opens once, and not again for the next user who signs in. */
+async function consumeLaunchUrl(): Promise<string | null> {
+  const url = isLaunchUrlConsumed ? null : await Linking.getInitialURL();
+  isLaunchUrlConsumed = true;
+  return url;
+}
+
 const linking: LinkingOptions<StackRoutes> = {
   prefixes: ["vitrin://"],
+  getInitialURL: consumeLaunchUrl,
   config: {
     initialRouteName: "Tabs",
     screens: Object.fromEntries(

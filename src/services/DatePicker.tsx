@@ -1,5 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import type { ReactElement } from "react";
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { colors } from "../constants/theme";
 
@@ -29,6 +29,18 @@ function formatValue(mode: DatePickerProps["mode"], date: Date): string {
 export function NativeDatePicker(props: DatePickerProps): ReactElement {
   const { mode, value, minimumDate, maximumDate } = props;
   const inlineDisplay = mode === "date" ? "inline" : "spinner";
+
+  // Android reopens its dialog, and loses the selection, whenever a callback changes identity.
+  const latestProps = useRef(props);
+  useLayoutEffect(() => {
+    latestProps.current = props;
+  });
+  const handleChange = useCallback(
+    (_event: unknown, date: Date) => latestProps.current.onChange(formatValue(mode, date)),
+    [mode],
+  );
+  const handleDismiss = useCallback(() => latestProps.current.onDismiss(), []);
+
   return (
     <DateTimePicker
       mode={mode}
@@ -40,8 +52,8 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
       is24Hour
       locale={props.language === "tr" ? "tr-TR" : "en-GB"}
       accentColor={colors.primary}
-      onValueChange={(_event, date) => props.onChange(formatValue(mode, date))}
-      onDismiss={props.onDismiss}
+      onValueChange={handleChange}
+      onDismiss={handleDismiss}
     />
   );
 }
