@@ -107,6 +107,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_daily_rollups_date"), "daily_rollups", ["date"], unique=False)
     op.create_table(
+        "dealer_removals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dealer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dealer_id"],
+            ["dealers.id"],
+            name=op.f("fk_dealer_removals_dealer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dealer_removals")),
+        sa.UniqueConstraint("dealer_id", name=op.f("uq_dealer_removals_dealer_id")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -480,6 +494,29 @@ def upgrade() -> None:
         ["ends_at"],
         unique=False,
         postgresql_where=sa.text("summarized_at IS NULL"),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "sent", "failed", name="invitationstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invitations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_invitations_user_id")),
+    )
+    op.create_index(
+        op.f("ix_invitations_next_attempt_at"), "invitations", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "meta_logins",
@@ -1338,6 +1375,8 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_meta_logins_user_id"), table_name="meta_logins")
     op.drop_table("meta_logins")
+    op.drop_index(op.f("ix_invitations_next_attempt_at"), table_name="invitations")
+    op.drop_table("invitations")
     op.drop_index(
         "ix_brand_posts_unsummarized",
         table_name="brand_posts",
@@ -1380,6 +1419,7 @@ def downgrade() -> None:
     op.drop_table("meta_connections")
     op.drop_index(op.f("ix_media_dealer_id"), table_name="media")
     op.drop_table("media")
+    op.drop_table("dealer_removals")
     op.drop_index(op.f("ix_daily_rollups_date"), table_name="daily_rollups")
     op.drop_table("daily_rollups")
     op.drop_index(op.f("ix_dealers_region_id"), table_name="dealers")

@@ -148,7 +148,7 @@ def withdraw_content(user: User, content_id: UUID, version: int) -> ContentItem:
     return item
 
 
-def withdraw_dealer_content(dealer: Dealer, actor: User) -> None:
+def withdraw_dealer_content(dealer: Dealer, actor: User | None) -> None:
     """Return every pending, approved and scheduled item of `dealer` to draft."""
     items = db.session.scalars(
         select(ContentItem)

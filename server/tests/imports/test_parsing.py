@@ -1,0 +1,168 @@
+import io
+import tracemalloc
+import zipfile
+from datetime import datetime
+from decimal import Decimal
+
+import pytest
+
+from tests.factories.imports import HEADER, ROW, build_csv, build_workbook
+from vitrin.imports.errors import UnreadableFileError
+from vitrin.imports.parsing import parse_file
+
+EXPECTED_VALUES = {
+    "dealer": "Bornova Oto",
+    "region": "Ege",
+    "latitude": 38.46,
+    "longitude": 27.21,
+    "monthly_ad_cap": Decimal(5000),
+    "user_name": "Elif Şahin",
+    "email": "elif@example.com",
+}
+TURKISH_CSV = (
+    "\ufeff2027 Bayi Listesi;;;;;;\r\n;;;;;;\r\n"
+    "E-POSTA;BAYİ ADI;bölge;Enlem;Boylam;Aylık Limit (TL);Ad Soyad\r\n;;;;;;\r\n"
+    "Elif@Example.com; Bornova\u00a0 Oto\u200b;Ege;38,46;27,21;5.000,00 ₺;Elif S\u0327ahin\r\n"
+)
+
+
+def get_refusal_code(content):
+    with pytest.raises(UnreadableFileError) as refusal:
+        parse_file(content, "TRY")
+    return refusal.value.response.field_errors[0].code
+
+
+def replace_part(content, name, xml):
+    output = io.BytesIO()
+    with (
+        zipfile.ZipFile(io.BytesIO(content)) as source,
+        zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as target,
+    ):
+        for part_name in source.namelist():
+            target.writestr(part_name, xml if part_name == name else source.read(part_name))
+    return output.getvalue()
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(TURKISH_CSV.encode(), id="Turkish Excel"),
+        pytest.param(build_csv(HEADER, ROW, delimiter=","), id="commas"),
+        pytest.param(build_csv(HEADER, ROW, delimiter="\t"), id="tabs"),
+        pytest.param(build_csv(["sep=;"], HEADER, ROW), id="separator line"),
+        pytest.param(build_workbook(["Dealers"], [], HEADER, [], ROW), id="workbook title"),
+        pytest.param(build_workbook([None, *HEADER], [None, *ROW]), id="empty first column"),
+        pytest.param(build_workbook(["Notes"], other_sheet_rows=[HEADER, ROW]), id="cover sheet"),
+    ],
+)
+def test_file_is_read_as_excel_saves_it(content):
+    parsed_file = parse_file(content, "TRY")
+
+    assert (parsed_file.errors, [row.values for row in parsed_file.rows]) == ([], [EXPECTED_VALUES])
+
+
+def test_error_names_excels_row_and_column():
+    content = TURKISH_CSV.replace("5.000,00 ₺", "5.000").encode()
+
+    [error] = parse_file(content, "TRY").errors
+
+    assert (error.row, error.column_letter, error.column_title, error.value, error.code) == (
+        5,
+        "F",
+        "Aylık Limit (TL)",
+        "5.000",
+        "import_ambiguous_number",
+    )
+
+
+@pytest.mark.parametrize(
+    ("title", "cell", "expected"),
+    [
+        ("Onay gerekli", "HAYIR", False),
+        ("Requires approval", True, True),
+        ("Sektör", "Perakende", "retail"),
+        ("Dil", "İngilizce", "en"),
+        ("Saat dilimi", "Europe/İstanbul", "Europe/Istanbul"),
+        ("Telefon", 2165550101, "2165550101"),
+        ("Limit", 1100.0000000000002, Decimal(1100)),
+    ],
+)
+def test_cell_is_converted(title, cell, expected):
+    [row] = parse_file(build_workbook(["Bayi", title], ["Oto", cell]), "TRY").rows
+
+    assert list(row.values.values()) == ["Oto", expected]
+
+
+@pytest.mark.parametrize(
+    ("title", "cell", "code"),
+    [
+        ("Boylam", datetime(2027, 3, 29), "import_date_cell"),  # noqa: DTZ001
+        ("Enlem", 40990, "too_large"),
+        ("Enlem", "40.990.123", "invalid_coordinate"),
+        ("Bölge", "#YOK", "import_formula_error"),
+        ("Limit", 1.234, "invalid_amount"),
+        ("Limit", -5, "too_small"),
+        ("Telefon", "9,05321E+11", "invalid_phone"),
+        ("E-posta", "a@example.com, b@example.com", "invalid_email"),
+        ("Onay", "belki", "import_invalid_approval"),
+        ("Şehir", "a" * 121, "too_long"),
+    ],
+)
+def test_invalid_cell_is_reported(title, cell, code):
+    [error] = parse_file(build_workbook(["Bayi", title], ["Oto", cell]), "TRY").errors
+
+    assert error.code == code
+
+
+def test_unquoted_decimal_comma_is_not_read_as_two_cells():
+    [error] = parse_file(b"Dealer,Latitude,Longitude\nOto,40,99,29,03", "TRY").errors
+
+    assert (error.row, error.code) == (2, "import_extra_cells")
+
+
+def test_cap_in_another_currency_is_an_ignored_column():
+    parsed_file = parse_file(build_csv(["Bayi", "İl", "Limit (USD)"], ["Oto", "Van", 5]), "TRY")
+
+    assert parsed_file.list_ignored_titles() == ["Limit (USD)"]
+
+
+@pytest.mark.parametrize(
+    ("content", "code"),
+    [
+        ("Bayi;Bölge\nŞişli Oto;Marmara".encode("cp1254"), "import_not_utf8"),
+        ("Dealer;Region\nOto;Ege".encode("utf-16"), "import_not_utf8"),
+        ("Dealer;Region\nOto;Ege".encode("utf-16-le"), "import_not_utf8"),
+        (b"", "import_header_missing"),
+        (build_csv(ROW), "import_header_missing"),
+        (build_csv(HEADER), "import_no_rows"),
+        (build_csv([*HEADER, "Bayi"], ROW), "import_duplicate_column"),
+        (build_csv(HEADER, ['"Oto', *ROW[1:]], ROW), "import_unclosed_quote"),
+        (build_csv(HEADER, *[ROW] * 10_001), "import_too_many_rows"),
+        (build_workbook(HEADER, ROW, other_sheet_rows=[HEADER, ROW]), "import_multiple_sheets"),
+        (build_workbook(HEADER, ROW)[:900], "import_unsupported_file"),
+        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "import_unsupported_file"),
+    ],
+    ids=lambda value: value if isinstance(value, str) else "",
+)
+def test_unreadable_file_is_refused_with_its_cause(content, code):
+    assert get_refusal_code(content) == code
+
+
+@pytest.mark.parametrize(
+    ("name", "fragment", "count"),
+    [
+        ("xl/worksheets/sheet1.xml", b" ", 60_000_000),
+        ("xl/worksheets/sheet1.xml", b"<c/>", 2_000_000),
+        ("xl/styles.xml", b"<xf/>", 500_000),
+    ],
+)
+def test_expanding_workbook_is_refused_in_bounded_memory(name, fragment, count):
+    content = replace_part(build_workbook(HEADER, ROW), name, b"<a>" + fragment * count + b"</a>")
+    tracemalloc.start()
+
+    code = get_refusal_code(content)
+
+    peak_bytes = tracemalloc.get_traced_memory()[1]
+    tracemalloc.stop()
+    assert code == "import_workbook_too_large"
+    assert peak_bytes < 30_000_000
