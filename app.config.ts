@@ -22,6 +22,13 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    // Cached reports and leads stay on the phone.
+    allowBackup: false,
+    // Libraries add these, and the app does not use them.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+    ],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#CD0100" },
   },
   plugins: [

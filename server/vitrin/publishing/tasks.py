@@ -5,6 +5,7 @@ import structlog
 from vitrin.core.database import db
 from vitrin.core.jobs import Queue, register_task
 from vitrin.core.leases import LeaseLostError, claim_due_records
+from vitrin.health.service import record_dispatch
 from vitrin.publishing.attempt import PublicationAttempt
 from vitrin.publishing.dispatch import PUBLISH_TASK, dispatch_due_content
 from vitrin.publishing.models import Publication
@@ -16,6 +17,7 @@ logger = structlog.get_logger()
 @register_task("publishing.dispatch", interval=timedelta(seconds=1), queue=Queue.DISPATCH)
 def dispatch_content() -> None:
     dispatch_due_content()
+    record_dispatch()
 
 
 @register_task(PUBLISH_TASK)
