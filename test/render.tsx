@@ -12,6 +12,7 @@ import type { AppServices } from "../src/services/AppServices";
 import { useConnectionStore } from "../src/stores/connection";
 import { SessionContext, useSessionStore } from "../src/stores/session";
 import { buildDealerProfile } from "./factories/profiles";
+import { createMediaServices } from "./mediaServices";
 import { API_URL } from "./server";
 
 const Stack = createNativeStackNavigator();
@@ -35,7 +36,7 @@ export function renderScreen(
   configureHttpClient(API_URL, jest.fn());
 
   render(
-    <AppProviders services={{ ...services } as AppServices}>
+    <AppProviders services={{ ...createMediaServices(), ...services } as AppServices}>
       <SessionContext value={session}>
         <QueryClientProvider client={queryClient}>
           <NavigationContainer

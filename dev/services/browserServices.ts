@@ -1,10 +1,13 @@
 import type { AppServices } from "../../src/services/AppServices";
+import { nativeImageEditor } from "../../src/services/imageEditor";
 import { nativePasskeyAuthenticator } from "../../src/services/passkeyAuthenticator";
 import { createSocketPushGateway } from "../../src/services/pushGateway";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { browserDocumentPicker, browserFileStore, browserShareSheet } from "./browserFiles";
 import { BrowserLocationMap } from "./BrowserLocationMap";
+import { browserDraftFileStore, browserMediaPicker, browserVideoCompressor } from "./browserMedia";
 import { BrowserPdfView } from "./BrowserPdfView";
+import { BrowserRichTextInput } from "./BrowserRichTextInput";
 import { createScriptedPushGateway } from "./scriptedPushGateway";
 
 const TOKEN_KEY = "vitrin.token";
@@ -14,16 +17,22 @@ export function createBrowserServices(apiUrl: string): AppServices {
   return {
     DatePicker: BrowserDatePicker,
     documentPicker: browserDocumentPicker,
+    draftFileStore: browserDraftFileStore,
     fileStore: browserFileStore,
+    // expo-image-manipulator runs on a canvas in the browser.
+    imageEditor: nativeImageEditor,
     LocationMap: BrowserLocationMap,
     locationProvider: { getCurrentLocation: async () => ({ status: "found", ...ANKARA }) },
     // The library uses the browser's own WebAuthn API here.
+    mediaPicker: browserMediaPicker,
     passkeyAuthenticator: nativePasskeyAuthenticator,
     PdfView: BrowserPdfView,
     pushGateway: location.search.includes("scripted-push")
       ? createScriptedPushGateway()
       : createSocketPushGateway(apiUrl),
+    RichTextInput: BrowserRichTextInput,
     shareSheet: browserShareSheet,
+    videoCompressor: browserVideoCompressor,
     tokenStorage: {
       readToken: async () => localStorage.getItem(TOKEN_KEY),
       writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

@@ -22,8 +22,9 @@ export function MediaCarousel({ media, aspectRatio, style }: Props): ReactElemen
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const index = Math.min(scrolledIndex, media.length - 1);
+  const [firstFile] = media;
 
-  if (media.length === 0) {
+  if (!firstFile) {
     return null;
   }
 
@@ -52,7 +53,7 @@ export function MediaCarousel({ media, aspectRatio, style }: Props): ReactElemen
       }
       style={[
         styles.frame,
-        { aspectRatio: aspectRatio ?? media[0].width / media[0].height },
+        { aspectRatio: aspectRatio ?? firstFile.width / firstFile.height },
         style,
       ]}
     >

@@ -25,11 +25,15 @@ interface Props {
 
 const MIN_FEED_RATIO = 4 / 5;
 const VERTICAL_RATIO = 9 / 16;
+const FACEBOOK_REACTIONS = [
+  { name: "like", icon: "thumbs-up-outline" },
+  { name: "comment", icon: "chatbubble-outline" },
+  { name: "share", icon: "arrow-redo-outline" },
+] as const;
 const REACTION_ICONS = {
   instagram: ["heart-outline", "chatbubble-outline", "paper-plane-outline"],
-  facebook: ["thumbs-up-outline", "chatbubble-outline", "arrow-redo-outline"],
+  facebook: FACEBOOK_REACTIONS.map(({ icon }) => icon),
 } satisfies Record<Platform, IconName[]>;
-const FACEBOOK_REACTIONS = ["like", "comment", "share"] as const;
 
 /** An item as `platform` displays it. */
 export function PostPreview(props: Props): ReactElement {
@@ -62,11 +66,11 @@ function FeedPreview(props: Props): ReactElement {
       <MediaCarousel media={media} aspectRatio={aspectRatio} />
       {isFacebook ? (
         <Row aria-hidden style={[styles.section, styles.facebookReactions]}>
-          {FACEBOOK_REACTIONS.map((reaction, index) => (
-            <Row key={reaction} gap="xs">
-              <Icon name={REACTION_ICONS.facebook[index]} size={18} color={colors.secondaryText} />
+          {FACEBOOK_REACTIONS.map(({ name, icon }) => (
+            <Row key={name} gap="xs">
+              <Icon name={icon} size={18} color={colors.secondaryText} />
               <AppText variant="captionStrong" isSecondary>
-                {t(`composer.preview.${reaction}`)}
+                {t(`composer.preview.${name}`)}
               </AppText>
             </Row>
           ))}

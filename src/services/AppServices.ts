@@ -1,26 +1,36 @@
 import { createContext, useContext, type ComponentType } from "react";
 import type { DatePickerProps } from "./DatePicker";
 import type { DocumentPicker } from "./documentPicker";
+import type { DraftFileStore } from "./draftFileStore";
 import type { FileStore } from "./fileStore";
-import type { LocationProvider } from "./locationProvider";
+import type { ImageEditor } from "./imageEditor";
 import type { LocationMapProps } from "./LocationMap";
+import type { LocationProvider } from "./locationProvider";
+import type { MediaPicker } from "./mediaPicker";
 import type { PasskeyAuthenticator } from "./passkeyAuthenticator";
 import type { PdfViewProps } from "./PdfView";
 import type { PushGateway } from "./pushGateway";
+import type { RichTextInputProps } from "./RichTextInput";
 import type { ShareSheet } from "./shareSheet";
 import type { TokenStorage } from "./tokenStorage";
+import type { VideoCompressor } from "./videoCompressor";
 
 /** The device capabilities that an entry point hands to the app. */
 export interface AppServices {
   DatePicker: ComponentType<DatePickerProps>;
   documentPicker: DocumentPicker;
+  draftFileStore: DraftFileStore;
   fileStore: FileStore;
+  imageEditor: ImageEditor;
   LocationMap: ComponentType<LocationMapProps>;
   locationProvider: LocationProvider;
+  mediaPicker: MediaPicker;
   passkeyAuthenticator: PasskeyAuthenticator;
   PdfView: ComponentType<PdfViewProps>;
   pushGateway: PushGateway;
+  RichTextInput: ComponentType<RichTextInputProps>;
   shareSheet: ShareSheet;
+  videoCompressor: VideoCompressor;
   tokenStorage: TokenStorage;
 }
 
