@@ -6,7 +6,7 @@ import signal
 import subprocess
 import sys
 import time
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
 from pathlib import Path
 from typing import IO, Self
@@ -22,8 +22,16 @@ from vitrin.core.settings import Settings
 
 STARTUP_TIMEOUT_SECONDS = 120
 SHUTDOWN_TIMEOUT_SECONDS = 8
-GUNICORN = (sys.executable, "-m", "gunicorn", "--log-level=warning", "--graceful-timeout=2")
-CELERY = (sys.executable, "-m", "celery", "--quiet", "--app=vitrin.worker")
+GUNICORN = (
+    sys.executable,
+    "-m",
+    "gunicorn",
+    "--log-level=warning",
+    "--graceful-timeout=2",
+    "--keep-alive=75",
+)
+CELERY = (sys.executable, "-m", "celery", "--quiet")
+WORKER_MODULE = "vitrin.worker"
 
 
 def build_environment(settings: Settings) -> dict[str, str]:
@@ -35,14 +43,26 @@ def build_environment(settings: Settings) -> dict[str, str]:
     return {name.upper(): encode_value(value) for name, value in settings if value is not None}
 
 
+def wait_until(
+    condition: Callable[[], object],
+    description: str,
+    timeout_seconds: float = STARTUP_TIMEOUT_SECONDS,
+) -> None:
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Timed out after {timeout_seconds} s waiting for {description}")
+        time.sleep(0.2)
+
+
 def wait_until_serving(url: str) -> None:
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
+    def is_serving() -> bool:
         with suppress(requests.RequestException):
             requests.get(url, timeout=5)
-            return
-        time.sleep(0.2)
-    raise TimeoutError(f"{url} did not answer within {STARTUP_TIMEOUT_SECONDS} s")
+            return True
+        return False
+
+    wait_until(is_serving, url)
 
 
 class ProcessGroup:
@@ -90,6 +110,9 @@ class ProcessGroup:
                 **os.environ,
                 **build_environment(self.settings),
                 "C_FORCE_ROOT": "1",
+                # Container images often disable the bytecode cache, which triples start-up time.
+                "PYTHONDONTWRITEBYTECODE": "",
+                "PYTHONPYCACHEPREFIX": str(SERVER_DIRECTORY / "var" / "bytecode"),
                 **(environment or {}),
             },
             stdin=subprocess.DEVNULL,
@@ -123,11 +146,15 @@ class ProcessGroup:
         )
 
     def start_worker(
-        self, queues: Sequence[Queue] = tuple(Queue), thread_count: int = 16
+        self,
+        queues: Sequence[Queue] = tuple(Queue),
+        thread_count: int = 16,
+        module: str = WORKER_MODULE,
     ) -> subprocess.Popen[bytes]:
         return self.start_process(
             [
                 *CELERY,
+                f"--app={module}",
                 "worker",
                 "--pool=threads",
                 f"--concurrency={thread_count}",
@@ -136,8 +163,9 @@ class ProcessGroup:
         )
 
     def start_beat(self) -> subprocess.Popen[bytes]:
+        schedule_path = self.settings.media_root / "beat-schedule"
         return self.start_process(
-            [*CELERY, "beat", f"--schedule={self.settings.media_root / 'beat-schedule'}"]
+            [*CELERY, f"--app={WORKER_MODULE}", "beat", f"--schedule={schedule_path}"]
         )
 
     def wait_for_first_exit(self) -> None:

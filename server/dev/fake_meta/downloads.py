@@ -60,9 +60,9 @@ def measure_video(content: bytes) -> Measurements:
         with av.open(io.BytesIO(content), "r") as container:
             stream = container.streams.video[0]
             is_rotated = next(container.decode(stream)).rotation % 180 != 0
-            width, height = (stream.width, stream.height)[:: -1 if is_rotated else 1]
+            width, height = (stream.cctx.width, stream.cctx.height)[:: -1 if is_rotated else 1]
             return Measurements(
-                stream.codec_context.name,
+                stream.cctx.name,
                 width,
                 height,
                 len(content),
