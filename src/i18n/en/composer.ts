@@ -108,6 +108,7 @@ export const composer = {
     now: "It goes out right away.",
     later: "It goes out on {{time}}.",
     fix: "Fix",
+    blocked: "Fix what is marked above to continue.",
     pending: "Sent to headquarters for approval",
     scheduled: "Scheduled",
     publishing: "Publishing now",
@@ -122,7 +123,6 @@ export const composer = {
   drafts: {
     title: "Drafts",
     kept: "Saved to Drafts",
-    view: "View",
     emptyTitle: "No drafts",
     emptyMessage: "Whatever you start is saved here, even without a connection.",
     create: "Create a post",

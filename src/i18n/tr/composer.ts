@@ -111,6 +111,7 @@ export const composer: typeof english = {
     now: "Hemen yayınlanır.",
     later: "Yayın zamanı: {{time}}",
     fix: "Düzelt",
+    blocked: "Devam etmek için yukarıdaki uyarıları giderin.",
     pending: "Genel merkezin onayına gönderildi",
     scheduled: "Planlandı",
     publishing: "Yayınlanıyor",
@@ -125,7 +126,6 @@ export const composer: typeof english = {
   drafts: {
     title: "Taslaklar",
     kept: "Taslaklara kaydedildi",
-    view: "Göster",
     emptyTitle: "Taslak yok",
     emptyMessage: "Başladığınız her içerik, bağlantı olmasa bile burada saklanır.",
     create: "Gönderi oluştur",

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FormatField } from "../../components/FormatField";
+import { MediaField } from "../../components/MediaField";
+import { MenuGroup, MenuRow } from "../../components/Menu";
+import { useAppNavigation } from "../../navigation/routes";
+import { getErrorStep, type DraftForm } from "./useDraftForm";
+
+export function MediaStep({ form, isNew }: { form: DraftForm; isNew: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { format, platforms, attachments } = form.values;
+  const isEmpty = attachments.length === 0;
+  return (
+    <>
+      <FormatField
+        value={format}
+        onChange={(newFormat) => form.changeTarget({ format: newFormat })}
+      />
+      <MediaField
+        format={format}
+        platforms={platforms}
+        value={attachments}
+        onChange={(newAttachments) => form.edit({ attachments: newAttachments })}
+        errors={isEmpty ? [] : form.errors.filter((error) => getErrorStep(error) === "media")}
+      />
+      {isNew && isEmpty && (
+        <MenuGroup>
+          <MenuRow
+            icon="documents-outline"
+            label={t("composer.drafts.title")}
+            onPress={() => navigation.replace("Drafts")}
+          />
+        </MenuGroup>
+      )}
+    </>
+  );
+}
