@@ -52,6 +52,7 @@ class AdProblemCode(StrEnum):
     PAYMENT_METHOD_REQUIRED = "payment_method_required"
     DISAPPROVED = "disapproved"
     DELIVERY_ISSUE = "delivery_issue"
+    PAUSED_AT_META = "paused_at_meta"
     BUDGET_REFUSED = "budget_refused"
     META_REFUSED = "meta_refused"
     META_UNAVAILABLE = "meta_unavailable"
