@@ -8,6 +8,8 @@ import {
   listContentInfiniteOptions,
   publishContentNowMutation,
   rescheduleContentMutation,
+  resolvePublicationMutation,
+  retryContentMutation,
   withdrawContentMutation,
 } from "./generated/@tanstack/react-query.gen";
 import { cursorPagination, transientQuery, type MutationMeta } from "./queryClient";
@@ -59,4 +61,12 @@ export function useDuplicateContent() {
 
 export function useDeleteContent() {
   return useMutation({ ...deleteContentMutation(), meta: contentMutationMeta });
+}
+
+export function useRetryContent() {
+  return useMutation({ ...retryContentMutation(), meta: contentMutationMeta });
+}
+
+export function useResolvePublication() {
+  return useMutation({ ...resolvePublicationMutation(), meta: contentMutationMeta });
 }

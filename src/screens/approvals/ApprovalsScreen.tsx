@@ -1,21 +1,135 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SettingsButton, TabHeader } from "../../components/Header";
+import { StyleSheet } from "react-native";
+import { useApprovals, usePendingApprovalCounts } from "../../api/approvals";
+import type { ApprovalEntry, ApprovalSubjectType } from "../../api/generated";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { TabHeader } from "../../components/Header";
+import { Row } from "../../components/Layout";
+import { PagedList } from "../../components/PagedList";
 import { RegionSelector } from "../../components/RegionSelector";
+import { BrandRulesSheet } from "../../components/review/BrandRulesSheet";
+import { DecisionButtons } from "../../components/review/DecisionButtons";
+import { PreviewSkeleton } from "../../components/review/PreviewSkeleton";
+import { RejectSheet } from "../../components/review/RejectSheet";
+import { useReview, type ReviewResult } from "../../components/review/useReview";
 import { Screen } from "../../components/Screen";
+import { StatusTabs } from "../../components/StatusTabs";
+import { spacing } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+import { useSelectedRegion } from "../../stores/region";
+import { ApprovalCard } from "./ApprovalCard";
+import { ApprovalRow } from "./ApprovalRow";
+import { ResultSheet } from "./ResultSheet";
+import { useSelection } from "./useSelection";
+
+const TABS = ["content", "ad", "decided"] as const;
+
+type Tab = ApprovalSubjectType | "decided";
 
 export function ApprovalsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const regionId = useSelectedRegion()?.id;
+  const [tab, setTab] = useState<Tab>("content");
+  const [results, setResults] = useState<ReviewResult[]>([]);
+  const [isRulesOpen, setIsRulesOpen] = useState(false);
+  const isDecidedTab = tab === "decided";
+  const counts = usePendingApprovalCounts(regionId).data;
+  const query = useApprovals({
+    regionId,
+    decided: isDecidedTab,
+    subjectType: isDecidedTab ? undefined : tab,
+  });
+  const pendingEntries = (!isDecidedTab && query.data?.pages.flatMap((page) => page.items)) || [];
+  const selection = useSelection(pendingEntries);
+  const review = useReview((newResults) => {
+    selection.endSelection();
+    setResults(newResults);
+  });
+
+  function formatTabLabel(value: Tab): string {
+    const label = t(`approvals.tabs.${value}`);
+    const count = value === "decided" ? 0 : counts?.[value];
+    return count ? `${label} ${formatNumber(count)}` : label;
+  }
+
+  function renderCard(entry: ApprovalEntry): ReactElement {
+    const checkbox = {
+      isSelected: selection.isSelected(entry),
+      onToggle: () => selection.toggleEntry(entry),
+    };
+    return (
+      <ApprovalCard
+        entry={entry}
+        review={review}
+        selection={selection.isActive ? checkbox : undefined}
+        onOpenRules={() => setIsRulesOpen(true)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <TabHeader title={t("tabs.Approvals")}>
+        <RegionSelector />
+        {selection.isActive ? (
+          <Button variant="text" label={t("common.cancel")} onPress={selection.endSelection} />
+        ) : (
+          <Button
+            variant="text"
+            label={t("approvals.select")}
+            disabled={pendingEntries.length === 0}
+            onPress={selection.startSelection}
+          />
+        )}
+      </TabHeader>
+      <StatusTabs
+        tabs={TABS.map((value) => ({ value, label: formatTabLabel(value) }))}
+        value={tab}
+        onChange={(value) => {
+          selection.endSelection();
+          setTab(value);
+        }}
+      />
+    </>
+  );
+  const footer = selection.isActive && (
+    <>
+      <Row style={styles.selectionSummary}>
+        <AppText variant="label">
+          {t("approvals.selectedCount", { number: selection.targets.length })}
+        </AppText>
+        <Button variant="text" label={t("approvals.selectAll")} onPress={selection.selectAll} />
+      </Row>
+      <DecisionButtons review={review} targets={selection.targets} />
+    </>
+  );
+
   return (
-    <Screen
-      header={
-        <TabHeader title={t("tabs.Approvals")}>
-          <RegionSelector />
-          <SettingsButton />
-        </TabHeader>
-      }
-    >
-      {null}
+    <Screen header={header} footer={footer}>
+      <PagedList
+        key={`${tab}:${regionId}`}
+        query={query}
+        renderItem={
+          isDecidedTab ? (entry) => <ApprovalRow entry={entry} showsDealer /> : renderCard
+        }
+        skeleton={isDecidedTab ? undefined : <PreviewSkeleton />}
+        empty={{
+          icon: isDecidedTab ? "file-tray-outline" : "checkmark-done",
+          tone: isDecidedTab ? "neutral" : "success",
+          title: t(`approvals.empty.${tab}.title`),
+          message: t(`approvals.empty.${tab}.message`),
+        }}
+      />
+      <RejectSheet review={review} />
+      <ResultSheet results={results} onClose={() => setResults([])} />
+      <BrandRulesSheet isOpen={isRulesOpen} onClose={() => setIsRulesOpen(false)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  selectionSummary: { justifyContent: "space-between", marginVertical: -spacing.sm },
+});

@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/routes";
+import { SubmissionsScreen } from "./SubmissionsScreen";
 
 export type ApprovalRoutes = {
   Submissions: { dealerId?: string } | undefined;
 };
 
-export const approvalScreens: Partial<StackScreens<ApprovalRoutes>> = {};
+export const approvalScreens: StackScreens<ApprovalRoutes> = {
+  Submissions: { component: SubmissionsScreen, path: "submissions" },
+};

@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/routes";
+import { ContentDetailScreen } from "./ContentDetailScreen";
 
 export type ContentRoutes = {
   ContentDetail: { contentId: string };
 };
 
-export const contentScreens: Partial<StackScreens<ContentRoutes>> = {};
+export const contentScreens: StackScreens<ContentRoutes> = {
+  ContentDetail: { component: ContentDetailScreen, path: "content/:contentId" },
+};

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { ContentDetail } from "../../api/generated";
+import { AppText } from "../../components/AppText";
+import { Avatar } from "../../components/Avatar";
+import { CaptionText } from "../../components/CaptionText";
+import { Card } from "../../components/Card";
+import { Column, Row } from "../../components/Layout";
+import { PlatformIcons } from "../../components/PlatformIcons";
+import { FramedMedia } from "../../components/review/FramedMedia";
+import { StatusBadge } from "../../components/StatusBadge";
+import { CONTENT_STATE_TONES } from "../../constants/contentStates";
+import { spacing } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+
+export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatZonedTime } = useFormat();
+  const account =
+    item.accounts.find(({ platform }) => platform === "instagram") ?? item.accounts.at(0);
+  const undatedLabel = t(item.publishNow ? "common.publishNow" : "common.noDate");
+  const failedCount = item.publications.filter(({ state }) => state === "failed").length;
+  const total = item.publications.length;
+  const stateLabel =
+    item.state === "failed" && failedCount < total
+      ? t("content.partlyFailed", { failed: failedCount, total })
+      : t(`common.contentStates.${item.state}`);
+  const remarks = [
+    item.media.length === 0 && t("content.noMedia"),
+    item.caption === ""
+      ? t("common.untitled")
+      : item.format === "story" && t("content.storyCaption"),
+    item.brandPostId && t("common.fromHeadquarters"),
+  ].filter(Boolean);
+
+  return (
+    <Card isFlush>
+      <Row style={styles.section}>
+        <Avatar name={item.dealer.name} size={36} />
+        <Column fill>
+          <AppText variant="label" numberOfLines={1}>
+            {account?.displayName ?? item.dealer.name}
+          </AppText>
+          <Row gap="xs">
+            {item.platforms.length > 0 && <PlatformIcons platforms={item.platforms} />}
+            <AppText variant="caption" isSecondary style={styles.time}>
+              {item.scheduledTime ? formatZonedTime(item.scheduledTime) : undatedLabel}
+            </AppText>
+          </Row>
+        </Column>
+        <StatusBadge label={stateLabel} tone={CONTENT_STATE_TONES[item.state]} />
+      </Row>
+      <FramedMedia media={item.media} />
+      <Column gap="xs" style={styles.section}>
+        {item.caption !== "" && (
+          <CaptionText selectable text={item.caption} highlights={item.bannedWords} />
+        )}
+        {remarks.length > 0 && (
+          <AppText variant="caption" isSecondary>
+            {remarks.join(" · ")}
+          </AppText>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ section: { padding: spacing.md }, time: { flex: 1 } });

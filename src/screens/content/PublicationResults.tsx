@@ -1,0 +1,140 @@
+import { Fragment, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet } from "react-native";
+import { showError } from "../../api/errors";
+import type {
+  ContentDetail,
+  ContentMetrics,
+  ContentPublication,
+  PlatformMetrics,
+} from "../../api/generated";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Column, Divider, Row } from "../../components/Layout";
+import type { QueryState } from "../../components/QueryView";
+import { Statistic } from "../../components/Statistic";
+import { colors, spacing } from "../../constants/theme";
+import { useFormat } from "../../hooks/useFormat";
+import { PublicationFailure } from "./PublicationFailure";
+
+interface Props {
+  item: ContentDetail;
+  metrics: QueryState<ContentMetrics>;
+}
+
+export function PublicationResults({ item, metrics }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatAge } = useFormat();
+  const pulledAt = metrics.data?.pulledAt;
+
+  if (item.publications.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      {item.publications.map((publication, index) => (
+        <Fragment key={publication.platform}>
+          {index > 0 && <Divider />}
+          <Row gap="md" align="flex-start">
+            <Icon
+              name={`logo-${publication.platform}`}
+              size={22}
+              color={colors[publication.platform]}
+            />
+            <Column fill gap="xs">
+              <PublicationTitle publication={publication} />
+              {publication.state === "failed" && (
+                <PublicationFailure item={item} publication={publication} />
+              )}
+              {publication.state === "published" && (
+                <MetricsRow
+                  values={metrics.data?.platforms.find(
+                    ({ platform }) => platform === publication.platform,
+                  )}
+                />
+              )}
+            </Column>
+          </Row>
+        </Fragment>
+      ))}
+      {metrics.data && (
+        <AppText variant="caption" isSecondary>
+          {pulledAt
+            ? t("time.updated", { age: formatAge(pulledAt) })
+            : t("content.metrics.notPulled")}
+        </AppText>
+      )}
+      {!metrics.data && !!metrics.error && (
+        <Button
+          variant="text"
+          icon="refresh"
+          label={t("content.metrics.reload")}
+          isLoading={metrics.isFetching}
+          onPress={metrics.refetch}
+        />
+      )}
+    </Card>
+  );
+}
+
+function PublicationTitle({ publication }: { publication: ContentPublication }): ReactElement {
+  const { t } = useTranslation();
+  const { formatZonedTime } = useFormat();
+  const { state, publishedTime, permalink, failureCode } = publication;
+  const platform = t(`common.platforms.${publication.platform}`);
+  const key = state === "failed" && failureCode === "could_not_confirm" ? "unconfirmed" : state;
+  return (
+    <Row align="flex-start">
+      <Column fill>
+        <AppText variant="label" color={state === "failed" ? colors.error : colors.text}>
+          {t(`content.publication.${key}`, { platform })}
+        </AppText>
+        {publishedTime && (
+          <AppText variant="caption" isSecondary>
+            {formatZonedTime(publishedTime)}
+          </AppText>
+        )}
+      </Column>
+      {permalink !== null && (
+        <Button
+          variant="text"
+          label={t("content.publication.open")}
+          accessibilityLabel={t("content.publication.openOn", { platform })}
+          onPress={() => Linking.openURL(permalink).catch(showError)}
+          style={styles.link}
+        />
+      )}
+    </Row>
+  );
+}
+
+function MetricsRow({ values }: { values: PlatformMetrics | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormat();
+  return (
+    <Row gap="xs" align="flex-start">
+      <Statistic
+        isCompact
+        label={t("content.metrics.reach")}
+        value={formatNumber(values?.reach ?? null)}
+      />
+      <Statistic
+        isCompact
+        label={t("content.metrics.engagements")}
+        value={formatNumber(values?.engagements ?? null)}
+      />
+      <Statistic
+        isCompact
+        label={t("content.metrics.rate")}
+        value={formatPercent(values?.engagementRate ?? null)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  link: { marginVertical: -spacing.md },
+});
