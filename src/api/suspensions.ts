@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import {
+  getAdPauseProgressOptions,
   listActiveSuspensionsOptions,
   listPastSuspensionsInfiniteOptions,
   resumePublishingMutation,
@@ -15,6 +16,10 @@ export function useActiveSuspensions(query: { regionId?: string; dealerId?: stri
 
 export function usePastSuspensions() {
   return useInfiniteQuery({ ...listPastSuspensionsInfiniteOptions(), ...cursorPagination });
+}
+
+export function useAdSuspensionProgress() {
+  return useQuery({ ...getAdPauseProgressOptions(), staleTime: 0 });
 }
 
 export function useSuspendPublishing() {

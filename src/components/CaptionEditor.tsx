@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing, typography } from "../constants/theme";
@@ -6,8 +6,10 @@ import { useCaptionCheck } from "../hooks/useCaptionCheck";
 import { useFormat } from "../hooks/useFormat";
 import { useServices } from "../services/AppServices";
 import type { MediaTarget } from "../utils/attachments";
+import type { TextRange } from "../utils/captionSpans";
 import { AppText } from "./AppText";
 import { CaptionText } from "./CaptionText";
+import { Chip, ChipGroup } from "./Chip";
 import { controlStyles, Field, type FieldProps } from "./Field";
 import { Notice } from "./Notice";
 
@@ -17,16 +19,21 @@ interface Props extends FieldProps, MediaTarget {
   onChange(text: string): void;
   /** Called when the text starts or stops breaking a rule. Keep its identity stable. */
   onValidityChange?(isValid: boolean): void;
+  /** Chips that insert their `text` at the cursor. */
+  snippets?: { label: string; text: string }[];
 }
 
 /** A caption field with a counter, which highlights banned words while the user types. */
 export function CaptionEditor(props: Props): ReactElement {
-  const { defaultValue, onChange, onValidityChange, format, error } = props;
+  const { defaultValue, onChange, onValidityChange, format, error, snippets } = props;
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { RichTextInput } = useServices();
   const [text, setText] = useState(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
+  const selection = useRef<TextRange>({ start: defaultValue.length, end: defaultValue.length });
+  // Set only to move the cursor behind a snippet. A controlled selection disturbs typing.
+  const [forcedSelection, setForcedSelection] = useState<TextRange>();
   const { highlights, messages, maxLength } = useCaptionCheck(text, props);
   const isValid = messages.length === 0;
   const label = props.label ?? t("composer.caption.label");
@@ -35,7 +42,15 @@ export function CaptionEditor(props: Props): ReactElement {
 
   function changeText(newText: string): void {
     setText(newText);
+    setForcedSelection(undefined);
     onChange(newText);
+  }
+
+  function insertSnippet(snippet: string): void {
+    const { start, end } = selection.current;
+    changeText(text.slice(0, start) + snippet + text.slice(end));
+    selection.current = { start: start + snippet.length, end: start + snippet.length };
+    setForcedSelection(selection.current);
   }
 
   return (
@@ -58,6 +73,11 @@ export function CaptionEditor(props: Props): ReactElement {
           cursorColor={colors.primary}
           value={text}
           onChangeText={changeText}
+          selection={forcedSelection}
+          onSelectionChange={({ nativeEvent }) => {
+            selection.current = nativeEvent.selection;
+            setForcedSelection(undefined);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}
@@ -72,6 +92,18 @@ export function CaptionEditor(props: Props): ReactElement {
           {formatNumber(text.length)} / {formatNumber(maxLength)}
         </AppText>
       </View>
+      {snippets && (
+        <ChipGroup>
+          {snippets.map((snippet) => (
+            <Chip
+              key={snippet.text}
+              icon="add"
+              label={snippet.label}
+              onPress={() => insertSnippet(snippet.text)}
+            />
+          ))}
+        </ChipGroup>
+      )}
       {messages.map((message) => (
         <Notice key={message} message={message} />
       ))}

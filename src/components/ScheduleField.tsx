@@ -1,13 +1,12 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContentLimits } from "../api/content";
-import { extractDate, extractTime, getTimezoneCity, shiftDate, toPhoneTime } from "../utils/dates";
-import { DateTimeField } from "./DateTimeField";
+import { getTimezoneCity } from "../utils/dates";
+import { suggestLocalTime } from "../utils/suggestLocalTime";
 import { Field } from "./Field";
-import { Column, Row } from "./Layout";
+import { Column } from "./Layout";
+import { LocalTimeFields } from "./LocalTimeFields";
 import { MenuGroup, OptionRow } from "./Menu";
-
-const DEFAULT_TIME = "10:00";
 
 export interface Schedule {
   publishNow: boolean;
@@ -33,17 +32,14 @@ export function ScheduleField({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const limits = useContentLimits().data;
-  const [today] = useState(() => extractDate(toPhoneTime(Date.now())));
   const { publishNow, scheduledLocalTime } = value;
-  const date = scheduledLocalTime ? extractDate(scheduledLocalTime) : shiftDate(today, 1);
-  const time = scheduledLocalTime ? extractTime(scheduledLocalTime) : DEFAULT_TIME;
   const isScheduled = !publishNow && scheduledLocalTime !== null;
   const timezoneHint = timezone
     ? t("composer.schedule.timezone", { city: getTimezoneCity(timezone) })
     : t("composer.schedule.eachTimezone");
 
-  const schedule = (newDate: string, newTime: string) =>
-    onChange({ publishNow: false, scheduledLocalTime: `${newDate}T${newTime}:00` });
+  const schedule = (localTime: string) =>
+    onChange({ publishNow: false, scheduledLocalTime: localTime });
 
   return (
     <Field
@@ -75,31 +71,10 @@ export function ScheduleField({
               })
             }
             isSelected={isScheduled}
-            onPress={() => schedule(date, time)}
+            onPress={() => schedule(scheduledLocalTime ?? suggestLocalTime())}
           />
         </MenuGroup>
-        {isScheduled && (
-          <Row gap="md" align="flex-start">
-            <Column fill>
-              <DateTimeField
-                mode="date"
-                label={t("composer.schedule.date")}
-                value={date}
-                minimumDate={today}
-                maximumDate={limits && shiftDate(today, limits.maxScheduleDays)}
-                onChange={(newDate) => schedule(newDate, time)}
-              />
-            </Column>
-            <Column fill>
-              <DateTimeField
-                mode="time"
-                label={t("composer.schedule.time")}
-                value={time}
-                onChange={(newTime) => schedule(date, newTime)}
-              />
-            </Column>
-          </Row>
-        )}
+        {isScheduled && <LocalTimeFields value={scheduledLocalTime} onChange={schedule} />}
       </Column>
     </Field>
   );

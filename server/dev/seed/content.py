@@ -35,6 +35,8 @@ class ContentSeed(Schema):
     caption: str = "Yeni SUV showroomda"
     # None leaves a draft undated, and makes any other item a "publish now" item.
     scheduled_at: datetime | None = None
+    # For an unchanged post from headquarters, which skips the review.
+    is_preapproved: bool = False
     rejection_comment: str = "Lütfen görselde güncel logoyu kullanın."
     # For a failed item. The other platforms are published.
     failed_platforms: list[Platform] = [Platform.INSTAGRAM]  # noqa: RUF012
@@ -123,7 +125,7 @@ def seed_content_items(
     items = []
     history: list[ContentEvent | Approval] = []
     for index, (seed, media) in enumerate(seeds):
-        path = list_state_path(seed.state, dealer.requires_approval)
+        path = list_state_path(seed.state, dealer.requires_approval and not seed.is_preapproved)
         is_scheduled = ContentState.SCHEDULED in path
         scheduled_at = seed.scheduled_at or (now if is_scheduled else None)
         created_at = min(scheduled_at or now, now) - timedelta(hours=3, minutes=index * 23 % 240)

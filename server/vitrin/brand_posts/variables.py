@@ -28,8 +28,17 @@ def find_invalid_variable(template: str) -> str | None:
     return next((match for match in matches if not VARIABLE_PATTERN.fullmatch(match)), None)
 
 
+def list_variables(template: str) -> list[str]:
+    return list(dict.fromkeys(VARIABLE_PATTERN.findall(template)))
+
+
+def mask_variables(template: str) -> str:
+    """Replace each variable with one punctuation mark, which is as long as the shortest value."""
+    return VARIABLE_PATTERN.sub("·", template)
+
+
 def find_missing_variable(template: str, dealer: Dealer) -> str | None:
-    variables = VARIABLE_PATTERN.findall(template)
+    variables = list_variables(template)
     return next((name for name in variables if not get_variable_value(dealer, name)), None)
 
 

@@ -2,6 +2,7 @@
 
 from vitrin.approvals.models import ApprovalSubjectType
 from vitrin.approvals.queue import cancel_approval, move_approval, request_approval
+from vitrin.brand_posts.exemption import is_unchanged_brand_post
 from vitrin.content.models import ContentItem, ContentState
 from vitrin.content.state_machine import transition_content
 from vitrin.content.summaries import build_notification_params
@@ -14,7 +15,7 @@ from vitrin.organizations.scope import build_overseer_condition
 
 def is_approval_required(item: ContentItem) -> bool:
     """Decide whether `item`, with its current values, needs a review. Submit and edit ask here."""
-    return item.dealer.requires_approval
+    return item.dealer.requires_approval and not is_unchanged_brand_post(item)
 
 
 def route_content(item: ContentItem, actor: User) -> None:

@@ -2,11 +2,12 @@ from uuid import UUID
 
 from flask import Blueprint
 
+from vitrin.ads.suspension import AdPauseProgress, get_pause_progress
 from vitrin.auth.endpoint import endpoint, get_current_user
 from vitrin.core.pagination import PageQuery
 from vitrin.core.resources import Resource
 from vitrin.organizations.models import HQ_ROLES
-from vitrin.organizations.scope import ScopeQuery
+from vitrin.organizations.scope import ScopeQuery, build_dealer_scope
 from vitrin.suspensions import queries, service
 from vitrin.suspensions.schemas import ActiveSuspensions, SuspensionPage, SuspensionRequest
 
@@ -23,6 +24,12 @@ def list_active_suspensions(query: ScopeQuery) -> ActiveSuspensions:
 @endpoint(Resource.SUSPENSIONS, Resource.ORGANIZATION, roles=HQ_ROLES)
 def list_past_suspensions(query: PageQuery) -> SuspensionPage:
     return queries.list_past_suspensions(get_current_user(), query)
+
+
+@blueprint.get("/suspensions/ad-progress")
+@endpoint(Resource.SUSPENSIONS, Resource.ADS, roles=HQ_ROLES)
+def get_ad_pause_progress() -> AdPauseProgress:
+    return get_pause_progress(build_dealer_scope(get_current_user()))
 
 
 @blueprint.post("/suspensions")

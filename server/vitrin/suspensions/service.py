@@ -2,6 +2,7 @@ from uuid import UUID, uuid5
 
 from sqlalchemy import ColumnElement, and_, or_, select, true
 
+from vitrin.ads.suspension import sync_suspended_ads
 from vitrin.audit.models import AuditAction
 from vitrin.audit.recording import record_audit_entry
 from vitrin.core.clock import get_current_time
@@ -79,6 +80,7 @@ def lock_organization(actor: User) -> None:
 
 
 def apply_suspensions(organization_id: UUID) -> None:
+    sync_suspended_ads(organization_id)
     emit_change(
         User.organization_id == organization_id, Resource.SUSPENSIONS, Resource.ADS, Resource.AUDIT
     )

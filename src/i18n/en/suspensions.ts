@@ -32,6 +32,15 @@ export const suspensions = {
     confirm: "Suspend now",
     done: "Publishing is suspended.",
   },
+  ads: {
+    title: "Running ads",
+    progress: "{{pausedCount, amount}} of {{totalCount, amount}} paused",
+    done: "Meta has confirmed that they are no longer spending.",
+    waiting: "Waiting for Meta to confirm the rest.",
+    failed: "These ads may still be spending. Vitrin keeps trying to pause them.",
+    reconnect: "The dealer must reconnect its accounts.",
+    unavailable: "Meta did not accept the request.",
+  },
   resume: {
     action: "Resume publishing",
     title: "{{name}}: resume publishing?",

@@ -34,6 +34,15 @@ export const suspensions: typeof english = {
     confirm: "Şimdi durdur",
     done: "Yayınlar durduruldu.",
   },
+  ads: {
+    title: "Yayındaki reklamlar",
+    progress: "{{pausedCount, amount}} / {{totalCount, amount}} duraklatıldı",
+    done: "Meta, harcamanın durduğunu onayladı.",
+    waiting: "Kalan reklamlar için Meta onayı bekleniyor.",
+    failed: "Bu reklamlar hâlâ harcama yapıyor olabilir. Vitrin duraklatmayı denemeyi sürdürüyor.",
+    reconnect: "Bayinin hesaplarını yeniden bağlaması gerekiyor.",
+    unavailable: "Meta isteği kabul etmedi.",
+  },
   resume: {
     action: "Yayınları başlat",
     title: "{{name}}: yayınlar başlatılsın mı?",

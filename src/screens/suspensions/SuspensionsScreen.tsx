@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useActiveSuspensions, usePastSuspensions } from "../../api/suspensions";
+import {
+  useActiveSuspensions,
+  useAdSuspensionProgress,
+  usePastSuspensions,
+} from "../../api/suspensions";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { StackHeader } from "../../components/Header";
@@ -11,6 +15,7 @@ import { Screen, ScreenScrollView } from "../../components/Screen";
 import { StatusTabs } from "../../components/StatusTabs";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
+import { AdProgressCard } from "./AdProgressCard";
 import { SuspensionCard } from "./SuspensionCard";
 
 const TABS = ["current", "history"] as const;
@@ -55,8 +60,9 @@ export function SuspensionsScreen(): ReactElement {
 function CurrentSuspensions(): ReactElement {
   const { t } = useTranslation();
   const suspensions = useActiveSuspensions({});
+  const progress = useAdSuspensionProgress();
   return (
-    <ScreenScrollView onRefresh={suspensions.refetch}>
+    <ScreenScrollView onRefresh={() => Promise.all([suspensions.refetch(), progress.refetch()])}>
       <QueryView query={suspensions}>
         {({ items }) => (
           <>
@@ -71,6 +77,9 @@ function CurrentSuspensions(): ReactElement {
             {items.map((suspension) => (
               <SuspensionCard key={suspension.id} suspension={suspension} />
             ))}
+            <QueryView query={progress} skeleton={null}>
+              {(data) => <AdProgressCard progress={data} />}
+            </QueryView>
           </>
         )}
       </QueryView>
