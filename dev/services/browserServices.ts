@@ -8,6 +8,7 @@ import { BrowserLocationMap } from "./BrowserLocationMap";
 import { browserDraftFileStore, browserMediaPicker, browserVideoCompressor } from "./browserMedia";
 import { BrowserPdfView } from "./BrowserPdfView";
 import { BrowserRichTextInput } from "./BrowserRichTextInput";
+import { popupLoginBrowser } from "./popupLoginBrowser";
 import { createScriptedPushGateway } from "./scriptedPushGateway";
 
 const TOKEN_KEY = "vitrin.token";
@@ -26,6 +27,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     // The library uses the browser's own WebAuthn API here.
     mediaPicker: browserMediaPicker,
     passkeyAuthenticator: nativePasskeyAuthenticator,
+    loginBrowser: popupLoginBrowser,
     PdfView: BrowserPdfView,
     pushGateway: location.search.includes("scripted-push")
       ? createScriptedPushGateway()

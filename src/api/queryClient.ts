@@ -19,6 +19,19 @@ declare module "@tanstack/react-query" {
   }
 }
 
+/** What a list needs of an infinite query. A list that arrives whole omits the paging members. */
+export interface PagedQuery<Item> {
+  data: { pages: { items: Item[] }[] } | undefined;
+  error: unknown;
+  isPaused: boolean;
+  isFetching: boolean;
+  refetch(): Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?(): Promise<unknown>;
+}
+
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 

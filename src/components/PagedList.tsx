@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { PagedQuery } from "../api/queryClient";
 import { spacing } from "../constants/theme";
 import { useRefresh } from "../hooks/useRefresh";
 import { Button } from "./Button";
@@ -11,7 +11,7 @@ import { isAccessLost, QueryView } from "./QueryView";
 import { RowSkeleton } from "./Skeleton";
 
 interface Props<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
+  query: PagedQuery<Item>;
   /** Rows are recycled, so they must not keep state of their own. */
   renderItem(item: Item, previousItem: Item | undefined): ReactElement;
   empty: EmptyStateProps;
@@ -31,7 +31,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
 
   function fetchNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+      void query.fetchNextPage?.();
     }
   }
 

@@ -6,6 +6,7 @@ import type { FileStore } from "./fileStore";
 import type { ImageEditor } from "./imageEditor";
 import type { LocationMapProps } from "./LocationMap";
 import type { LocationProvider } from "./locationProvider";
+import type { LoginBrowser } from "./loginBrowser";
 import type { MediaPicker } from "./mediaPicker";
 import type { PasskeyAuthenticator } from "./passkeyAuthenticator";
 import type { PdfViewProps } from "./PdfView";
@@ -24,6 +25,7 @@ export interface AppServices {
   imageEditor: ImageEditor;
   LocationMap: ComponentType<LocationMapProps>;
   locationProvider: LocationProvider;
+  loginBrowser: LoginBrowser;
   mediaPicker: MediaPicker;
   passkeyAuthenticator: PasskeyAuthenticator;
   PdfView: ComponentType<PdfViewProps>;

@@ -6,6 +6,7 @@ import { nativeFileStore } from "./fileStore";
 import { nativeImageEditor } from "./imageEditor";
 import { NativeLocationMap } from "./LocationMap";
 import { nativeLocationProvider } from "./locationProvider";
+import { nativeLoginBrowser } from "./loginBrowser";
 import { nativeMediaPicker } from "./mediaPicker";
 import { nativePasskeyAuthenticator } from "./passkeyAuthenticator";
 import { NativePdfView } from "./PdfView";
@@ -24,6 +25,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     imageEditor: nativeImageEditor,
     LocationMap: NativeLocationMap,
     locationProvider: nativeLocationProvider,
+    loginBrowser: nativeLoginBrowser,
     mediaPicker: nativeMediaPicker,
     passkeyAuthenticator: nativePasskeyAuthenticator,
     PdfView: NativePdfView,

@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
 from vitrin.ads.commitments import get_commitment
 from vitrin.approvals.models import Approval, Decision
@@ -62,11 +62,7 @@ def build_item_list(dealer: Dealer, *conditions: ColumnElement[bool]) -> HomeIte
 
 def build_dealer_home(dealer: Dealer) -> DealerHome:
     today = get_local_date(dealer.timezone)
-    item_count, draft_count = db.session.execute(
-        select(func.count(), func.count().filter(ContentItem.state == ContentState.DRAFT)).where(
-            ContentItem.dealer_id == dealer.id
-        )
-    ).one()
+    has_content = db.session.scalar(select(exists().where(ContentItem.dealer_id == dealer.id)))
     pending_count = db.session.execute(
         select(func.count()).where(
             Approval.dealer_id == dealer.id, Approval.decision == Decision.PENDING
@@ -79,8 +75,7 @@ def build_dealer_home(dealer: Dealer) -> DealerHome:
         reach=build_reach(dealer, today),
         budget=HomeBudget.model_validate(get_commitment(dealer)),
         pending_count=pending_count,
-        draft_count=draft_count,
-        has_content=item_count > 0,
+        has_content=bool(has_content),
         today_items=build_item_list(
             dealer,
             build_date_condition(today, today),

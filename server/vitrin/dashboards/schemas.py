@@ -42,7 +42,6 @@ class DealerHome(Schema):
     reach: HomeReach
     budget: HomeBudget
     pending_count: int
-    draft_count: int
     has_content: bool
     today_items: HomeItemList
     action_items: HomeItemList

@@ -1,1 +1,21 @@
-export const home = { errors: {} };
+export const home = {
+  title: "Vitrin",
+  reach: "Reach, last 7 days",
+  noActivity: "No activity in this period.",
+  budgetLeft: "Budget left this month",
+  budgetUsed: "Ad budget used this month",
+  ofCap: "of {{cap}}",
+  pendingApprovals: "Pending approvals",
+  nothingToday: "Nothing is scheduled for today.",
+  needsAction: "Needs attention",
+  moreItems: "and {{hiddenCount}} more",
+  drafts: "Drafts",
+  connectMessage: "Connect your accounts once to publish, advertise and see your results here.",
+  firstPost: {
+    title: "Create your first post",
+    message: "Add a photo from the showroom and share it on Instagram and Facebook at once.",
+    action: "Create a post",
+  },
+  readOnly: "Dealer's Home, read-only",
+  dealerNotConnected: "This dealer has not connected Facebook or Instagram yet.",
+};

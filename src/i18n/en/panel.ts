@@ -1,1 +1,27 @@
-export const panel = { errors: {} };
+export const panel = {
+  dealerCount_one: "{{count}} dealer",
+  dealerCount_other: "{{count, amount}} dealers",
+  reach: "Reach, 7 days",
+  spend: "Month's spend",
+  pending: "Pending",
+  posts: "Posts this week",
+  spendOfCap: "{{spent}} of {{cap}}",
+  nearCap: "Near cap: {{committed}} spent or reserved",
+  brandPosts: "Brand posts",
+  filters: { disconnected: "Disconnected", inactive: "Inactive", near_cap: "Near cap" },
+  sort: "Sort dealers",
+  sorts: {
+    name: "Name",
+    reach: "Highest reach",
+    posts: "Most posts this week",
+    spend: "Highest spend",
+    pending: "Most pending approvals",
+  },
+  noMatch: "No dealer matches this search or filter.",
+  showAll: "Show all dealers",
+  empty: {
+    title: "No dealers yet",
+    message: "Dealers appear here once an admin adds them to this region.",
+    add: "Add dealers",
+  },
+};

@@ -1,3 +1,21 @@
 import type { calendar as english } from "../en/calendar";
 
-export const calendar: typeof english = { errors: {} };
+export const calendar: typeof english = {
+  views: { month: "Ay", week: "Hafta" },
+  previous: { month: "Önceki ay", week: "Önceki hafta" },
+  next: { month: "Sonraki ay", week: "Sonraki hafta" },
+  reschedule: "Yeniden planla: {{title}}",
+  dropHint: "Yeni günün üzerine bırakın",
+  move: {
+    title: "Yeniden onaya gönderilsin mi?",
+    message: "Yeni zaman: {{time}}. Yayınlanması için genel merkezin yeniden onaylaması gerekir.",
+    confirm: "Taşı ve gönder",
+    done: "Yeni zaman: {{time}}",
+    submitted: "Onaya gönderildi. Yeni zaman: {{time}}",
+  },
+  empty: {
+    day: "Bu günde içerik yok",
+    week: "Bu hafta içerik yok",
+    message: "Tarihi belirlenen gönderi, hikâye ve Reels içerikleri burada görünür.",
+  },
+};

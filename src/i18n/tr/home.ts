@@ -1,3 +1,23 @@
 import type { home as english } from "../en/home";
 
-export const home: typeof english = { errors: {} };
+export const home: typeof english = {
+  title: "Vitrin",
+  reach: "Erişim, son 7 gün",
+  noActivity: "Bu dönemde hareket yok.",
+  budgetLeft: "Bu ay kalan bütçe",
+  budgetUsed: "Bu ay kullanılan reklam bütçesi",
+  ofCap: "Limit: {{cap}}",
+  pendingApprovals: "Onay bekleyenler",
+  nothingToday: "Bugün için planlanan içerik yok.",
+  needsAction: "İşlem bekleyenler",
+  moreItems: "ve {{hiddenCount}} içerik daha",
+  drafts: "Taslaklar",
+  connectMessage: "Hesaplarınızı bir kez bağlayın; paylaşım, reklam ve sonuçlar tek yerde olsun.",
+  firstPost: {
+    title: "İlk gönderinizi oluşturun",
+    message: "Showroomdan bir fotoğraf ekleyin, Instagram ve Facebook'ta aynı anda paylaşın.",
+    action: "Gönderi oluştur",
+  },
+  readOnly: "Bayi ana sayfası, yalnızca görüntüleme",
+  dealerNotConnected: "Bu bayi henüz Facebook veya Instagram hesabı bağlamadı.",
+};

@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/routes";
+import { DealerHomeScreen } from "./DealerHomeScreen";
 
 export type HomeRoutes = {
   DealerHome: { dealerId: string };
 };
 
-export const homeScreens: Partial<StackScreens<HomeRoutes>> = {};
+export const homeScreens: StackScreens<HomeRoutes> = {
+  DealerHome: { component: DealerHomeScreen, path: "dealers/:dealerId" },
+};

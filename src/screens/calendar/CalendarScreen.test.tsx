@@ -1,0 +1,65 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildContentSummary } from "../../../test/factories/content";
+import { buildManagerProfile } from "../../../test/factories/profiles";
+import { renderScreen, setOnline } from "../../../test/render";
+import { serveRoute } from "../../../test/server";
+import type { CalendarItemPage, CalendarOverview } from "../../api/generated";
+import { CalendarScreen } from "./CalendarScreen";
+
+jest.mock("./calendarDates", () => ({
+  ...jest.requireActual("./calendarDates"),
+  getToday: () => "2027-01-11",
+}));
+
+// Scheduled for Tuesday 12 January.
+const ITEM = buildContentSummary();
+const DAY_LABEL = "Tuesday 12 January, Scheduled 1";
+
+function serveMonth(items: CalendarOverview["items"]): void {
+  serveRoute<CalendarOverview>("get", "/calendar", {
+    days: [{ date: "2027-01-12", states: [{ state: "scheduled", count: 1 }] }],
+    items,
+  });
+}
+
+async function openDayOffline(): Promise<void> {
+  serveMonth([ITEM]);
+  renderScreen(<CalendarScreen />);
+  const day = await screen.findByRole("button", { name: DAY_LABEL });
+  setOnline(false);
+  fireEvent.press(day);
+}
+
+test("a day that was never opened is readable offline", async () => {
+  await openDayOffline();
+
+  expect(await screen.findByText(ITEM.title)).toBeVisible();
+});
+
+test("rescheduling is disabled offline", async () => {
+  await openDayOffline();
+
+  expect(await screen.findByRole("button", { name: /^Reschedule/ })).toBeDisabled();
+});
+
+test("the week view lists items under their day", async () => {
+  serveMonth([ITEM]);
+  renderScreen(<CalendarScreen />);
+
+  fireEvent.press(screen.getByRole("button", { name: "Week" }));
+
+  expect(await screen.findByRole("heading", { name: "Tuesday 12 January" })).toBeVisible();
+});
+
+test("a large month loads the selected day in pages", async () => {
+  serveMonth(null);
+  serveRoute<CalendarItemPage>("get", "/calendar/items", ({ query }) => ({
+    items: query.startDate === "2027-01-12" ? [ITEM] : [],
+    nextCursor: null,
+  }));
+  renderScreen(<CalendarScreen />, { profile: buildManagerProfile() });
+
+  fireEvent.press(await screen.findByRole("button", { name: DAY_LABEL }));
+
+  expect(await screen.findByText(ITEM.dealer.name)).toBeVisible();
+});
