@@ -11,6 +11,7 @@ from dev.fake_meta.state import (
     build_page_token,
     build_user_token,
 )
+from dev.seed.metrics import skip_backfill
 from vitrin.brand_rules.models import BrandRule
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
@@ -161,5 +162,6 @@ def seed_network(seeds: list[DealerSeed], email_domain: str, language: Language)
         BrandRule(organization_id=organization.id, text=text, banned_words=words)
         for text, words in BRAND_RULES.items()
     )
+    skip_backfill(dealers)
     db.session.commit()
     return SeededNetwork(organization, regions, admin, manager, dealers, dealer_users)

@@ -311,18 +311,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_users_organization_id"), "users", ["organization_id"], unique=False)
     op.create_table(
         "account_pulls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("social_account_id", sa.Uuid(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=False),
         sa.Column("pulled_through", sa.Date(), nullable=True),
-        sa.Column("next_pull_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("insights_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["social_account_id"],
             ["social_accounts.id"],
             name=op.f("fk_account_pulls_social_account_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("social_account_id", name=op.f("pk_account_pulls")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_pulls")),
+        sa.UniqueConstraint("social_account_id", name=op.f("uq_account_pulls_social_account_id")),
+    )
+    op.create_index(
+        op.f("ix_account_pulls_next_attempt_at"), "account_pulls", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "approvals",
@@ -649,6 +656,49 @@ def upgrade() -> None:
         sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
     )
     op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
+    op.create_table(
+        "report_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("scope", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("pdf", "xlsx", name="exportformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("tr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "ready", "failed", name="exportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("progress_percentage", sa.Integer(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_number", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["requester_id"],
+            ["users.id"],
+            name=op.f("fk_report_exports_requester_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_exports")),
+    )
+    op.create_index(
+        op.f("ix_report_exports_next_attempt_at"),
+        "report_exports",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_exports_requester_id"), "report_exports", ["requester_id"], unique=False
+    )
     op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1284,7 +1334,6 @@ def upgrade() -> None:
     op.create_table(
         "post_pulls",
         sa.Column("publication_id", sa.Uuid(), nullable=False),
-        sa.Column("social_account_id", sa.Uuid(), nullable=False),
         sa.Column("next_pull_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["publication_id"],
@@ -1292,33 +1341,11 @@ def upgrade() -> None:
             name=op.f("fk_post_pulls_publication_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["social_account_id"],
-            ["social_accounts.id"],
-            name=op.f("fk_post_pulls_social_account_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("publication_id", name=op.f("pk_post_pulls")),
-    )
-    op.create_index(
-        "ix_post_pulls_due",
-        "post_pulls",
-        ["next_pull_at"],
-        unique=False,
-        postgresql_where=sa.text("next_pull_at IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_post_pulls_social_account_id"), "post_pulls", ["social_account_id"], unique=False
     )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_post_pulls_social_account_id"), table_name="post_pulls")
-    op.drop_index(
-        "ix_post_pulls_due",
-        table_name="post_pulls",
-        postgresql_where=sa.text("next_pull_at IS NOT NULL"),
-    )
     op.drop_table("post_pulls")
     op.drop_index(op.f("ix_leads_submitted_at"), table_name="leads")
     op.drop_index(op.f("ix_leads_dealer_id"), table_name="leads")
@@ -1367,6 +1394,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_suspensions_organization_id"), table_name="suspensions")
     op.drop_table("suspensions")
     op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_report_exports_requester_id"), table_name="report_exports")
+    op.drop_index(op.f("ix_report_exports_next_attempt_at"), table_name="report_exports")
+    op.drop_table("report_exports")
     op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_table("passkey_challenges")
@@ -1407,6 +1437,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_approvals_decided_at_id"), table_name="approvals")
     op.drop_index(op.f("ix_approvals_dealer_id"), table_name="approvals")
     op.drop_table("approvals")
+    op.drop_index(op.f("ix_account_pulls_next_attempt_at"), table_name="account_pulls")
     op.drop_table("account_pulls")
     op.drop_index(op.f("ix_users_organization_id"), table_name="users")
     op.drop_index(op.f("ix_users_dealer_id"), table_name="users")

@@ -4,9 +4,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.core.database import Base
+from vitrin.core.leases import LeasedEntity
+from vitrin.social_accounts.models import SocialAccount
 
 METRIC_NAMES = ("reach", "impressions", "engagements", "clicks", "spend")
 
@@ -83,35 +85,30 @@ class ContentTotal(MetricRecord):
     published_date: Mapped[dt.date] = mapped_column(index=True)
 
 
-class AccountPull(Base):
+class AccountPull(LeasedEntity):
     """The pull state of one social account. Its lease also covers the account's posts."""
 
     __tablename__ = "account_pulls"
 
     social_account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("social_accounts.id", ondelete="CASCADE"), primary_key=True
+        ForeignKey("social_accounts.id", ondelete="CASCADE"), unique=True
     )
     external_id: Mapped[str]
-    # Null until the backfill has finished.
+    # The last day that has been read without a gap. Null starts the backfill.
     pulled_through: Mapped[dt.date | None]
-    next_pull_at: Mapped[dt.datetime]
-    # The end of a lease or of a backoff. No pull is dispatched before it.
-    available_at: Mapped[dt.datetime]
+    # When the account's own insights are next read. Null means at once.
+    insights_due_at: Mapped[dt.datetime | None]
+
+    account: Mapped[SocialAccount] = relationship()
 
 
 class PostPull(Base):
+    """A publication without this row is due for its first pull."""
+
     __tablename__ = "post_pulls"
-    __table_args__ = (
-        Index(
-            "ix_post_pulls_due", "next_pull_at", postgresql_where=text("next_pull_at IS NOT NULL")
-        ),
-    )
 
     publication_id: Mapped[UUID] = mapped_column(
         ForeignKey("publications.id", ondelete="CASCADE"), primary_key=True
-    )
-    social_account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("social_accounts.id", ondelete="CASCADE"), index=True
     )
     # Null once the post needs no further pull.
     next_pull_at: Mapped[dt.datetime | None]

@@ -1,5 +1,5 @@
 import datetime as dt
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID, uuid5
@@ -27,6 +27,17 @@ class SnapshotValues:
     engagements: int | None = None
     clicks: int | None = None
     spend: Decimal | None = None
+
+
+def build_snapshot(subject_id: UUID, date: dt.date, counts: Mapping[str, int]) -> SnapshotValues:
+    return SnapshotValues(
+        subject_id,
+        date,
+        reach=counts.get("reach"),
+        impressions=counts.get("impressions"),
+        engagements=counts.get("engagements"),
+        clicks=counts.get("clicks"),
+    )
 
 
 def build_account_subject_id(dealer_id: UUID, platform: Platform) -> UUID:

@@ -1,21 +1,22 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SettingsButton, TabHeader } from "../../components/Header";
+import { TabHeader } from "../../components/Header";
 import { RegionSelector } from "../../components/RegionSelector";
-import { Screen } from "../../components/Screen";
+import { useSelectedRegion } from "../../stores/region";
+import { ReportView } from "./ReportView";
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
+  const regionId = useSelectedRegion()?.id;
   return (
-    <Screen
-      header={
-        <TabHeader title={t("tabs.Reports")}>
+    <ReportView
+      scope={{ regionId }}
+      renderHeader={({ updatedLabel, exportButton }) => (
+        <TabHeader title={t("tabs.Reports")} subtitle={updatedLabel}>
           <RegionSelector />
-          <SettingsButton />
+          {exportButton}
         </TabHeader>
-      }
-    >
-      {null}
-    </Screen>
+      )}
+    />
   );
 }
