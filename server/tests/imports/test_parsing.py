@@ -101,6 +101,7 @@ def test_cell_is_converted(title, cell, expected):
         ("Enlem", "40.990.123", "invalid_coordinate"),
         ("Bölge", "#YOK", "import_formula_error"),
         ("Limit", 1.234, "invalid_amount"),
+        ("Limit", "-", "invalid_amount"),
         ("Limit", -5, "too_small"),
         ("Telefon", "9,05321E+11", "invalid_phone"),
         ("E-posta", "a@example.com, b@example.com", "invalid_email"),

@@ -17,8 +17,11 @@ from vitrin.imports.errors import InvalidCellError
 from vitrin.imports.numbers import parse_amount, parse_coordinate
 from vitrin.organizations.models import Language, Sector
 
-INVISIBLE_CHARACTERS = regex.compile(r"[[\p{Cc}\p{Cf}]--\s]", regex.VERSION1)
+# The zero-width joiner is part of emoji.
+INVISIBLE_CHARACTERS = regex.compile(r"[[\p{Cc}\p{Cf}]--[\s\u200d]]", regex.VERSION1)
+# These mean "empty", except in NUMBER_COLUMNS: Excel's accounting format shows 0 as a dash.
 PLACEHOLDERS = {"-", "–", "—", "N/A", "n/a", "NULL", "null"}
+NUMBER_COLUMNS = (ImportColumn.LATITUDE, ImportColumn.LONGITUDE, ImportColumn.MONTHLY_AD_CAP)
 # Excel's error values, such as #N/A, #REF! and #DEĞER!.
 FORMULA_ERROR_PATTERN = regex.compile(r"#(N/A|YOK|[\p{Lu}/0]+[!?])")
 
@@ -54,8 +57,11 @@ def convert_to_text(cell: object) -> str:
     if isinstance(cell, float):
         # Excel keeps 15 significant digits. The rest is binary rounding error.
         return f"{cell:.15g}"
-    text = normalize_spacing(INVISIBLE_CHARACTERS.sub("", str(cell)))
-    return "" if text in PLACEHOLDERS else text
+    return normalize_spacing(INVISIBLE_CHARACTERS.sub("", str(cell)))
+
+
+def is_empty(column: ImportColumn, text: str) -> bool:
+    return not text or (text in PLACEHOLDERS and column not in NUMBER_COLUMNS)
 
 
 @cache

@@ -6,7 +6,7 @@ from typing import Any
 from openpyxl.utils import get_column_letter
 
 from vitrin.core.schemas import Params
-from vitrin.imports.cells import convert_to_text, parse_cell
+from vitrin.imports.cells import convert_to_text, is_empty, parse_cell
 from vitrin.imports.columns import ImportColumn, build_column_lookup, normalize_title
 from vitrin.imports.errors import InvalidCellError, UnreadableFileError
 from vitrin.imports.schemas import ImportCellError
@@ -77,7 +77,8 @@ def parse_row(parsed_file: ParsedFile, table_row: TableRow, currency: str) -> Pa
     row = ParsedRow(table_row.number)
     for column, index in parsed_file.column_indexes.items():
         cell = table_row.cells[index] if index < len(table_row.cells) else None
-        if text := convert_to_text(cell):
+        text = convert_to_text(cell)
+        if not is_empty(column, text):
             row.texts[column] = text
             try:
                 row.values[column] = parse_cell(column, cell, text, currency)

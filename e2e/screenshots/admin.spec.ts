@@ -1,0 +1,134 @@
+import type { Page } from "@playwright/test";
+import { runScenario } from "../support/control";
+import { createNetwork, test, type Network } from "../support/fixtures";
+import { buildDealerCsv, chooseCsv } from "../support/imports";
+
+const pressButton = (page: Page, name: string) =>
+  page.getByRole("button", { name }).filter({ visible: true }).last().click();
+
+test("admin lists and forms", async ({ openApp, capture, t }) => {
+  const network = await runScenario<Network>("demo-networks");
+  const page = await openApp(network.adminEmail, "admin");
+  const goBack = () => pressButton(page, t("common.back"));
+  await page.getByText(t("admin.menu.network")).waitFor();
+  await capture(page, "admin-menu");
+
+  await pressButton(page, t("admin.regions.title"));
+  await page.getByRole("button", { name: "Ege" }).waitFor();
+  await capture(page, "admin-regions");
+  await pressButton(page, "Ege");
+  await page.getByLabel(t("admin.regions.name")).fill("Ege Kıyıları");
+  await capture(page, "admin-region-edit");
+  await goBack();
+  await capture(page, "admin-region-discard");
+  await pressButton(page, t("common.discard.confirm"));
+  await goBack();
+
+  await pressButton(page, t("admin.dealers.title"));
+  await page.getByRole("button", { name: "Bodrum" }).waitFor();
+  await capture(page, "admin-dealers");
+  await pressButton(page, "Bodrum");
+  await page.getByLabel(t("admin.dealers.name")).waitFor();
+  await capture(page, "admin-dealer-edit");
+  await page.getByRole("button", { name: t("admin.fields.timezone") }).scrollIntoViewIfNeeded();
+  await capture(page, "admin-dealer-location");
+  await pressButton(page, t("admin.fields.timezone"));
+  await page.getByPlaceholder(t("admin.timezones.search")).fill("europe");
+  await page.getByText("Europe/Amsterdam").waitFor();
+  await capture(page, "admin-dealer-timezone");
+  await pressButton(page, t("common.close"));
+  await pressButton(page, t("admin.dealers.delete"));
+  await capture(page, "admin-dealer-delete");
+  await page
+    .getByRole("alertdialog")
+    .getByRole("button", { name: t("common.cancel") })
+    .click();
+  await goBack();
+  await pressButton(page, t("admin.dealers.add"));
+  await pressButton(page, t("common.save"));
+  await page.getByText(t("admin.checkFields")).waitFor();
+  await capture(page, "admin-dealer-errors");
+  await goBack();
+  await goBack();
+
+  await pressButton(page, t("admin.users.title"));
+  await page.getByRole("button", { name: "Burak" }).first().waitFor();
+  await capture(page, "admin-users");
+  await pressButton(page, t("admin.users.add"));
+  await page.getByLabel(t("admin.users.name")).waitFor();
+  await capture(page, "admin-user-new");
+  await goBack();
+  await page.getByPlaceholder(t("admin.users.search")).fill("murat");
+  await pressButton(page, "Murat Demir");
+  await page.getByRole("button", { name: t("admin.users.delete") }).scrollIntoViewIfNeeded();
+  await capture(page, "admin-user-edit");
+  await goBack();
+  await goBack();
+
+  await pressButton(page, t("admin.audit.title"));
+  await page.getByText(t("admin.audit.actions.cap_changed")).first().waitFor();
+  await capture(page, "admin-audit");
+  await goBack();
+
+  await pressButton(page, t("admin.organization.title"));
+  await page.getByLabel(t("admin.organization.name")).waitFor();
+  await capture(page, "admin-organization");
+  await page.context().setOffline(true);
+  await page.getByText(t("common.offline.actionDisabled")).waitFor();
+  await capture(page, "admin-organization-offline");
+});
+
+test("empty, failed and loading admin lists", async ({ openApp, capture, t }) => {
+  const page = await openApp((await createNetwork([])).adminEmail, "admin");
+  await page.getByText(t("admin.menu.setUpTitle")).waitFor();
+  await capture(page, "admin-state-set-up");
+
+  await pressButton(page, t("admin.dealers.title"));
+  await page.getByText(t("admin.dealers.emptyTitle")).waitFor();
+  await capture(page, "admin-state-empty");
+  await pressButton(page, t("common.back"));
+
+  await page.route("**/audit-entries?*", (route) => route.abort());
+  await pressButton(page, t("admin.audit.title"));
+  await page.getByText(t("common.loadFailed")).last().waitFor();
+  await capture(page, "admin-state-error");
+  await pressButton(page, t("common.back"));
+
+  await page.route("**/users?*", () => {});
+  await pressButton(page, t("admin.users.title"));
+  await page.getByPlaceholder(t("admin.users.search")).waitFor();
+  await capture(page, "admin-state-loading", { isLoading: true });
+});
+
+test("import", async ({ openApp, capture, t }) => {
+  const { adminEmail } = await createNetwork();
+  const csv = `${buildDealerCsv(40, adminEmail.split("@")[1]!)}\r\nKadıköy Otomotiv;Ege;;;25000`;
+  const page = await openApp(adminEmail, "admin/import");
+  const chooseAnother = t("admin.import.chooseAnother");
+  await page.getByText("5 MB").waitFor();
+  await capture(page, "import-start");
+
+  await chooseCsv(page, t("admin.import.choose"), Buffer.from(csv, "latin1"));
+  await page.getByText(t("admin.errors.import_not_utf8")).waitFor();
+  await capture(page, "import-not-utf8");
+
+  const faultyCsv = csv.replace("5.000,00 ₺", "5.000").replace("bayi2@", "bayi2 ");
+  await chooseCsv(page, t("admin.import.choose"), faultyCsv.replace("Onay gerekli", "Not"));
+  await page.getByText(t("admin.errors.import_has_errors")).waitFor();
+  await capture(page, "import-errors");
+
+  await chooseCsv(page, chooseAnother, csv);
+  await page.getByRole("button", { name: t("admin.import.confirm") }).waitFor();
+  await capture(page, "import-preview");
+  await page.getByRole("tab", { name: t("admin.import.tabs.updates", { total: 1 }) }).click();
+  await capture(page, "import-updates");
+
+  await pressButton(page, t("admin.import.confirm"));
+  await page.getByText(t("admin.import.doneTitle")).waitFor();
+  await capture(page, "import-done");
+
+  await page.reload();
+  await chooseCsv(page, t("admin.import.choose"), csv);
+  await page.getByText(t("admin.import.unchangedTitle")).waitFor();
+  await capture(page, "import-unchanged");
+});
