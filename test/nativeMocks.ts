@@ -24,3 +24,6 @@ jest.mock("expo-video", () => ({
   useVideoPlayer: () => ({ play: jest.fn() }),
   VideoView: require("react-native").View,
 }));
+
+// The mock that expo-crypto supplies returns undefined.
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("crypto").randomUUID() }));

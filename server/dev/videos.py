@@ -21,7 +21,8 @@ def encode_video(
     output = BytesIO()
     with av.open(output, "w", format="mp4") as container:
         container.metadata.update(metadata or {})
-        stream = container.add_stream(codec, FRAME_RATE, options={"preset": "ultrafast", "bf": "2"})
+        options = {} if codec == "mpeg4" else {"preset": "ultrafast", "bf": "2"}
+        stream = container.add_stream(codec, FRAME_RATE, options=options)
         assert isinstance(stream, av.VideoStream)
         stream.cctx.width, stream.cctx.height = image.size
         stream.set_display_rotation(rotation)

@@ -24,6 +24,7 @@ export async function uploadMediaFile(
   const abortRequest = () => controller.abort();
   signal.addEventListener("abort", abortRequest);
   let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+  let isSettled = false;
   try {
     const response = await uploadMedia({
       body,
@@ -33,6 +34,10 @@ export async function uploadMediaFile(
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: ({ progress = 0 }) => {
+        // axios throttles these events, so the last one can follow the response.
+        if (isSettled) {
+          return;
+        }
         clearTimeout(stallTimer);
         stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
         onProgress(progress);
@@ -44,6 +49,7 @@ export async function uploadMediaFile(
     const hasStalled = controller.signal.aborted && !signal.aborted;
     throw hasStalled ? new AxiosError("The upload stalled.", AxiosError.ETIMEDOUT) : error;
   } finally {
+    isSettled = true;
     clearTimeout(stallTimer);
   }
 }

@@ -7,7 +7,7 @@ from vitrin.core.errors import ForbiddenError
 from vitrin.core.resources import Resource
 from vitrin.media.schemas import MediaFile, MediaUploadForm, build_media_file
 from vitrin.media.storage import SECONDS_PER_DAY, get_media_directory, is_signed_url_valid
-from vitrin.media.uploads import MAX_FILE_BYTES, store_upload
+from vitrin.media.uploads import MAX_FILE_BYTES, CooperativeStream, store_upload
 
 blueprint = Blueprint("media", __name__)
 
@@ -21,6 +21,11 @@ Allow: /media/
 User-agent: *
 Disallow: /
 """
+
+
+@blueprint.before_request
+def wrap_request_body() -> None:
+    request.environ["wsgi.input"] = CooperativeStream(request.environ["wsgi.input"])
 
 
 @blueprint.post("/media")

@@ -1,3 +1,4 @@
+import time
 from dataclasses import asdict
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -17,6 +18,17 @@ from vitrin.media.videos import convert_video, is_video_file
 from vitrin.organizations.models import User
 
 MAX_FILE_BYTES = 100 * 1024 * 1024
+
+
+class CooperativeStream:
+    """Yields to other requests on each read. gevent does not, while the socket has data."""
+
+    def __init__(self, stream: IO[bytes]) -> None:
+        self.stream = stream
+
+    def read(self, size: int = -1) -> bytes:
+        time.sleep(0)
+        return self.stream.read(size)
 
 
 def store_upload(

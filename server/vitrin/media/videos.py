@@ -1,5 +1,6 @@
 """Remuxes an uploaded MP4 or MOV file as Meta requires it, without encoding it again."""
 
+from math import ceil
 from pathlib import Path
 from typing import IO
 
@@ -7,7 +8,7 @@ import av
 from av.container import InputContainer
 from av.stream import Stream
 
-from vitrin.media.images import save_thumbnail
+from vitrin.media.images import THUMBNAIL_SIZE, save_thumbnail
 from vitrin.media.measurements import InvalidFileError, Measurements
 from vitrin.media.models import MediaKind
 from vitrin.media.storage import VIDEO_FILE_NAME
@@ -81,18 +82,29 @@ def measure_video(path: Path) -> Measurements:
     """Measure the stored file, whose header was written from the packets, and save a thumbnail."""
     with av.open(path) as container:
         stream = next(iter(container.streams.video), None)
-        frame = stream and next(container.decode(stream), None)
-        if not (stream and frame and stream.duration and stream.time_base):
+        if not (stream and stream.duration and stream.time_base):
             raise InvalidFileError("unsupported_media")
         duration_seconds = float(stream.duration * stream.time_base)
         frame_rate = stream.frames / duration_seconds
-        image = frame.to_image().rotate(frame.rotation, expand=True)
-    save_thumbnail(image, path.parent)
+        # Each decoder thread allocates its own buffers.
+        stream.cctx.thread_count = 1
+        frame = next(container.decode(stream), None)
+    if frame is None:
+        raise InvalidFileError("unsupported_media")
+    save_first_frame(frame, path.parent)
+    is_sideways = frame.rotation % 180 == 90
     return Measurements(
         MediaKind.VIDEO,
-        image.width,
-        image.height,
-        path.stat().st_size,
+        width=frame.height if is_sideways else frame.width,
+        height=frame.width if is_sideways else frame.height,
+        size_bytes=path.stat().st_size,
         duration_seconds=round(duration_seconds, 2),
         frame_rate=round(frame_rate, 2),
     )
+
+
+def save_first_frame(frame: av.VideoFrame, output_directory: Path) -> None:
+    """Scale before the conversion to RGB, which takes several copies of the frame."""
+    scale = min(max(THUMBNAIL_SIZE) / max(frame.width, frame.height), 1)
+    image = frame.to_image(width=ceil(frame.width * scale), height=ceil(frame.height * scale))
+    save_thumbnail(image.rotate(frame.rotation, expand=True), output_directory)

@@ -20,6 +20,7 @@ import { Chip } from "../Chip";
 import { Column, Row } from "../Layout";
 import { MediaImage, type DisplayMedia } from "./MediaImage";
 
+const STAGE_MARGIN = spacing.xl;
 const ZOOM_STEP = 1.25;
 const PAN_BUTTONS = [
   { name: "left", icon: "arrow-back", deltaX: -0.1, deltaY: 0 },
@@ -53,7 +54,10 @@ function CropEditor({ media, source, initialCrop, onApply }: EditorProps): React
   const { t } = useTranslation();
   const [crop, setCrop] = useState(initialCrop);
   const [stageSize, setStageSize] = useState<Size>({ width: 1, height: 1 });
-  const frame = limitSize(OUTPUT_SIZES[crop.ratio], stageSize);
+  const frame = limitSize(OUTPUT_SIZES[crop.ratio], {
+    width: stageSize.width - STAGE_MARGIN,
+    height: stageSize.height - STAGE_MARGIN,
+  });
   const isFill = crop.mode === "fill";
 
   const pan = (deltaX: number, deltaY: number) =>

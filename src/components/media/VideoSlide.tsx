@@ -23,8 +23,9 @@ export function VideoSlide({
     setIsPlaying(false);
   }
 
-  if (isPlaying) {
-    return <VideoPlayer url={media.url} />;
+  // A video that is not uploaded yet has no thumbnail, so the paused player shows its first frame.
+  if (isPlaying || (isVisible && media.thumbnailUrl === null)) {
+    return <VideoPlayer url={media.url} autoPlay={isPlaying} />;
   }
   return (
     <Touchable
@@ -40,9 +41,13 @@ export function VideoSlide({
   );
 }
 
-function VideoPlayer({ url }: { url: string }): ReactElement {
+function VideoPlayer({ url, autoPlay }: { url: string; autoPlay: boolean }): ReactElement {
   const player = useVideoPlayer(url);
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    if (autoPlay) {
+      player.play();
+    }
+  }, [player, autoPlay]);
   // Android's default SurfaceView ignores the rounded corners of the surrounding card.
   return <VideoView player={player} surfaceType="textureView" style={styles.player} />;
 }

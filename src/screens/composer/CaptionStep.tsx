@@ -22,7 +22,10 @@ export function CaptionStep({ form, onValidityChange, onEditMedia }: Props): Rea
   const navigation = useAppNavigation();
   const accounts = useSocialAccounts().data?.accounts;
   const { format, platforms, attachments } = form.values;
-  const platformError = form.errors.find(({ field }) => field === "platforms");
+  const platformError = form.errors
+    .filter(({ field }) => field === "platforms")
+    .map(translateErrorCode)
+    .join("\n");
   const canAddMedia = format === "post" || attachments.length === 0;
   return (
     <>
@@ -41,10 +44,10 @@ export function CaptionStep({ form, onValidityChange, onEditMedia }: Props): Rea
       <PlatformField
         value={platforms}
         accounts={accounts}
-        error={platformError && translateErrorCode(platformError)}
+        error={platformError}
         onChange={(newPlatforms) => form.changeTarget({ platforms: newPlatforms })}
       />
-      {platformError && platforms.length > 0 && (
+      {platformError !== "" && platforms.length > 0 && (
         <Button
           variant="secondary"
           label={t("composer.platforms.connect")}
