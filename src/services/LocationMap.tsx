@@ -26,6 +26,7 @@ export function NativeLocationMap(props: LocationMapProps): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
     >
       <Marker coordinate={center} pinColor={colors.primary} />
       {radiusKm !== undefined && (

@@ -69,9 +69,10 @@ def create_creative(call: GraphCall) -> Json:
     elif "source_instagram_media_id" in call.parameters:
         call.require("object_id")
         call.require("instagram_user_id")
-        get_object(call.parameters["source_instagram_media_id"], "instagram_media")
     else:
-        get_object(call.require("object_story_id"), "facebook_post")
+        # Seeded posts have no object here, so only the form of the id is checked.
+        page_id, _, post_number = call.require("object_story_id").partition("_")
+        require(state.get_kind(page_id) == "page" and post_number, "The post does not exist.")
     fields = copy_parameters(call) | {"call_to_action_value": value}
     return {"id": state.add_object("ad_creative", call.node_id, fields).id}
 

@@ -52,6 +52,9 @@ def pull_delivery_status(lease: AdLease, client: GraphClient) -> None:
 
 
 def apply_delivery_status(ad: AdCampaign, status: DeliveryStatus, message: str | None) -> None:
+    is_expected_to_deliver = (
+        ad.state == AdState.ACTIVE and ad.confirmed_active and not ad.is_in_meta_review
+    )
     if status == DeliveryStatus.DISAPPROVED:
         fail_ad(ad, AdProblemCode.DISAPPROVED, message)
     elif status == DeliveryStatus.REMOVED:
@@ -63,10 +66,8 @@ def apply_delivery_status(ad: AdCampaign, status: DeliveryStatus, message: str |
         notify_dealer(ad, NotificationCode.AD_NEEDS_ATTENTION, deduplication_key=f"{ad.id}:{code}")
     elif status == DeliveryStatus.DELIVERING:
         record_delivery(ad)
-    elif status == DeliveryStatus.PAUSED and ad.state == AdState.ACTIVE:
-        # Right after an activation, Meta can still report the previous status.
-        if not ad.is_in_meta_review and ad.confirmed_active:
-            set_problem(ad, AdProblemCode.PAUSED_AT_META)
+    elif status == DeliveryStatus.PAUSED and is_expected_to_deliver:
+        set_problem(ad, AdProblemCode.PAUSED_AT_META)
 
 
 def record_delivery(ad: AdCampaign) -> None:
@@ -80,7 +81,7 @@ def record_delivery(ad: AdCampaign) -> None:
     notify_dealer(ad, NotificationCode.AD_STARTED, deduplication_key=str(ad.id))
 
 
-def store_spend(ad: AdCampaign, days: Sequence[DailyResults]) -> None:
+def store_totals(ad: AdCampaign, days: Sequence[DailyResults], reach: int | None) -> None:
     amount_by_month: dict[date, Decimal] = defaultdict(Decimal)
     for day in days:
         # The ad account's timezone can put a day outside the dates that were reserved.
@@ -92,6 +93,10 @@ def store_spend(ad: AdCampaign, days: Sequence[DailyResults]) -> None:
         for month, amount in amount_by_month.items()
     )
     ad.spend = sum(amount_by_month.values(), Decimal(0))
+    ad.reach = reach
+    ad.impressions = sum(day.impressions for day in days)
+    ad.engagements = sum(day.engagements for day in days)
+    ad.clicks = sum(day.clicks for day in days)
 
 
 def notify_of_spend(ad: AdCampaign) -> None:
@@ -120,11 +125,7 @@ def pull_results(lease: AdLease, client: GraphClient) -> None:
     with lease.lock_ad() as ad:
         # An empty reply means missing data, and must not release spend that is known.
         if days:
-            store_spend(ad, days)
-            ad.reach = reach
-            ad.impressions = sum(day.impressions for day in days)
-            ad.engagements = sum(day.engagements for day in days)
-            ad.clicks = sum(day.clicks for day in days)
+            store_totals(ad, days, reach)
         ad.results_updated_at = pulled_at
         if not ad.settled_at and ad.stopped_at and pulled_at >= ad.stopped_at + SETTLEMENT_DELAY:
             ad.settled_at = pulled_at

@@ -123,7 +123,6 @@ class AdLimits(Schema):
     min_age: int = MIN_AGE
     max_age: int = MAX_AGE
     min_daily_budget: Money
-    max_text_length: int = LIMITS.max_caption_length
     today: date
     last_end_date: date
 

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { buildAd } from "../../../test/factories/ads";
+import { buildDealerProfile, buildManagerProfile } from "../../../test/factories/profiles";
+import { renderScreen } from "../../../test/render";
+import { serveRoute } from "../../../test/server";
+import type { Ad, AdLeadPage } from "../../api/generated";
+import { AdDetailScreen } from "./AdDetailScreen";
+
+const leadAd = buildAd({ objective: "leads", leadCount: 1, costPerLead: "250.00" });
+
+function renderAd(ad: Ad, profile = buildDealerProfile()) {
+  serveRoute("get", "/ads/ad-1", ad);
+  renderScreen(<AdDetailScreen route={{ params: { adId: "ad-1" } }} />, { profile });
+}
+
+test("a disapproved ad shows Meta's reason and the next step", async () => {
+  renderAd(buildAd({ state: "failed", problem: { code: "disapproved", message: "Misleading." } }));
+
+  expect(await screen.findByText(/Misleading\./)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Use for a new ad" })).toBeEnabled();
+});
+
+test("headquarters sees the cost per lead and no list of leads", async () => {
+  renderAd(leadAd, buildManagerProfile());
+
+  expect(await screen.findByLabelText("Cost per lead: ₺250")).toBeVisible();
+  expect(screen.queryByRole("tab")).toBeNull();
+});
+
+test.each([
+  ["Call Ayşe", "tel:+905550100001"],
+  ["Email Ayşe", "mailto:a%3Fcc%3Db@example.com"],
+])("%s opens only the lead's address", async (name, expectedUrl) => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const contact = { fullName: "Ayşe", phone: "+90 (555) 010 00 01", email: "a?cc=b@example.com" };
+  serveRoute<AdLeadPage>("get", "/ads/ad-1/leads", {
+    items: [{ ...contact, id: "lead-1", submittedAt: "2027-01-10T00:00:00Z", contactedAt: null }],
+    nextCursor: null,
+    retentionDayCount: 90,
+  });
+  renderAd(leadAd);
+  fireEvent.press(await screen.findByRole("tab", { name: "Leads (1)" }));
+
+  fireEvent.press(await screen.findByRole("button", { name }));
+
+  expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+});
