@@ -41,7 +41,7 @@ test("Home, panel and calendar", async ({ openApp, capture, t }) => {
 
   await panel.getByRole("button", { name: t("common.back") }).click();
   await panel.getByRole("tab", { name: t("tabs.Calendar") }).click();
-  await panel.getByRole("button", { name: t("calendar.next.month") }).click();
+  await panel.getByRole("button", { name: t("calendar.next.month") }).waitFor();
   await capture(panel, "calendar-headquarters");
 });
 

@@ -145,6 +145,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 });

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCalendar } from "../../api/calendar";
 import type { ContentSummary, DealerSummary } from "../../api/generated";
-import { Chip } from "../../components/Chip";
+import { Chip, ChipScroller } from "../../components/Chip";
 import { ContentRow } from "../../components/ContentRow";
 import { TabHeader } from "../../components/Header";
-import { Column, Row } from "../../components/Layout";
+import { Column } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
 import { RegionSelector } from "../../components/RegionSelector";
 import { RescheduleSheet } from "../../components/RescheduleSheet";
@@ -81,23 +81,25 @@ export function CalendarScreen(): ReactElement {
           />
         ))}
       </TabHeader>
-      <Row style={styles.toolbar}>
-        {isDealer ? (
-          <Chip
-            icon="document-text-outline"
-            label={t("home.drafts")}
-            onPress={() => navigation.navigate("Drafts")}
-          />
-        ) : (
-          <>
-            <RegionSelector />
-            <DealerFilter regionId={regionId} value={dealer} onChange={setPickedDealer} />
-          </>
-        )}
-        {anchorDate !== getToday() && (
-          <Chip label={t("time.today")} onPress={() => period.showDate(getToday())} />
-        )}
-      </Row>
+      <Column style={styles.toolbar}>
+        <ChipScroller>
+          {isDealer ? (
+            <Chip
+              icon="document-text-outline"
+              label={t("home.drafts")}
+              onPress={() => navigation.navigate("Drafts")}
+            />
+          ) : (
+            <>
+              <RegionSelector />
+              <DealerFilter regionId={regionId} value={dealer} onChange={setPickedDealer} />
+            </>
+          )}
+          {anchorDate !== getToday() && (
+            <Chip label={t("time.today")} onPress={() => period.showDate(getToday())} />
+          )}
+        </ChipScroller>
+      </Column>
     </>
   );
   const createPost = {

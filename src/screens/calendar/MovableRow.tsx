@@ -1,4 +1,4 @@
-import type { ReactElement, RefObject } from "react";
+import { useState, type ReactElement, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -18,11 +18,19 @@ interface Props {
   onReschedule(): void;
 }
 
-function createDragGesture(item: ContentSummary, dragRef: Props["dragRef"]) {
+function createDragGesture(
+  item: ContentSummary,
+  dragRef: Props["dragRef"],
+  setWasDragged: (wasDragged: boolean) => void,
+) {
   return Gesture.Pan()
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
     .runOnJS(true)
-    .onStart(({ absoluteX: x, absoluteY: y }) => dragRef.current?.startDrag(item, { x, y }))
+    .onBegin(() => setWasDragged(false))
+    .onStart(({ absoluteX: x, absoluteY: y }) => {
+      setWasDragged(true);
+      dragRef.current?.startDrag(item, { x, y });
+    })
     .onUpdate(({ absoluteX: x, absoluteY: y }) => dragRef.current?.moveDrag({ x, y }))
     .onEnd((_event, isDropped) => dragRef.current?.endDrag(isDropped));
 }
@@ -31,17 +39,25 @@ function createDragGesture(item: ContentSummary, dragRef: Props["dragRef"]) {
 export function MovableRow({ item, dragRef, onPress, onReschedule }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const [wasDragged, setWasDragged] = useState(false);
+  const gesture = createDragGesture(item, dragRef, setWasDragged).enabled(isOnline);
+  // The release that ends a drag is not a press.
+  const handlePress = (action: () => void) => () => (wasDragged ? setWasDragged(false) : action());
   return (
-    <GestureDetector gesture={createDragGesture(item, dragRef).enabled(isOnline)}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false}>
-        <ContentRow item={item} onPress={onPress} trailing={<View style={styles.handleSpace} />} />
+        <ContentRow
+          item={item}
+          onPress={handlePress(onPress)}
+          trailing={<View style={styles.handleSpace} />}
+        />
         <View style={styles.handle}>
           <IconButton
             icon="reorder-two-outline"
             color={colors.secondaryText}
             label={t("calendar.reschedule", { title: item.title || t("common.untitled") })}
             disabled={!isOnline}
-            onPress={onReschedule}
+            onPress={handlePress(onReschedule)}
           />
         </View>
       </View>

@@ -48,6 +48,13 @@ export function HomeScreen(): ReactElement {
         <QueryView query={query} skeleton={<HomeSkeleton />}>
           {(home) => <HomeContent home={home} />}
         </QueryView>
+        <MenuGroup>
+          <MenuRow
+            icon="document-text-outline"
+            label={t("home.drafts")}
+            onPress={() => navigation.navigate("Drafts")}
+          />
+        </MenuGroup>
       </ScreenScrollView>
     </Screen>
   );
@@ -92,13 +99,6 @@ function HomeContent({ home }: { home: DealerHome }): ReactElement {
       />
       {home.hasContent && <HomeItems home={home} onOpenCalendar={() => openTab("Calendar")} />}
       <OfferCarousel />
-      <MenuGroup>
-        <MenuRow
-          icon="document-text-outline"
-          label={t("home.drafts")}
-          onPress={() => navigation.navigate("Drafts")}
-        />
-      </MenuGroup>
     </>
   );
 }
