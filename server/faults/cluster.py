@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 from itertools import count
 from typing import IO, Any
 
+import psutil
 import requests
 from redis import Redis
 
@@ -34,6 +35,7 @@ class Cluster:
     api_urls: list[str]
     worker_module: str
     workers: list[subprocess.Popen[bytes]] = field(default_factory=list)
+    kill_count: int = 0
     request_counter: Iterator[int] = field(default_factory=count)
 
     def start_worker(self) -> None:
@@ -43,7 +45,10 @@ class Cluster:
         self.workers.append(worker)
 
     def kill_worker(self) -> None:
-        """Send SIGKILL to the oldest worker, and start a replacement."""
+        """Send SIGKILL to the oldest worker and replace it, unless it is still starting."""
+        if not psutil.Process(self.workers[0].pid).net_connections():
+            return
+        self.kill_count += 1
         worker = self.workers.pop(0)
         worker.kill()
         worker.wait()

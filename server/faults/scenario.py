@@ -6,12 +6,12 @@ from dataclasses import dataclass
 
 from dev.processes import wait_until
 from dev.seed.load import count_unfinished_items, seed_connected_dealers
+from faults.ads import AdAudit, audit_ads, count_unfinished_ads, retry_failed_ads, submit_ads
 from faults.cluster import Cluster
 from faults.content import ContentAudit, audit_content, load_items, schedule_content
 from faults.injection import inject_meta_faults, inject_process_faults
 from vitrin.auth.sessions import start_session
 from vitrin.content.models import ContentState
-from vitrin.core.database import db
 from vitrin.social_accounts.models import Platform
 
 RECOVERY_TIMEOUT_SECONDS = 300
@@ -32,6 +32,7 @@ FULL_RUN = RunSize(publication_count=2000, ad_count=200, dealer_count=100, durat
 @dataclass(frozen=True)
 class RunResult:
     content: ContentAudit
+    ads: AdAudit
 
 
 def run_scenario(cluster: Cluster, size: RunSize, seed: int) -> RunResult:
@@ -46,11 +47,14 @@ def run_scenario(cluster: Cluster, size: RunSize, seed: int) -> RunResult:
         # The audit reports what is still unfinished.
         with suppress(TimeoutError):
             wait_until(
-                lambda: count_unfinished_items(items) == 0, "recovery", RECOVERY_TIMEOUT_SECONDS
+                lambda: count_unfinished_items(items) + count_unfinished_ads() == 0,
+                "recovery",
+                RECOVERY_TIMEOUT_SECONDS,
             )
 
     inject_meta_faults(cluster)
-    inject_process_faults(cluster, size.duration_seconds, generator)
+    with submit_ads(cluster, network, tokens, size.ad_count, size.duration_seconds) as ad_ids:
+        inject_process_faults(cluster, size.duration_seconds, generator)
     cluster.meta.clear_faults()
     wait_for_recovery()
 
@@ -58,6 +62,6 @@ def run_scenario(cluster: Cluster, size: RunSize, seed: int) -> RunResult:
         if item.state == ContentState.FAILED:
             path, body = f"/content/{item.id}/retry", {"version": item.version}
             cluster.post_request(tokens[item.dealer_id], path, body).raise_for_status()
-    db.session.commit()
+    retry_failed_ads(cluster, tokens)
     wait_for_recovery()
-    return RunResult(audit_content(cluster.meta, item_ids))
+    return RunResult(audit_content(cluster.meta, item_ids), audit_ads(cluster.meta, ad_ids))

@@ -65,15 +65,28 @@ def test_no_item_is_silently_lost(result: RunResult) -> None:
 
 
 def test_every_publication_is_live_or_awaits_the_users_check(
-    result: RunResult, size: RunSize, capsys: pytest.CaptureFixture[str]
+    cluster: Cluster, result: RunResult, size: RunSize, capsys: pytest.CaptureFixture[str]
 ) -> None:
     published_count = result.content.published_count
     unconfirmed_count = len(result.content.unconfirmed)
     with capsys.disabled():
-        print(f"\n{published_count} published, {unconfirmed_count} could not be confirmed")
+        print(f"\nWorkers killed: {cluster.kill_count}")
+        print(f"{published_count} published, {unconfirmed_count} could not be confirmed")
 
     assert published_count + unconfirmed_count == size.publication_count
 
 
 def test_few_publications_need_the_users_check(result: RunResult, size: RunSize) -> None:
     assert len(result.content.unconfirmed) < 0.15 * size.publication_count
+
+
+def test_no_campaign_is_created_twice(result: RunResult) -> None:
+    assert result.ads.duplicates == []
+
+
+def test_every_ad_that_fits_the_cap_runs(result: RunResult, size: RunSize) -> None:
+    assert (result.ads.not_running, result.ads.running_count) == ([], size.ad_count)
+
+
+def test_no_month_is_over_its_cap(result: RunResult) -> None:
+    assert result.ads.over_cap == []

@@ -4,7 +4,6 @@ from vitrin.ads.budget import count_days, round_amount
 from vitrin.ads.lease import AdLease
 from vitrin.ads.lifecycle import change_state, notify_dealer, record_change, set_problem
 from vitrin.ads.models import CLOSED_STATES, AdCampaign, AdProblemCode, AdState
-from vitrin.ads.suspension import is_dealer_suspended
 from vitrin.core.clock import get_current_time, get_local_date
 from vitrin.core.resources import Resource
 from vitrin.meta import ad_campaigns
@@ -13,6 +12,7 @@ from vitrin.meta.graph import GraphClient
 from vitrin.meta.money import from_minor_units, to_minor_units
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.sockets import emit_dealer_change
+from vitrin.suspensions.status import is_dealer_suspended
 
 
 def should_deliver(ad: AdCampaign) -> bool:

@@ -11,7 +11,6 @@ from vitrin.ads.models import AdCampaign, AdObjective, AdState
 from vitrin.ads.quotes import quote_new_ad
 from vitrin.ads.review import list_text_errors, request_review
 from vitrin.ads.schemas import MAX_AGE, MIN_AGE, AdBlocker, AdCreation, AdDraft, AdQuote
-from vitrin.ads.suspension import is_dealer_suspended
 from vitrin.content.models import ContentItem, ContentState
 from vitrin.content.validation import raise_field_errors
 from vitrin.core.database import db
@@ -20,6 +19,7 @@ from vitrin.media.models import Media
 from vitrin.media.service import get_usable_media
 from vitrin.organizations.models import Dealer, User
 from vitrin.organizations.scope import get_dealer_record, get_own_dealer
+from vitrin.suspensions.status import is_dealer_suspended
 
 
 def find_blocker(dealer: Dealer) -> AdBlocker | None:

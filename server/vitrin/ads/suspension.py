@@ -30,11 +30,6 @@ class AdPauseProgress(Schema):
     failures: list[AdPauseFailure]
 
 
-def is_dealer_suspended(dealer_id: UUID) -> bool:
-    statement = select(Dealer.id).where(Dealer.id == dealer_id, build_suspended_condition())
-    return db.session.scalar(statement) is not None
-
-
 def apply_suspension(ad: AdCampaign, is_suspended: bool) -> None:
     if is_suspended and ad.state == AdState.ACTIVE:
         change_state(ad, AdState.PAUSED, AdPauseReason.SUSPENSION)

@@ -21,7 +21,7 @@ from vitrin.ads.models import (
 )
 from vitrin.ads.results import pull_delivery_status, pull_leads, pull_results
 from vitrin.ads.review import list_text_errors
-from vitrin.ads.suspension import apply_suspension, is_dealer_suspended
+from vitrin.ads.suspension import apply_suspension
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.leases import LeaseLostError
@@ -32,6 +32,7 @@ from vitrin.meta.lead_forms import LEAD_TERMS_SUBCODE
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.sockets import emit_dealer_change
 from vitrin.social_accounts.status import record_token_error
+from vitrin.suspensions.status import is_dealer_suspended
 
 logger = structlog.get_logger()
 

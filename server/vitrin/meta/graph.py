@@ -3,8 +3,10 @@
 import hmac
 import json
 from collections.abc import Iterator, Mapping
+from functools import cache
 from http.cookiejar import DefaultCookiePolicy
 from typing import Any
+from urllib.parse import urljoin
 
 import requests
 from requests.adapters import HTTPAdapter
@@ -22,6 +24,14 @@ http_session = requests.Session()
 http_session.cookies.set_policy(DefaultCookiePolicy(allowed_domains=[]))
 http_session.mount("https://", HTTPAdapter(pool_maxsize=CONNECTION_POOL_SIZE))
 http_session.mount("http://", HTTPAdapter(pool_maxsize=CONNECTION_POOL_SIZE))
+# requests would scan the environment on every call. See get_environment_options.
+http_session.trust_env = False
+
+
+@cache
+def get_environment_options(origin: str) -> Mapping[str, Any]:
+    """The proxy and certificate options that environment variables set for `origin`."""
+    return requests.Session().merge_environment_settings(origin, {}, None, None, None)
 
 
 def encode_parameters(parameters: Mapping[str, object]) -> dict[str, str]:
@@ -78,6 +88,7 @@ class GraphClient:
         return self.send(method, url, request_headers, params=fields)
 
     def send(self, method: str, url: str, headers: Mapping[str, str], **options: Any) -> Any:
+        options |= get_environment_options(urljoin(url, "/"))
         try:
             response = http_session.request(
                 method, url, headers=headers, timeout=self.settings.meta_timeout_seconds, **options

@@ -3,12 +3,9 @@
 from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import select
-from sqlalchemy.orm import contains_eager, joinedload
 
 from vitrin.brand_rules.matching import find_banned_words
 from vitrin.brand_rules.service import list_banned_words
-from vitrin.content.models import ContentItem
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.leases import LeaseLostError
@@ -21,16 +18,16 @@ from vitrin.meta.publishing import (
     is_possibly_live,
     is_retryable,
 )
-from vitrin.organizations.models import Dealer
 from vitrin.publishing.dispatch import MAX_DELAY
 from vitrin.publishing.failures import FailureCode
 from vitrin.publishing.models import Publication, ResendPolicy
 from vitrin.publishing.progress import Progress, get_lease_duration, get_request_timeout
 from vitrin.publishing.publishers import build_post, select_publisher_class
+from vitrin.publishing.queries import load_publishing_context
 from vitrin.publishing.reconciliation import reconcile_publication
-from vitrin.social_accounts.models import AccountStatus, SocialAccount
+from vitrin.social_accounts.models import SocialAccount
 from vitrin.social_accounts.status import record_token_error
-from vitrin.suspensions.models import build_suspended_condition
+from vitrin.suspensions.status import is_dealer_suspended
 
 logger = structlog.get_logger()
 
@@ -45,23 +42,7 @@ class PublicationAttempt:
         """Read everything that the Meta calls need, so that they run outside a transaction."""
         self.publication = publication
         self.progress = Progress(publication)
-        is_usable_account = (
-            (SocialAccount.dealer_id == Dealer.id)
-            & (SocialAccount.platform == publication.platform)
-            & (SocialAccount.status == AccountStatus.CONNECTED)
-            & Dealer.archived_at.is_(None)
-        )
-        statement = (
-            select(ContentItem, SocialAccount, build_suspended_condition())
-            .join(ContentItem.dealer)
-            .outerjoin(SocialAccount, is_usable_account)
-            .where(ContentItem.id == publication.content_item_id)
-            .options(contains_eager(ContentItem.dealer), joinedload(ContentItem.media_links))
-        )
-        row = db.session.execute(statement).unique().one()
-        self.item: ContentItem = row[0]
-        self.account: SocialAccount | None = row[1]
-        self.was_suspended: bool = row[2]
+        self.item, self.account, self.was_suspended = load_publishing_context(publication)
         self.banned_words = list_banned_words(self.item.dealer.organization_id)
 
     def run(self) -> None:
@@ -142,14 +123,10 @@ class PublicationAttempt:
         publisher = self.build_publisher(account)
         if not publisher.prepare_upload():
             self.wait_or_fail(FailureCode.PROCESSING_TIMEOUT)
-        elif self.is_suspended():
+        elif is_dealer_suspended(self.item.dealer_id):
             self.wait_or_fail(FailureCode.SUSPENDED)
         else:
             self.send_final_request(publisher)
-
-    def is_suspended(self) -> bool:
-        statement = select(build_suspended_condition()).where(Dealer.id == self.item.dealer_id)
-        return db.session.scalars(statement).one()
 
     def send_final_request(self, publisher: Publisher) -> None:
         progress = self.progress

@@ -9,7 +9,6 @@ from vitrin.content.models import ContentItem, ContentState
 from vitrin.content.state_machine import transition_content
 from vitrin.content.summaries import build_notification_params
 from vitrin.core.clock import get_current_time
-from vitrin.core.database import db
 from vitrin.core.resources import Resource
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.delivery import notify_users
@@ -17,10 +16,7 @@ from vitrin.notifications.sockets import emit_dealer_change
 from vitrin.organizations.models import User
 from vitrin.organizations.scope import build_overseer_condition
 from vitrin.publishing.models import Publication, PublicationState
-
-
-def lock_content_item(item: ContentItem) -> None:
-    db.session.refresh(item, ["state", "version"], with_for_update={"key_share": True})
+from vitrin.publishing.queries import list_publication_results
 
 
 def restart_publication(publication: Publication, due_at: datetime) -> None:
@@ -48,11 +44,7 @@ def start_publishing(item: ContentItem, due_at: datetime, actor: User | None = N
 
 def finish_publishing(item: ContentItem) -> None:
     """Set the item's final state and notify, unless a publication is still in progress."""
-    results = db.session.execute(
-        select(Publication.platform, Publication.state, Publication.published_at)
-        .where(Publication.content_item_id == item.id)
-        .order_by(Publication.platform)
-    ).all()
+    results = list_publication_results(item)
     if any(result.state == PublicationState.PUBLISHING for result in results):
         return
     failures = [result for result in results if result.state == PublicationState.FAILED]

@@ -9,8 +9,9 @@ from vitrin.core.settings import get_settings
 from vitrin.meta.publishing import LivePost, Upload
 from vitrin.publishing.dispatch import MAX_DELAY
 from vitrin.publishing.failures import FailureCode
-from vitrin.publishing.lifecycle import finish_publishing, lock_content_item
+from vitrin.publishing.lifecycle import finish_publishing
 from vitrin.publishing.models import Publication, PublicationState, ResendPolicy
+from vitrin.publishing.queries import lock_content_item
 
 
 def get_request_timeout() -> timedelta:

@@ -11,12 +11,12 @@ from vitrin.core.database import db
 from vitrin.core.errors import ConflictError
 from vitrin.core.resources import Resource
 from vitrin.notifications.sockets import emit_dealer_change
-from vitrin.organizations.models import Dealer, User
+from vitrin.organizations.models import User
 from vitrin.publishing.failures import FailureCode
 from vitrin.publishing.lifecycle import finish_publishing, restart_publication, start_publishing
 from vitrin.publishing.models import Publication, PublicationState, ResendPolicy
 from vitrin.social_accounts.models import AccountStatus, Platform, SocialAccount
-from vitrin.suspensions.models import build_suspended_condition
+from vitrin.suspensions.status import is_dealer_suspended
 
 
 class Resolution(StrEnum):
@@ -30,7 +30,7 @@ def check_failed(item: ContentItem) -> None:
 
 
 def check_can_publish(item: ContentItem, platforms: list[Platform]) -> None:
-    if db.session.scalar(select(build_suspended_condition()).where(Dealer.id == item.dealer_id)):
+    if is_dealer_suspended(item.dealer_id):
         raise ConflictError("publishing_suspended")
     connected_account_id = db.session.scalar(
         select(SocialAccount.id).where(
