@@ -79,7 +79,10 @@ export const test = base.extend<TestOptions & Fixtures>({
       if (!isLoading) {
         const skeletons = page.getByRole("progressbar", { name: t("common.loading") });
         await base.expect(skeletons).toHaveCount(0);
-        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+        // A lazy image on a covered screen never loads.
+        await page.waitForFunction(() =>
+          [...document.images].every((image) => image.complete || !image.checkVisibility()),
+        );
       }
       // Sheets fade in through inline styles, so wait until their opacity is final.
       await page.waitForFunction(() =>

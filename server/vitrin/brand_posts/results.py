@@ -17,6 +17,7 @@ from vitrin.brand_posts.schemas import (
     BrandPostPage,
     BrandPostQuery,
     BrandPostSummary,
+    DealerFailure,
     DealerResult,
     DealerResultPage,
     DealerResultQuery,
@@ -159,8 +160,7 @@ def list_dealer_results(user: User, post_id: UUID, query: DealerResultQuery) -> 
                 status=status,
                 content_id=recipient.content_item_id,
                 blocker=recipient.blocker,
-                failure_code=failure.failure_code if failure else None,
-                failure_message=failure.failure_message if failure else None,
+                failure=DealerFailure.model_validate(failure) if failure else None,
                 metrics=EngagementMetrics.model_validate(total or {}),
             )
         )

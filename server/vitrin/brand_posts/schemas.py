@@ -126,6 +126,12 @@ class DealerResultQuery(ScopeQuery, PageQuery):
     status: AdoptionStatus | None = None
 
 
+class DealerFailure(Schema):
+    platform: Platform
+    failure_code: FailureCode | None
+    failure_message: str | None
+
+
 class DealerResult(Schema):
     # The dealer's id.
     id: UUID
@@ -133,8 +139,7 @@ class DealerResult(Schema):
     status: AdoptionStatus
     content_id: UUID | None
     blocker: FieldError | None
-    failure_code: FailureCode | None
-    failure_message: str | None
+    failure: DealerFailure | None
     metrics: EngagementMetrics
 
 

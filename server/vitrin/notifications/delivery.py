@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from vitrin.core.database import db
@@ -54,14 +54,21 @@ def notify_users(
         type=get_notification_type(code), code=code, subject_id=subject_id, params=params
     )
     is_enabled = User.muted_notification_types.all_() != event.type.value
-    user_ids = db.session.scalars(select(User.id).where(recipients, User.active, is_enabled)).all()
-    if not user_ids:
-        return
     values = dict(event) | {
         "deduplication_key": deduplication_key and f"{code}:{deduplication_key}"
     }
+    # INSERT ... SELECT has the same few parameters for one recipient as for a whole network.
+    columns = Notification.__table__.columns
+    rows = select(
+        func.gen_random_uuid(),
+        User.id,
+        *(literal(value, columns[name].type) for name, value in values.items()),
+    ).where(recipients, User.active, is_enabled)
     notified_ids = db.session.scalars(
-        insert(Notification).on_conflict_do_nothing().returning(Notification.user_id),
-        [values | {"user_id": user_id} for user_id in user_ids],
+        insert(Notification)
+        .from_select(["id", "user_id", *values], rows)
+        .on_conflict_do_nothing()
+        .returning(Notification.user_id)
     ).all()
-    emit_to_users(User.id.in_(notified_ids), "notification", event)
+    if notified_ids:
+        emit_to_users(User.id.in_(notified_ids), "notification", event)

@@ -1,9 +1,9 @@
 import type { brandPosts as english } from "../en/brandPosts";
 
 export const brandPosts: typeof english = {
-  title: "Marka içerikleri",
-  create: "Yeni marka içeriği",
-  emptyTitle: "Henüz marka içeriği yok",
+  title: "Marka gönderileri",
+  create: "Yeni marka gönderisi",
+  emptyTitle: "Henüz marka gönderisi yok",
   emptyMessage: "İçeriği bir kez hazırlayın; bayilerinize sunun ya da hepsi için planlayın.",
   until: "Son gün {{date}}",
   dealerCount_one: "{{count}} bayi",
@@ -26,7 +26,7 @@ export const brandPosts: typeof english = {
     cancelled: "İptal edildi",
   },
   form: {
-    steps: { media: "Medya", caption: "Metin", audience: "Bayiler", review: "Kontrol" },
+    steps: { media: "Medya", caption: "Açıklama", audience: "Bayiler", review: "Kontrol" },
     name: "Başlık",
     nameHint: "Başlığı yalnızca bayiler görür, yayınlanmaz.",
     variablesHint: "Eklemek istediğiniz bilgiye dokunun. Yerine her bayinin kendi bilgisi yazılır.",
@@ -85,9 +85,9 @@ export const brandPosts: typeof english = {
     ready: "Paylaşıma hazır",
     unavailable: "Eksik var",
     emptyTitle: "Bekleyen içerik yok",
-    emptyMessage: "Merkezin hazırladığı içerikler burada görünür.",
+    emptyMessage: "Genel merkezin hazırladığı içerikler burada görünür.",
     createOwn: "Kendi içeriğinizi oluşturun",
-    preapproved: "Merkez onaylı içerik. Yalnızca düzenlerseniz onaya gider.",
+    preapproved: "Genel merkez onaylı içerik. Yalnızca düzenlerseniz onaya gider.",
     blocked: "Bu içeriği yayınlayamıyorsunuz",
     connect: "Hesapları bağla",
     publishTitle: "Şimdi yayınlansın mı?",
@@ -109,8 +109,8 @@ export const brandPosts: typeof english = {
     missing_dealer_phone: "Bayinin telefon numarası eksik. Bir yönetici ekleyebilir.",
     missing_dealer_website: "Bayinin web sitesi eksik. Bir yönetici ekleyebilir.",
     offer_expired: "Son yayın günü geçti.",
-    offer_cancelled: "Merkez bu içeriği iptal etti.",
-    not_an_offer: "Bu içeriğin planlamasını merkez yapıyor.",
+    offer_cancelled: "Genel merkez bu içeriği iptal etti.",
+    not_an_offer: "Bu içeriğin planlamasını genel merkez yapıyor.",
     after_offer_expiry: "Son yayın gününü geçmeyen bir zaman seçin.",
     offer_already_used:
       "Bu içeriği zaten kullandınız. Takviminizde ya da taslaklarınızda bulabilirsiniz.",

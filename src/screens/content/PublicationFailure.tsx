@@ -11,6 +11,7 @@ import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
 import { requestConfirmation, showSnackbar } from "../../stores/feedback";
 import { useProfile } from "../../stores/session";
+import { describePublicationFailure } from "../../utils/publicationFailures";
 
 interface Props {
   item: ContentDetail;
@@ -21,13 +22,10 @@ export function PublicationFailure({ item, publication }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDealer = useProfile().dealer !== null;
-  const code = publication.failureCode ?? "meta_refused";
+  const code = publication.failureCode;
   return (
     <>
-      <AppText isSecondary>
-        {t(`content.failures.${code}`, { platform: t(`common.platforms.${publication.platform}`) })}
-        {publication.failureMessage !== null && ` “${publication.failureMessage}”`}
-      </AppText>
+      <AppText isSecondary>{describePublicationFailure(t, publication)}</AppText>
       {isDealer && code === "could_not_confirm" && (
         <ResolutionButtons item={item} publication={publication} />
       )}

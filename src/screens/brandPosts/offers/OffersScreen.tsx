@@ -32,8 +32,8 @@ export function OffersScreen(): ReactElement {
         renderItem={(offer) => <OfferCard offer={offer} />}
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={270} />
-            <SkeletonBlock height={270} />
+            <SkeletonBlock height={340} />
+            <SkeletonBlock height={340} />
           </Skeleton>
         }
         empty={{

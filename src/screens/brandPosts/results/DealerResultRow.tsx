@@ -10,6 +10,7 @@ import { Statistic } from "../../../components/Statistic";
 import { StatusBadge } from "../../../components/StatusBadge";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppNavigation } from "../../../navigation/routes";
+import { describePublicationFailure } from "../../../utils/publicationFailures";
 import { STATUS_TONES } from "./statuses";
 
 interface FiguresProps {
@@ -38,9 +39,10 @@ export function EngagementFigures({ metrics, isCompact }: FiguresProps): ReactEl
 export function DealerResultRow({ result }: { result: DealerResult }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { contentId, status, blocker, failureMessage } = result;
-  const failure = status === "failed" && failureMessage;
-  const explanation = blocker ? translateErrorCode(blocker) : failure;
+  const { contentId, status, blocker, failure } = result;
+  const explanation = blocker
+    ? translateErrorCode(blocker)
+    : status === "failed" && failure && describePublicationFailure(t, failure);
   return (
     <Card
       onPress={contentId ? () => navigation.navigate("ContentDetail", { contentId }) : undefined}

@@ -1,0 +1,31 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { buildBrandPost } from "../../../../test/factories/brandPosts";
+import { buildManagerProfile } from "../../../../test/factories/profiles";
+import { renderScreen } from "../../../../test/render";
+import { serveRoute } from "../../../../test/server";
+import { BrandPostDetailScreen } from "./BrandPostDetailScreen";
+
+beforeEach(() => {
+  serveRoute("get", "/brand-posts/post-1", buildBrandPost());
+  serveRoute("get", "/brand-posts/post-1/dealers", { items: [], nextCursor: null });
+  renderScreen(<BrandPostDetailScreen route={{ params: { brandPostId: "post-1" } }} />, {
+    profile: buildManagerProfile(),
+  });
+});
+
+test("Retry reports the failures that it skipped", async () => {
+  serveRoute("post", "/brand-posts/post-1/retry", { retriedCount: 1, skippedCount: 1 });
+
+  await userEvent.press(await screen.findByRole("button", { name: "Retry 2 failed" }));
+
+  expect(await screen.findByText(/Retried: 1\. Waiting .*: 1\./)).toBeOnTheScreen();
+});
+
+test("cancelling asks first, with the number of affected dealers", async () => {
+  const requests = serveRoute("post", "/brand-posts/post-1/cancel");
+
+  await userEvent.press(await screen.findByRole("button", { name: "Cancel unpublished" }));
+
+  expect(await screen.findByText("Cancel for 3 dealers?")).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});

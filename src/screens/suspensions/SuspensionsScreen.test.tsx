@@ -1,0 +1,39 @@
+import { screen } from "@testing-library/react-native";
+import { buildSuspension } from "../../../test/factories/brandPosts";
+import { buildManagerProfile } from "../../../test/factories/profiles";
+import { renderScreen } from "../../../test/render";
+import { serveRoute } from "../../../test/server";
+import type { AdPauseProgress } from "../../api/generated";
+import { SuspensionsScreen } from "./SuspensionsScreen";
+
+function renderSuspensions(progress: AdPauseProgress): void {
+  serveRoute("get", "/suspensions/active", { items: [buildSuspension()] });
+  serveRoute("get", "/suspensions/ad-progress", progress);
+  renderScreen(<SuspensionsScreen />, { profile: buildManagerProfile() });
+}
+
+test("a manager is told that only an admin can resume the network", async () => {
+  renderSuspensions({ totalCount: 0, pausedCount: 0, failures: [] });
+
+  expect(await screen.findByText(/Only an admin/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Resume publishing" })).toBeNull();
+});
+
+test("an ad that could not be paused is listed with Meta's message", async () => {
+  renderSuspensions({
+    totalCount: 3,
+    pausedCount: 2,
+    failures: [
+      {
+        adId: "ad-1",
+        title: "SUV",
+        dealerName: "Gebze",
+        code: "meta_refused",
+        message: "Account closed",
+      },
+    ],
+  });
+
+  expect(await screen.findByText("2 of 3 paused")).toBeOnTheScreen();
+  expect(screen.getByText(/Account closed/)).toBeOnTheScreen();
+});
