@@ -2,7 +2,7 @@ from collections.abc import Callable
 from threading import BoundedSemaphore
 from typing import ParamSpec, TypeVar
 
-from gevent.threadpool import ThreadPoolExecutor
+from gevent.threadpool import ThreadPoolExecutor  # type: ignore[import-untyped]
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")

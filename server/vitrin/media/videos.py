@@ -36,13 +36,13 @@ def convert_video(source: IO[bytes], output_directory: Path) -> Measurements:
     try:
         # A fixed demuxer rules out playlist formats, which open other files and URLs.
         with av.open(source, "r", format="mov", options=DEMUXER_OPTIONS) as container:
-            remux_streams(container, select_streams(container), path)
+            remux_streams(container, path)
         return measure_video(path)
     except (av.InvalidDataError, av.EOFError, ValueError) as error:
         raise InvalidFileError("unsupported_media") from error
 
 
-def select_streams(container: InputContainer) -> list[Stream]:
+def select_streams(container: InputContainer) -> tuple[av.VideoStream, list[av.AudioStream]]:
     """Keep one video and one audio track. Data tracks can carry the recording's location."""
     if not container.streams.video:
         raise InvalidFileError("unsupported_media")
@@ -58,23 +58,25 @@ def select_streams(container: InputContainer) -> list[Stream]:
     ]
     if container.streams.audio and not audio_streams:
         raise InvalidFileError("unsupported_audio_codec")
-    return [video, *audio_streams[:1]]
+    return video, audio_streams[:1]
 
 
 def get_codec_name(stream: Stream) -> str | None:
     return stream.codec_context.name if stream.codec_context else None
 
 
-def remux_streams(container: InputContainer, streams: list[Stream], path: Path) -> None:
+def remux_streams(container: InputContainer, path: Path) -> None:
+    video, audio_streams = select_streams(container)
     with av.open(path, "w", options=MUXER_OPTIONS) as output:
-        targets = {stream.index: output.add_stream_from_template(stream) for stream in streams}
-        video = streams[0]
-        targets[video.index].codec_context.codec_tag = TAG_BY_VIDEO_CODEC[video.codec_context.name]
+        video_target = output.add_stream_from_template(video)
+        video_target.cctx.codec_tag = TAG_BY_VIDEO_CODEC[video.cctx.name]
+        targets: dict[int, Stream] = {video.index: video_target}
+        targets |= {audio.index: output.add_stream_from_template(audio) for audio in audio_streams}
         output.start_encoding()
-        for packet in container.demux(streams):
+        for packet in container.demux(tuple(targets)):
             # The demuxer ends each stream with an empty packet.
             if packet.dts is not None:
-                packet.stream = targets[packet.stream.index]
+                packet.stream = targets[packet.stream_index]
                 output.mux(packet)
 
 
