@@ -12,10 +12,10 @@ from vitrin.suspensions.schemas import ActiveSuspensions, SuspensionPage, Suspen
 
 def select_visible_suspensions(user: User, query: ScopeQuery) -> Select[Suspension]:
     """The organization-wide suspensions, and those of the regions in scope."""
-    if dealer_id := query.dealer_id or user.dealer_id:
-        region_condition = Region.id == get_dealer(user, dealer_id).region_id
-    elif query.region_id:
+    if query.region_id:
         region_condition = Region.id == get_region(user, query.region_id).id
+    elif dealer_id := query.dealer_id or user.dealer_id:
+        region_condition = Region.id == get_dealer(user, dealer_id).region_id
     else:
         region_condition = build_region_scope(user)
     return select(Suspension).where(
