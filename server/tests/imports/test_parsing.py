@@ -149,6 +149,13 @@ def test_unreadable_file_is_refused_with_its_cause(content, code):
     assert get_refusal_code(content) == code
 
 
+def test_long_sheet_is_refused_before_it_is_parsed():
+    malformed_xml = b"<row><c><v>1</v></c></row>" * 15_000
+    content = replace_part(build_workbook(HEADER), "xl/worksheets/sheet1.xml", malformed_xml)
+
+    assert get_refusal_code(content) == "import_too_many_rows"
+
+
 @pytest.mark.parametrize(
     ("name", "fragment", "count"),
     [

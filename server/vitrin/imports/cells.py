@@ -57,7 +57,8 @@ def convert_to_text(cell: object) -> str:
     if isinstance(cell, float):
         # Excel keeps 15 significant digits. The rest is binary rounding error.
         return f"{cell:.15g}"
-    return normalize_spacing(INVISIBLE_CHARACTERS.sub("", str(cell)))
+    text = str(cell)
+    return normalize_spacing(text if text.isprintable() else INVISIBLE_CHARACTERS.sub("", text))
 
 
 def is_empty(column: ImportColumn, text: str) -> bool:

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 import zipfile
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from contextlib import closing
@@ -25,6 +26,8 @@ MAX_EXPANDED_BYTES = 40 * 1024 * 1024
 MAX_ELEMENT_COUNT = 1_000_000
 # openpyxl builds an object for each element of a part other than a sheet or the shared strings.
 MAX_METADATA_ELEMENT_COUNT = 250_000
+
+CELL_VALUE_PATTERN = re.compile(rb"<[vt]>[^<]")
 
 CSV_DELIMITERS = ";,\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -110,6 +113,14 @@ def read_csv(content: bytes, lookup: ColumnLookup) -> Table:
     raise UnreadableFileError("import_header_missing")
 
 
+def check_row_count(xml: bytes) -> None:
+    """Refuse a long sheet in milliseconds. Parsing its first 10,000 rows would take seconds."""
+    rows = xml.split(b"</row>", maxsplit=2 * MAX_ROW_COUNT)
+    filled_row_count = sum(1 for row in rows if CELL_VALUE_PATTERN.search(row))
+    if filled_row_count > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
+        raise UnreadableFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
+
+
 def check_expanded_size(content: bytes) -> None:
     """Refuse a workbook whose XML is too large to parse, without parsing it."""
     error = UnreadableFileError("import_workbook_too_large", {"limit": MAX_ROW_COUNT})
@@ -125,6 +136,7 @@ def check_expanded_size(content: bytes) -> None:
                 xml = stream.read(part.file_size)
                 # Reading past the declared size verifies the checksum.
                 stream.read(1)
+            check_row_count(xml)
             count = xml.count(b"<") - xml.count(b"</")
             element_count += count
             if not part.filename.startswith(("xl/worksheets/", "xl/sharedStrings")):
