@@ -15,6 +15,11 @@ test("approval queues", async ({ openApp, capture, t }) => {
   await page.getByText(t("approvals.noBannedWords")).first().waitFor();
   await capture(page, "approvals-content");
 
+  await pressButton(t("approvals.select"));
+  await page.getByRole("checkbox").first().click();
+  await capture(page, "approvals-selection-first");
+  await pressButton(t("common.cancel"));
+
   await pressButton(t("brandRules.title"));
   await capture(page, "approvals-rules");
   await pressButton(t("common.close"));
@@ -29,6 +34,8 @@ test("approval queues", async ({ openApp, capture, t }) => {
     .first()
     .click();
   await capture(page, "approvals-ads");
+  await page.getByText(t("approvals.noBannedWords")).first().scrollIntoViewIfNeeded();
+  await capture(page, "approvals-ads-details");
   await openTab(t("approvals.tabs.decided"));
   await capture(page, "approvals-decided");
 

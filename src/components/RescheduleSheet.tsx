@@ -1,4 +1,5 @@
 import * as Haptics from "expo-haptics";
+import { getCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContentLimits, useRescheduleContent } from "../api/content";
@@ -7,7 +8,7 @@ import type { ContentSummary } from "../api/generated";
 import { useIsOnline } from "../stores/connection";
 import { showSnackbar } from "../stores/feedback";
 import { useProfile } from "../stores/session";
-import { extractDate, extractTime, getTimezoneCity, shiftDate, toPhoneTime } from "../utils/dates";
+import { extractDate, extractTime, getPhoneDate, getTimezoneCity, shiftDate } from "../utils/dates";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { DateTimeField } from "./DateTimeField";
@@ -26,8 +27,6 @@ type ReschedulableItem = Pick<
 interface Props {
   /** Null closes the sheet. */
   item: ReschedulableItem | null;
-  /** Preselects a date other than the item's. */
-  initialDate?: string;
   onClose(): void;
 }
 
@@ -49,21 +48,19 @@ function suggestDate({ scheduledTime }: ReschedulableItem, today: string): strin
   return isAhead ? extractDate(scheduledTime.localTime) : shiftDate(today, 1);
 }
 
-function RescheduleForm({
-  item,
-  initialDate,
-  onClose,
-}: Props & { item: ReschedulableItem }): ReactElement {
+function RescheduleForm({ item, onClose }: Props & { item: ReschedulableItem }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { dealer } = useProfile();
   const limits = useContentLimits().data;
   const reschedule = useRescheduleContent({ hasInlineError: true });
-  const [today] = useState(() => extractDate(toPhoneTime(Date.now())));
-  const [date, setDate] = useState(() => initialDate ?? suggestDate(item, today));
+  const [today] = useState(getPhoneDate);
+  const [date, setDate] = useState(() => suggestDate(item, today));
   const [time, setTime] = useState(
     item.scheduledTime ? extractTime(item.scheduledTime.localTime) : DEFAULT_TIME,
   );
+  const { timezone } = item.dealer;
+  const isPhoneTimezone = getCalendars()[0]?.timeZone === timezone;
   const losesApproval = dealer?.requiresApproval && ["approved", "scheduled"].includes(item.state);
 
   function saveTime(): void {
@@ -85,7 +82,11 @@ function RescheduleForm({
   return (
     <>
       <Field
-        hint={t("content.reschedule.timezone", { city: getTimezoneCity(item.dealer.timezone) })}
+        hint={
+          isPhoneTimezone
+            ? undefined
+            : t("content.reschedule.timezone", { city: getTimezoneCity(timezone) })
+        }
         error={reschedule.error ? describeError(reschedule.error) : undefined}
       >
         <Row gap="md" align="flex-start">

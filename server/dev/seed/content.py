@@ -82,6 +82,8 @@ def build_history(
 ) -> list[ContentEvent | Approval]:
     submitted_at = item.created_at + timedelta(minutes=12)
     decided_at = submitted_at + timedelta(minutes=97)
+    if seed.state == ContentState.APPROVED and item.scheduled_at:
+        decided_at = min(item.scheduled_at + timedelta(minutes=20), get_current_time())
     decision: dict[str, Any] = {"created_at": decided_at, "actor_id": reviewer.id}
     submission: dict[str, Any] = {"created_at": submitted_at, "actor_id": item.author_id}
     has_review = ContentState.PENDING in path

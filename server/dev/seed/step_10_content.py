@@ -6,6 +6,7 @@ from itertools import cycle, islice
 from dev.seed.artwork import seed_image
 from dev.seed.content import ContentSeed, seed_content_items
 from dev.seed.network import SeededNetwork
+from dev.seed.reels import seed_reel_video
 from vitrin.content.models import ContentFormat, ContentItem, ContentState
 from vitrin.content.scheduling import resolve_local_time
 from vitrin.content.summaries import build_notification_params
@@ -99,7 +100,12 @@ def plan_showcase(dealer: Dealer) -> list[Plan]:
         ),
         plan_item(ContentState.FAILED, build_instant(dealer, -1, 18), "test-drive"),
         plan_item(ContentState.APPROVED, build_instant(dealer, -1, 10), "hybrid-range"),
-        plan_item(ContentState.PENDING, this_hour + timedelta(hours=2), "test-drive"),
+        plan_item(
+            ContentState.PENDING,
+            this_hour + timedelta(hours=2),
+            "test-drive",
+            format=ContentFormat.REEL,
+        ),
         plan_item(ContentState.PENDING, build_instant(dealer, 4, 10), "winter-service"),
         plan_item(ContentState.PENDING, build_instant(dealer, 11, 19), "delivery-day", **story),
         plan_item(
@@ -185,6 +191,9 @@ def seed_dealer_content(
     for seed, artwork in plans:
         shape = "square" if seed.format == ContentFormat.POST else "story"
         names = [f"{name}-{shape}" for name in artwork]
+        if seed.format == ContentFormat.REEL:
+            seeds.append((seed, [seed_reel_video(names[0], dealer)]))
+            continue
         for name in set(names) - set(media_by_name):
             media_by_name[name] = seed_image(name, network.organization.id, dealer.id)
         seeds.append((seed, [media_by_name[name] for name in names]))

@@ -13,9 +13,13 @@ interface Props {
   onOpenRules(): void;
 }
 
+export function joinBannedWords(matches: BannedWordMatch[]): string {
+  return [...new Set(matches.map((match) => match.bannedWord))].join(", ");
+}
+
 export function BrandCheckRow({ matches, onOpenRules }: Props): ReactElement {
   const { t } = useTranslation();
-  const words = [...new Set(matches.map((match) => match.bannedWord))].join(", ");
+  const words = joinBannedWords(matches);
   return (
     <Row gap="xs">
       <Icon

@@ -86,7 +86,7 @@ export const content = {
     reach: "Reach",
     engagements: "Engagements",
     rate: "Rate",
-    notPulled: "The first figures arrive in about 15 minutes.",
+    notPulled: "No figures yet.",
     reload: "Figures did not load. Try again",
   },
   history: {

@@ -92,7 +92,7 @@ export const content: typeof english = {
     reach: "Erişim",
     engagements: "Etkileşim",
     rate: "Oran",
-    notPulled: "İlk sonuçlar yaklaşık 15 dakika içinde gelir.",
+    notPulled: "Sonuçlar henüz gelmedi.",
     reload: "Sonuçlar yüklenemedi. Tekrar dene",
   },
   history: {

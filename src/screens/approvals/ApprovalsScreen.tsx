@@ -22,6 +22,7 @@ import { useSelectedRegion } from "../../stores/region";
 import { ApprovalCard } from "./ApprovalCard";
 import { ApprovalRow } from "./ApprovalRow";
 import { ResultSheet } from "./ResultSheet";
+import { SelectableRow } from "./SelectableRow";
 import { useSelection } from "./useSelection";
 
 const TABS = ["content", "ad", "decided"] as const;
@@ -55,18 +56,18 @@ export function ApprovalsScreen(): ReactElement {
     return count ? `${label} ${formatNumber(count)}` : label;
   }
 
-  function renderCard(entry: ApprovalEntry): ReactElement {
-    const checkbox = {
-      isSelected: selection.isSelected(entry),
-      onToggle: () => selection.toggleEntry(entry),
-    };
-    return (
-      <ApprovalCard
+  function renderEntry(entry: ApprovalEntry): ReactElement {
+    if (isDecidedTab) {
+      return <ApprovalRow entry={entry} showsDealer />;
+    }
+    return selection.isActive ? (
+      <SelectableRow
         entry={entry}
-        review={review}
-        selection={selection.isActive ? checkbox : undefined}
-        onOpenRules={() => setIsRulesOpen(true)}
+        isSelected={selection.isSelected(entry)}
+        onToggle={() => selection.toggleEntry(entry)}
       />
+    ) : (
+      <ApprovalCard entry={entry} review={review} onOpenRules={() => setIsRulesOpen(true)} />
     );
   }
 
@@ -110,11 +111,9 @@ export function ApprovalsScreen(): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       <PagedList
-        key={`${tab}:${regionId}`}
+        key={`${tab}:${regionId}:${selection.isActive}`}
         query={query}
-        renderItem={
-          isDecidedTab ? (entry) => <ApprovalRow entry={entry} showsDealer /> : renderCard
-        }
+        renderItem={renderEntry}
         skeleton={isDecidedTab ? undefined : <PreviewSkeleton />}
         empty={{
           icon: isDecidedTab ? "file-tray-outline" : "checkmark-done",

@@ -26,7 +26,7 @@ import { requestConfirmation, showSnackbar } from "../../stores/feedback";
 
 function parseWords(text: string): string[] {
   // A comma between digits is a decimal separator, as in "%0,99 faiz".
-  const words = text.split(/\n|,(?!\d)/).map((word) => word.trim());
+  const words = text.split(/\n|(?<!\d),|,(?!\d)/).map((word) => word.trim());
   return [...new Set(words.filter(Boolean))];
 }
 

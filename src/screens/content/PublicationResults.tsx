@@ -6,7 +6,7 @@ import type {
   ContentDetail,
   ContentMetrics,
   ContentPublication,
-  PlatformMetrics,
+  Platform,
 } from "../../api/generated";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -49,21 +49,15 @@ export function PublicationResults({ item, metrics }: Props): ReactElement | nul
                 <PublicationFailure item={item} publication={publication} />
               )}
               {publication.state === "published" && (
-                <MetricsRow
-                  values={metrics.data?.platforms.find(
-                    ({ platform }) => platform === publication.platform,
-                  )}
-                />
+                <MetricsRow metrics={metrics.data} platform={publication.platform} />
               )}
             </Column>
           </Row>
         </Fragment>
       ))}
-      {metrics.data && (
+      {!!pulledAt && (
         <AppText variant="caption" isSecondary>
-          {pulledAt
-            ? t("time.updated", { age: formatAge(pulledAt) })
-            : t("content.metrics.notPulled")}
+          {t("time.updated", { age: formatAge(pulledAt) })}
         </AppText>
       )}
       {!metrics.data && !!metrics.error && (
@@ -110,9 +104,19 @@ function PublicationTitle({ publication }: { publication: ContentPublication }):
   );
 }
 
-function MetricsRow({ values }: { values: PlatformMetrics | undefined }): ReactElement {
+function MetricsRow({
+  metrics,
+  platform,
+}: {
+  metrics: ContentMetrics | undefined;
+  platform: Platform;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormat();
+  const values = metrics?.platforms.find((entry) => entry.platform === platform);
+  if (metrics && !values) {
+    return <AppText isSecondary>{t("content.metrics.notPulled")}</AppText>;
+  }
   return (
     <Row gap="xs" align="flex-start">
       <Statistic
