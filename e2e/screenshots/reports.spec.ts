@@ -45,7 +45,7 @@ test("dealer report", async ({ openApp, capture, t }) => {
 
   await page.unrouteAll();
   await pressButton(page, t("common.retry"));
-  await page.getByText(t("reports.export.ready")).waitFor();
+  await page.getByText(t("reports.export.ready"), { exact: true }).waitFor();
   await capture(page, "reports-export-ready");
   await page.getByRole("button", { name: t("reports.export.open"), exact: true }).click();
   await page.getByTitle("PDF").waitFor();
@@ -81,12 +81,12 @@ test("report states", async ({ openApp, capture, t }) => {
   const page = await openApp((await createNetwork()).dealers[0].email);
   const reportUrl = `${(await getAddresses()).apiUrl}/reports?*`;
   await pressTab(page, t("tabs.Reports"));
-  await page.getByText(t("reports.empty.title")).waitFor();
+  await page.getByRole("heading", { name: t("reports.empty.title") }).waitFor();
   await capture(page, "reports-state-empty");
 
   await page.route(reportUrl, (route) => route.abort());
   await pressButton(page, t("reports.presets.7d"));
-  await page.getByText(t("common.loadFailed")).waitFor();
+  await page.getByRole("heading", { name: t("common.loadFailed") }).waitFor();
   await capture(page, "reports-state-error");
 
   await page.route(reportUrl, () => undefined);

@@ -11,7 +11,6 @@ const PLOT_BOTTOM = HEIGHT - 24;
 const RIGHT_INSET = 6;
 const TICK_CHARACTER_WIDTH = 7.5;
 const Y_TICK_COUNT = 3;
-const MAX_X_INTERVAL_COUNT = 3.5;
 const NO_SELECTION = -1;
 const { fontFamily, fontSize } = typography.caption;
 const LABEL_STYLE = { fontFamily, fontSize, fill: colors.secondaryText };
@@ -28,10 +27,11 @@ interface Props<Point> {
   renderTooltip(point: Point): ReactNode;
 }
 
-function hasAxisLabel(index: number, lastIndex: number): boolean {
-  const step = Math.max(1, Math.ceil(lastIndex / MAX_X_INTERVAL_COUNT));
-  // A centered label near the right edge would be cut off.
-  return index % step === 0 && (index === lastIndex || index <= lastIndex * 0.9);
+/** Both ends, and evenly spaced points between them. */
+function listLabelIndexes(lastIndex: number): number[] {
+  // Thirds of five points would put two labels side by side.
+  const fractions = lastIndex === 4 ? [0, 1 / 2, 1] : [0, 1 / 3, 2 / 3, 1];
+  return fractions.map((fraction) => Math.round(fraction * lastIndex));
 }
 
 /** A series against its previous period. A touch or a drag selects a point. */
@@ -42,6 +42,7 @@ export function LineChart<Point>(props: Props<Point>): ReactElement {
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION);
   const lastIndex = values.length - 1;
+  const labelIndexes = listLabelIndexes(lastIndex);
   const selectedPoint = points[selectedIndex];
   const selectedValue = values[selectedIndex];
 
@@ -100,7 +101,7 @@ export function LineChart<Point>(props: Props<Point>): ReactElement {
           ))}
           {points.map(
             (point, index) =>
-              hasAxisLabel(index, lastIndex) && (
+              labelIndexes.includes(index) && (
                 <Text
                   key={index}
                   x={scaleX(index)}

@@ -8,7 +8,7 @@ const DATE_PATTERNS = {
   short: "d MMM",
   medium: "d MMM yyyy",
   month: "LLLL yyyy",
-  shortMonth: "LLL yy",
+  shortMonth: "LLL ’yy",
   monthName: "LLLL",
   weekday: "EEE",
 };

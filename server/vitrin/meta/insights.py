@@ -102,7 +102,7 @@ def read_metrics(
 def merge_results(
     metric_names: MetricNames, results: list[Json | MetaError]
 ) -> dict[str, Json] | MetaError:
-    entry_by_metric = {}
+    entry_by_metric: dict[str, Json] = {}
     for result in results:
         if not isinstance(result, MetaError):
             entry_by_metric |= {entry["name"].lower(): entry for entry in result["data"]}
@@ -121,7 +121,7 @@ def parse_count(value: Any) -> int:
 
 
 def parse_totals(entries: dict[str, Json]) -> Insights:
-    points = {
+    points: dict[str, Json] = {
         name: entry.get("total_value") or next(iter(entry.get("values", [])), {})
         for name, entry in entries.items()
     }

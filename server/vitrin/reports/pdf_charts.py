@@ -1,6 +1,7 @@
 import math
 from collections.abc import Callable, Sequence
 from itertools import groupby
+from typing import Literal
 
 from reportlab.graphics.shapes import Circle, Drawing, Line, Polygon, PolyLine, String
 
@@ -28,7 +29,7 @@ def list_ticks(maximum: float) -> list[float]:
     return [index * step for index in range(max(math.ceil(maximum / step), 1) + 1)]
 
 
-def build_label(x: float, y: float, text: str, anchor: str) -> String:
+def build_label(x: float, y: float, text: str, anchor: Literal["start", "middle", "end"]) -> String:
     return String(
         x,
         y,
@@ -54,7 +55,7 @@ def build_line(points: list[Point], *, is_previous: bool) -> PolyLine:
         [coordinate for point in points for coordinate in point],
         strokeColor=style.SECONDARY_COLOR if is_previous else style.PRIMARY_COLOR,
         strokeWidth=0.7 if is_previous else 1.5,
-        strokeDashArray=DASH_PATTERN if is_previous else None,
+        strokeDashArray=DASH_PATTERN if is_previous else [],
         strokeLineJoin=1,
     )
 

@@ -1,5 +1,6 @@
 from collections.abc import Iterable, Sequence
 from datetime import date, datetime
+from decimal import Decimal
 from pathlib import Path
 
 from openpyxl import Workbook
@@ -26,7 +27,7 @@ DEFAULT_COLUMN_WIDTH = 20
 DATE_FORMATS = {Language.TURKISH: "dd.mm.yyyy", Language.ENGLISH: "d mmm yyyy"}
 
 # A value with its Excel number format, or a text, or a date.
-CellValue = tuple[object, str] | str | date
+CellValue = tuple[int | Decimal | None, str] | str | date
 
 
 class WorkbookWriter:
@@ -53,20 +54,20 @@ class WorkbookWriter:
         return values
 
     def build_cell(self, sheet: WriteOnlyWorksheet, content: CellValue) -> Cell:
+        cell = WriteOnlyCell(sheet)
         if isinstance(content, str):
-            cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub(" ", content))
+            cell.value = ILLEGAL_CHARACTERS_RE.sub(" ", content)
             # openpyxl stores a text that starts with "=" as a formula.
             cell.data_type = "s"
         elif isinstance(content, date):
-            cell = WriteOnlyCell(sheet, content)
+            cell.value = content
             has_time = isinstance(content, datetime)
             cell.number_format = f"{self.date_format} hh:mm" if has_time else self.date_format
         elif content[0] is None:
-            cell = WriteOnlyCell(sheet, MISSING_VALUE)
+            cell.value = MISSING_VALUE
             cell.alignment = RIGHT_ALIGNMENT
         else:
-            cell = WriteOnlyCell(sheet, content[0])
-            cell.number_format = content[1]
+            cell.value, cell.number_format = content
         return cell
 
     def add_sheet(
@@ -91,6 +92,7 @@ def list_summary_rows(writer: WorkbookWriter, document: ReportDocument) -> list[
     get_text, report = writer.translator.get_text, document.report
     current, previous = map(writer.list_metrics, (report.totals, report.previous_totals))
     labels = [get_text(name) for name in TOTAL_NAMES]
+    notes: list[list[CellValue]] = [[get_text(key)] for key in NOTE_KEYS]
     return [
         *(list(row) for row in zip(labels, current, previous, strict=True)),
         [],
@@ -99,7 +101,7 @@ def list_summary_rows(writer: WorkbookWriter, document: ReportDocument) -> list[
         [get_text("generated"), document.generated_at],
         [get_text("scope"), report.scope_name],
         [],
-        *([get_text(key)] for key in NOTE_KEYS),
+        *notes,
     ]
 
 

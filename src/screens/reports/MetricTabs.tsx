@@ -2,15 +2,20 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Report, ReportMetric } from "../../api/generated";
-import { AppText } from "../../components/AppText";
+import { AppText, type AppTextProps } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
 import { colors, spacing } from "../../constants/theme";
 import { REPORT_METRICS, useReportFormat } from "./useReportFormat";
 
-// The combined length up to which the three figures fit a 360 dp screen in the larger type.
-const MAX_LARGE_FIGURE_LENGTH = 21;
+/** The largest type in which figures of this combined length fit a 360 dp screen. */
+function chooseFigureVariant(characterCount: number): AppTextProps["variant"] {
+  if (characterCount <= 21) {
+    return "figure";
+  }
+  return characterCount <= 28 ? "subheading" : "label";
+}
 
 interface Props {
   report: Report;
@@ -41,7 +46,7 @@ export function MetricTabs({ report, metric, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatMetric } = useReportFormat();
   const figures = REPORT_METRICS.map((name) => formatMetric(name, report.totals[name]));
-  const variant = figures.join("").length > MAX_LARGE_FIGURE_LENGTH ? "subheading" : "figure";
+  const variant = chooseFigureVariant(figures.join("").length);
   return (
     <Row role="tablist" align="stretch">
       {REPORT_METRICS.map((name, index) => {

@@ -9,11 +9,11 @@ import { Chip, ChipScroller } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
-import { useFormat } from "../../hooks/useFormat";
 import { useProfile } from "../../stores/session";
 import { CustomRangeSheet } from "./CustomRangeSheet";
 import { ExportSheet } from "./ExportSheet";
 import { ReportContent, ReportSkeleton } from "./ReportContent";
+import { useUpdatedLabel } from "./useUpdatedLabel";
 
 const PRESETS: RangePreset[] = ["7d", "30d", "12m"];
 
@@ -31,7 +31,6 @@ interface Props {
 
 export function ReportView({ scope, initialRange, renderHeader }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
   const { dealer } = useProfile();
   const queryClient = useQueryClient();
   const [range, setRange] = useState<ReportRange>(
@@ -43,6 +42,7 @@ export function ReportView({ scope, initialRange, renderHeader }: Props): ReactE
   const filter = { ...scope, ...range };
   const query = useReport(filter, bucket);
   const report = query.data;
+  const updatedLabel = useUpdatedLabel(report?.pulledAt);
   const closeSheet = () => setOpenSheet(undefined);
 
   function changeRange(nextRange: ReportRange): void {
@@ -59,9 +59,7 @@ export function ReportView({ scope, initialRange, renderHeader }: Props): ReactE
   } as const;
   const header = renderHeader({
     scopeName: report?.scopeName,
-    updatedLabel: report?.pulledAt
-      ? t("time.updated", { age: formatAge(report.pulledAt) })
-      : undefined,
+    updatedLabel,
     // Headquarters headers also hold the region selector or a long name.
     exportButton: dealer ? <Chip {...exportAction} /> : <IconButton {...exportAction} />,
   });

@@ -1,0 +1,19 @@
+import { useEffect, useReducer } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../hooks/useFormat";
+
+const TICK_INTERVAL_MS = 60_000;
+
+/** "Updated 4 min ago", kept current while the screen stays open. */
+export function useUpdatedLabel(instant: string | null | undefined): string | undefined {
+  const { t } = useTranslation();
+  const { formatAge } = useFormat();
+  const [, rerender] = useReducer((tickCount: number) => tickCount + 1, 0);
+
+  useEffect(() => {
+    const timer = setInterval(rerender, TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return instant ? t("time.updated", { age: formatAge(instant) }) : undefined;
+}
