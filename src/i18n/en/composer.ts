@@ -101,7 +101,7 @@ export const composer = {
   },
   submit: {
     review: "Submit for approval",
-    schedule: "Schedule",
+    schedule: "Confirm schedule",
     update: "Save changes",
     reviewNow: "Headquarters reviews it, and it goes out once approved.",
     reviewLater: "Headquarters reviews it before it goes out on {{time}}.",

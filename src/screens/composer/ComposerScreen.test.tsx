@@ -186,7 +186,7 @@ test("a failed upload can be retried", async () => {
 test.each([
   [true, false, "Submit for approval"],
   [false, false, "Publish now"],
-  [false, true, "Schedule"],
+  [false, true, "Confirm schedule"],
 ])(
   "with requiresApproval %s and a date %s the button says %s",
   async (requiresApproval, isScheduled, label) => {
