@@ -30,7 +30,7 @@ test("dealer ads", async ({ openApp, capture, t }) => {
 
   await editButton.click();
   await page.getByRole("textbox").fill("800");
-  await page.getByText(t("ads.editBudget.needsApproval")).waitFor();
+  await page.getByRole("button", { name: t("ads.quickAd.sendForApproval") }).click({ trial: true });
   await capture(page, "ads-edit-budget");
   await pressButton(page, t("common.close"));
 

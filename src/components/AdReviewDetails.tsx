@@ -13,6 +13,8 @@ export function formatAgeRange(ageMin: number, ageMax: number): string {
   return `${ageMin}–${ageMax}${ageMax === OPEN_ENDED_AGE ? "+" : ""}`;
 }
 
+const omitScheme = (url: string | null) => url?.replace(/^https:\/\/|\/$/g, "");
+
 type AdSettings = Pick<
   Ad,
   | "objective"
@@ -41,8 +43,8 @@ export function AdReviewDetails({ ad }: { ad: AdSettings }): ReactElement {
   });
   const rows = [
     [t("ads.settings.objective"), t(`ads.objectives.${ad.objective}`)],
-    [t("ads.settings.link"), ad.destinationUrl],
-    [t("ads.settings.privacyPolicy"), ad.privacyPolicyUrl],
+    [t("ads.settings.link"), omitScheme(ad.destinationUrl)],
+    [t("ads.settings.privacyPolicy"), omitScheme(ad.privacyPolicyUrl)],
     [t("ads.settings.category"), ad.isFinancingOffer && t("ads.settings.financingOffer")],
     [t("ads.settings.audience"), audience],
     [t("ads.settings.dates"), `${formatDate(ad.startDate)} – ${formatDate(ad.endDate)}`],

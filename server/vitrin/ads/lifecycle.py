@@ -38,9 +38,11 @@ def require_state(ad: AdCampaign, *states: AdState) -> None:
 
 
 def request_sync(ad: AdCampaign) -> None:
+    # The backoff after a failed creation gives an unanswered call the time to take effect.
+    is_backing_off = ad.state == AdState.SUBMITTING and ad.sync_failure_count
     if ad.is_syncing:
         ad.is_sync_requested = True
-    else:
+    elif not is_backing_off:
         ad.next_attempt_at = get_current_time()
         enqueue_after_commit(SYNC_TASK, ad.id)
 

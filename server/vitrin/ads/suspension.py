@@ -5,12 +5,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import contains_eager
 
-from vitrin.ads.lifecycle import change_state, lock_ads, request_sync
+from vitrin.ads.lifecycle import lock_ads, request_sync
 from vitrin.ads.models import AdCampaign, AdPauseReason, AdProblemCode, AdState
 from vitrin.content.summaries import extract_title
 from vitrin.core.database import db
+from vitrin.core.resources import Resource
 from vitrin.core.schemas import Schema
-from vitrin.organizations.models import Dealer
+from vitrin.notifications.sockets import emit_change
+from vitrin.organizations.models import Dealer, User
 from vitrin.suspensions.models import build_suspended_condition
 
 
@@ -30,11 +32,16 @@ class AdPauseProgress(Schema):
     failures: list[AdPauseFailure]
 
 
-def apply_suspension(ad: AdCampaign, is_suspended: bool) -> None:
+def apply_suspension(ad: AdCampaign, is_suspended: bool) -> bool:
+    """Return whether the state changed. The caller emits the change and requests a sync."""
     if is_suspended and ad.state == AdState.ACTIVE:
-        change_state(ad, AdState.PAUSED, AdPauseReason.SUSPENSION)
+        ad.state, ad.pause_reason = AdState.PAUSED, AdPauseReason.SUSPENSION
     elif not is_suspended and ad.pause_reason == AdPauseReason.SUSPENSION:
-        change_state(ad, AdState.ACTIVE)
+        ad.state, ad.pause_reason = AdState.ACTIVE, None
+    else:
+        return False
+    ad.version += 1
+    return True
 
 
 def sync_suspended_ads(organization_id: UUID) -> None:
@@ -48,9 +55,10 @@ def sync_suspended_ads(organization_id: UUID) -> None:
         AdCampaign.pause_reason == AdPauseReason.SUSPENSION,
     )
     for ad in lock_ads(in_organization, AdCampaign.settled_at.is_(None), is_affected):
-        apply_suspension(ad, ad.dealer_id in suspended_ids)
-        if ad.state == AdState.SUBMITTING:
+        if apply_suspension(ad, ad.dealer_id in suspended_ids) or ad.state == AdState.SUBMITTING:
             request_sync(ad)
+    # One event for the network, since an event per ad would refetch each screen as many times.
+    emit_change(User.organization_id == organization_id, Resource.ADS)
 
 
 def get_pause_progress(dealer_condition: ColumnElement[bool]) -> AdPauseProgress:

@@ -61,7 +61,8 @@ def attempt_sync(lease: AdLease) -> timedelta | None:
     with lease.lock_ad() as ad:
         is_suspended = is_dealer_suspended(ad.dealer_id)
         apply_calendar(ad)
-        apply_suspension(ad, is_suspended)
+        if apply_suspension(ad, is_suspended):
+            emit_dealer_change(ad.dealer, Resource.ADS)
         if ad.state == AdState.SUBMITTING and ad.launched_at is None:
             prepare_launch(ad)
         is_creating = ad.state == AdState.SUBMITTING and not is_suspended
@@ -95,10 +96,11 @@ def apply_calendar(ad: AdCampaign) -> None:
         close_ad(ad, AdState.COMPLETED)
     elif ad.state in WAITING_STATES:
         fail_ad(ad, AdProblemCode.EXPIRED)
-    # The ad set's end time has stopped the delivery, even if Meta cannot be reached.
-    record_status(ad, is_active=False)
-    if overdue_time > SETTLEMENT_TIMEOUT and ad.sync_failure_count and ad.settled_at is None:
-        ad.settled_at = get_current_time()
+    if ad.sync_failure_count and ad.settled_at is None:
+        # Meta cannot confirm a pause, but the ad set's end time has stopped the delivery.
+        record_status(ad, is_active=False)
+        if overdue_time > SETTLEMENT_TIMEOUT:
+            ad.settled_at = get_current_time()
 
 
 def prepare_launch(ad: AdCampaign) -> None:

@@ -64,7 +64,7 @@ export const ads: typeof english = {
     clicks: "Tıklama",
     impressions: "Gösterim",
     engagements: "Etkileşim",
-    costPerLead: "Aday başı maliyet",
+    costPerLead: "Aday maliyeti",
     none: "Sonuçlar ilk gösterimlerden sonra 15 dakika içinde gelir.",
   },
   detail: { title: "Reklam", overview: "Genel bakış", settings: "Ayrıntılar" },

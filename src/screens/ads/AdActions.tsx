@@ -78,7 +78,7 @@ export function AdCommandButton({ ad, command, ...button }: CommandButtonProps):
     <Button
       {...button}
       label={label}
-      icon={ICONS[command]}
+      icon={button.variant === "text" ? ICONS[command] : undefined}
       disabled={!useIsOnline()}
       isLoading={mutation.isPending}
       onPress={runCommand}
@@ -107,7 +107,7 @@ export function AdActions({ ad, actions, variant, onEditBudget }: Props): ReactE
             fill
             variant={variant}
             label={t(`ads.actions.${action}`)}
-            icon={ICONS[action]}
+            icon={variant === "text" ? ICONS[action] : undefined}
             disabled={!isOnline}
             onPress={action === "reuse" ? openCopy : onEditBudget}
           />
