@@ -90,7 +90,10 @@ def start_redis() -> Iterator[str]:
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
     with (
         TemporaryDirectory() as directory,
-        subprocess.Popen(command, cwd=directory, stdout=subprocess.DEVNULL) as process,
+        # In a session of its own, Redis outlives Ctrl-C until the clean-up has finished.
+        subprocess.Popen(
+            command, cwd=directory, stdout=subprocess.DEVNULL, start_new_session=True
+        ) as process,
     ):
         try:
             wait_until(lambda: is_redis_ready(url), url)

@@ -67,9 +67,6 @@ def register_task(
     return register
 
 
-def enqueue_after_commit(
-    name: str, *args: object, queue: Queue = Queue.BACKGROUND, expiry: timedelta | None = None
-) -> None:
+def enqueue_after_commit(name: str, *args: object, queue: Queue = Queue.BACKGROUND) -> None:
     """Send the task `name` after the commit. Celery's JSON preserves UUID, date and Decimal."""
-    expires = expiry.total_seconds() if expiry else None
-    run_after_commit(lambda: celery.send_task(name, args=args, queue=queue.value, expires=expires))
+    run_after_commit(lambda: celery.send_task(name, args=args, queue=queue.value))

@@ -22,8 +22,8 @@ PUBLISH_TASK = "publishing.publish_due"
 MAX_DELAY = timedelta(minutes=60)
 BATCH_SIZE = 100
 # A woken worker thread continues until nothing is due, so a burst needs few messages.
+# They must not expire: a busy worker would then receive only expired ones.
 MAX_WAKE_UP_COUNT = 64
-WAKE_UP_EXPIRY = timedelta(seconds=10)
 
 
 def claim_due_items() -> list[ContentItem]:
@@ -71,7 +71,7 @@ def wake_up_workers() -> None:
     )
     due_count = db.session.scalars(select(func.count()).select_from(due_publications)).one()
     for _ in range(due_count):
-        enqueue_after_commit(PUBLISH_TASK, queue=Queue.PUBLISHING, expiry=WAKE_UP_EXPIRY)
+        enqueue_after_commit(PUBLISH_TASK, queue=Queue.PUBLISHING)
 
 
 def dispatch_due_content() -> None:

@@ -105,6 +105,8 @@ export const content = {
     withdrawn: "Withdrawn",
   },
   errors: {
+    publishing_suspended: "Nothing can be published until headquarters resumes publishing.",
+    reconnect_required: "The Meta connection has ended. Reconnect the accounts, then try again.",
     media_required: "Add a photo or a video.",
     reel_requires_video: "A reel needs exactly one video.",
     story_single_media: "A story takes one photo or one video.",

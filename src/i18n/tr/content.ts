@@ -111,6 +111,8 @@ export const content: typeof english = {
     withdrawn: "Geri çekildi",
   },
   errors: {
+    publishing_suspended: "Genel merkez yayınları yeniden başlatana kadar paylaşım yapılamaz.",
+    reconnect_required: "Meta bağlantısı sona erdi. Hesapları yeniden bağlayıp tekrar deneyin.",
     media_required: "Bir fotoğraf veya video ekleyin.",
     reel_requires_video: "Reels için tek bir video seçin.",
     story_single_media: "Hikâyeye tek bir fotoğraf veya video eklenebilir.",
