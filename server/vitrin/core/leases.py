@@ -46,7 +46,7 @@ def build_claim(
     claim = (
         update(model)
         .where(model.id == due_rows.c.id)
-        .values(next_attempt_at=bindparam("expires_at"), lease_number=model.lease_number + 1)
+        .values(next_attempt_at=bindparam("lease_end"), lease_number=model.lease_number + 1)
         .returning(model)
     )
     return select(model).from_statement(claim).execution_options(populate_existing=True)
@@ -72,7 +72,7 @@ def claim_due_records(
     """Lease up to `limit` due rows, longest overdue first. The caller commits."""
     now = get_current_time()
     statement = (build_claim if conditions else get_unconditional_claim)(model, limit, *conditions)
-    return list(db.session.scalars(statement, {"now": now, "expires_at": now + duration}))
+    return list(db.session.scalars(statement, {"now": now, "lease_end": now + duration}))
 
 
 def update_leased_record(record: LeasedEntity, lease_number: int, /, **values: object) -> None:
