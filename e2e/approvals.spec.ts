@@ -22,8 +22,10 @@ test("acceptance 3: rejecting needs a comment, and notifies the dealer", async (
   const dealer = await openApp(dealers[0]!.email);
   await dealer.getByRole("tab", { name: /^Inbox/ }).click();
   await dealer.getByRole("button", { name: /Post rejected/ }).click();
-  await expect(dealer.getByText("Rejected", { exact: true })).toBeVisible();
-  await expect(dealer.getByRole("alert")).toContainText("Please hide the number plate.");
+  await expect(dealer.getByText("Rejected", { exact: true }).last()).toBeVisible();
+  await expect(
+    dealer.getByRole("alert").filter({ hasText: "Rejected by headquarters" }),
+  ).toContainText("Please hide the number plate.");
 });
 
 test("acceptance 4: an approved item is published when its time arrives", async ({ openApp }) => {

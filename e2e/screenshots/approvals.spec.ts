@@ -34,8 +34,6 @@ test("approval queues", async ({ openApp, capture, t }) => {
     .first()
     .click();
   await capture(page, "approvals-ads");
-  await page.getByText(t("approvals.noBannedWords")).first().scrollIntoViewIfNeeded();
-  await capture(page, "approvals-ads-details");
   await openTab(t("approvals.tabs.decided"));
   await capture(page, "approvals-decided");
 

@@ -17,11 +17,16 @@ export function FramedMedia({ media }: { media: MediaFile[] }): ReactElement | n
   return (
     <View style={styles.frame}>
       {/* The key resets the position and the playback in a recycled list row. */}
-      <MediaCarousel key={first.id} media={media} style={{ width: `${widthPercent}%` }} />
+      <MediaCarousel
+        key={first.id}
+        media={media}
+        style={[styles.carousel, { width: `${widthPercent}%` }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { alignItems: "center", backgroundColor: colors.inverseSurface },
+  carousel: { backgroundColor: colors.transparent },
 });
