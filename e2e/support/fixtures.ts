@@ -79,9 +79,14 @@ export const test = base.extend<TestOptions & Fixtures>({
       if (!isLoading) {
         const skeletons = page.getByRole("progressbar", { name: t("common.loading") });
         await base.expect(skeletons).toHaveCount(0);
-        // A lazy image on a covered screen never loads.
+        // A lazy image on a covered screen or far below the viewport never loads.
         await page.waitForFunction(() =>
-          [...document.images].every((image) => image.complete || !image.checkVisibility()),
+          [...document.images].every(
+            (image) =>
+              image.complete ||
+              !image.checkVisibility() ||
+              image.getBoundingClientRect().top > innerHeight,
+          ),
         );
       }
       // Sheets fade in through inline styles, so wait until their opacity is final.

@@ -93,7 +93,8 @@ def test_video_ad_starts_after_meta_has_processed_it(advertiser, launch_ad, sync
 def test_engagement_ad_runs_the_published_post(
     platform, kind, parameter, advertiser, launch_ad, fake_meta
 ):
-    post = fake_meta.add_object(kind, get_page_id(advertiser), {})
+    page_id = get_page_id(advertiser)
+    post = fake_meta.add_object(kind, page_id, {}, f"{page_id}_1")
     item = create_content_item(advertiser, state=ContentState.PUBLISHED)
     values = {"content_item": item, "platform": platform, "external_post_id": post.id}
     save_record(Publication, values, {"state": PublicationState.PUBLISHED})

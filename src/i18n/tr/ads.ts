@@ -71,7 +71,7 @@ export const ads: typeof english = {
   actions: {
     pause: "Duraklat",
     resume: "Devam ettir",
-    retry: "Yeniden dene",
+    retry: "Tekrar dene",
     end: "Reklamı bitir",
     withdraw: "Geri çek",
     editBudget: "Bütçeyi düzenle",

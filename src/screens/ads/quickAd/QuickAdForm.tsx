@@ -79,6 +79,10 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
         const invalidIndex = findInvalidStep(fieldErrors);
         const isBlocked = invalidIndex >= 0 && invalidIndex <= stepIndex;
         openStep(isBlocked ? invalidIndex : stepIndex + 1, isBlocked);
+        // The first two steps scroll, so the invalid field can be out of view.
+        if (isBlocked && step !== "budget") {
+          showSnackbar(t("errors.validation_failed"), { isError: true });
+        }
       },
     });
   }
