@@ -6,7 +6,7 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 
 from babel.dates import format_date
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from dev.fake_meta.audience import generate_account_day, generate_post_counts, get_noise
@@ -18,7 +18,7 @@ from vitrin.content.scheduling import resolve_local_time
 from vitrin.core.clock import get_current_time, get_local_date
 from vitrin.core.database import db
 from vitrin.media.models import Media
-from vitrin.metrics.models import MetricSnapshot, PostPull, SubjectType
+from vitrin.metrics.models import PostPull, SubjectType
 from vitrin.metrics.rollups import refresh_content_totals, refresh_rollups
 from vitrin.metrics.snapshots import SnapshotValues, build_account_subject_id, build_snapshot
 from vitrin.organizations.models import Dealer
@@ -95,14 +95,11 @@ def seed_finished_ad(dealer: Dealer, media: Media, month: Period) -> list[Row]:
 
 
 def seed_ad_history(dealer: Dealer, history: Period) -> list[Row]:
-    """One ad a month, up to the dealer's first seeded ad and never in the current month."""
+    """One ad in each past month. The current month's budget belongs to the seeded open ads."""
     media = db.session.scalar(select(Media).filter_by(dealer_id=dealer.id).order_by(Media.height))
     if media is None:
         return []
-    first_date = db.session.scalar(
-        select(func.min(MetricSnapshot.date)).filter_by(dealer_id=dealer.id)
-    )
-    end_date = min(first_date or date.max, history.end_date.replace(day=1)) - timedelta(days=1)
+    end_date = history.end_date.replace(day=1) - timedelta(days=1)
     months = split_period(Period(history.start_date, end_date), Bucket.MONTH)
     rows_by_month = {month: seed_finished_ad(dealer, media, month) for month in months}
     db.session.flush()
