@@ -4,13 +4,16 @@ import { createNetwork, test, type Network } from "../support/fixtures";
 import { buildDealerCsv, chooseCsv } from "../support/imports";
 
 const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name }).filter({ visible: true }).last().click();
+  page
+    .getByRole("button", { name: new RegExp(`^${name}`) })
+    .last()
+    .click();
 
 test("admin lists and forms", async ({ openApp, capture, t }) => {
   const network = await runScenario<Network>("demo-networks");
   const page = await openApp(network.adminEmail, "admin");
   const goBack = () => pressButton(page, t("common.back"));
-  await page.getByText(t("admin.menu.network")).waitFor();
+  await page.getByRole("heading", { name: t("admin.menu.network") }).waitFor();
   await capture(page, "admin-menu");
 
   await pressButton(page, t("admin.regions.title"));
@@ -74,7 +77,7 @@ test("admin lists and forms", async ({ openApp, capture, t }) => {
   await page.getByLabel(t("admin.organization.name")).waitFor();
   await capture(page, "admin-organization");
   await page.context().setOffline(true);
-  await page.getByText(t("common.offline.actionDisabled")).waitFor();
+  await page.getByText(t("common.offline.actionDisabled")).last().waitFor();
   await capture(page, "admin-organization-offline");
 });
 
@@ -84,13 +87,13 @@ test("empty, failed and loading admin lists", async ({ openApp, capture, t }) =>
   await capture(page, "admin-state-set-up");
 
   await pressButton(page, t("admin.dealers.title"));
-  await page.getByText(t("admin.dealers.emptyTitle")).waitFor();
+  await page.getByRole("heading", { name: t("admin.dealers.emptyTitle") }).waitFor();
   await capture(page, "admin-state-empty");
   await pressButton(page, t("common.back"));
 
   await page.route("**/audit-entries?*", (route) => route.abort());
   await pressButton(page, t("admin.audit.title"));
-  await page.getByText(t("common.loadFailed")).last().waitFor();
+  await page.getByRole("heading", { name: t("common.loadFailed") }).waitFor();
   await capture(page, "admin-state-error");
   await pressButton(page, t("common.back"));
 

@@ -18,6 +18,16 @@ def run_in_thread(
 
     `function` has no app context and must not use the database.
     """
+
+    def call_function() -> Result | Exception:
+        try:
+            return function(*args, **kwargs)
+        except Exception as error:
+            # gevent would print a traceback for each one, also for a refused upload.
+            return error
+
     with thread_slots, ThreadPoolExecutor(1) as executor:
-        result: Result = executor.submit(function, *args, **kwargs).result()
-    return result
+        outcome: Result | Exception = executor.submit(call_function).result()
+    if isinstance(outcome, Exception):
+        raise outcome
+    return outcome
