@@ -47,7 +47,8 @@ class ColumnDefinition:
 
     def build_validator(self) -> TypeAdapter[Any]:
         field = self.schema.model_fields[self.field_name]
-        return TypeAdapter(Annotated[field.annotation, Ellipsis, *field.metadata])
+        annotation: Any = Annotated[field.annotation, Ellipsis, *field.metadata]
+        return TypeAdapter(annotation)
 
 
 COLUMNS = {

@@ -42,8 +42,10 @@ def build_preview(parsed_file: ParsedFile, plan: ImportPlan) -> ImportPreview:
         *(describe_creation(ImportSubject.DEALER, change) for change in plan.new_dealers.values()),
         *(describe_creation(ImportSubject.USER, change) for change in plan.new_users),
     ]
-    updated_records = [*plan.dealer_updates.items(), *plan.user_updates.items()]
-    updates = [describe_update(record, change) for record, change in updated_records]
+    updates = [
+        *(describe_update(dealer, change) for dealer, change in plan.dealer_updates.items()),
+        *(describe_update(user, change) for user, change in plan.user_updates.items()),
+    ]
     errors = sorted(parsed_file.errors, key=lambda error: error.row)
     return ImportPreview(
         digest=hashlib.sha256(to_json([creations, updates])).hexdigest(),

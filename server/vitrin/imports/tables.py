@@ -159,7 +159,7 @@ def read_sheets(content: bytes, lookup: ColumnLookup) -> Iterator[tuple[str, Tab
             if sheet.sheet_state != "visible":
                 continue
             # Some programs store dimensions that exclude rows.
-            sheet.reset_dimensions()  # type: ignore[attr-defined]
+            sheet.reset_dimensions()
             cell_rows = islice(sheet.iter_rows(values_only=True), MAX_ROW)
             rows = (unescape_cells(cells[:MAX_COLUMN_COUNT]) for cells in cell_rows)
             if table := extract_table(rows, lookup, is_delimited=False):

@@ -25,7 +25,7 @@ def insert_rows(model: type[Dealer | User], rows: list[dict[str, Any]]) -> None:
 
 
 def insert_records(actor: User, plan: ImportPlan, records: ExistingRecords) -> None:
-    ownership = {"organization_id": actor.organization_id}
+    ownership: dict[str, Any] = {"organization_id": actor.organization_id}
     for key, change in plan.new_regions.items():
         records.regions[key] = Region(**ownership, **change.values)
         db.session.add(records.regions[key])
@@ -34,13 +34,13 @@ def insert_records(actor: User, plan: ImportPlan, records: ExistingRecords) -> N
     dealer_ids = {key: dealer.id for key, dealer in records.dealers.items()}
     dealer_rows = []
     for key, change in plan.new_dealers.items():
-        row = EMPTY_CONTACT_DETAILS | ownership | change.values
+        row: dict[str, Any] = EMPTY_CONTACT_DETAILS | ownership | change.values
         row["id"] = dealer_ids[key] = uuid4()
         row["region_id"] = records.regions[fold_text(row.pop("region"))].id
         dealer_rows.append(row)
     insert_rows(Dealer, dealer_rows)
 
-    user_rows = []
+    user_rows: list[dict[str, Any]] = []
     for change in plan.new_users:
         row = {"id": uuid4(), "role": Role.DEALER} | ownership | change.values
         row["dealer_id"] = dealer_ids[fold_text(row.pop("dealer"))]
