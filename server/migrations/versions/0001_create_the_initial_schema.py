@@ -1009,6 +1009,9 @@ def upgrade() -> None:
         op.f("ix_ad_campaigns_content_item_id"), "ad_campaigns", ["content_item_id"], unique=False
     )
     op.create_index(
+        op.f("ix_ad_campaigns_created_at_id"), "ad_campaigns", ["created_at", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_ad_campaigns_dealer_id_created_at"),
         "ad_campaigns",
         ["dealer_id", "created_at"],
@@ -1373,6 +1376,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ad_campaigns_next_attempt_at"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_media_id"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_dealer_id_created_at"), table_name="ad_campaigns")
+    op.drop_index(op.f("ix_ad_campaigns_created_at_id"), table_name="ad_campaigns")
     op.drop_index(op.f("ix_ad_campaigns_content_item_id"), table_name="ad_campaigns")
     op.drop_table("ad_campaigns")
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")

@@ -64,6 +64,7 @@ class AdCampaign(LeasedEntity):
     __tablename__ = "ad_campaigns"
     __table_args__ = (
         Index(None, "dealer_id", "created_at"),
+        Index(None, "created_at", "id"),
         Index(
             "ix_ad_campaigns_unsettled", "dealer_id", postgresql_where=text("settled_at IS NULL")
         ),
