@@ -119,6 +119,16 @@ def test_captions_stay_text_in_the_workbook(dealer, dealer_client, download_file
     assert {cell.data_type for cell in cells} == {"s"}
 
 
+def test_noncharacter_in_a_caption_leaves_the_workbook_readable(
+    dealer, dealer_client, download_file
+):
+    create_posts(dealer, ["Kış\uffffbakımı"])
+
+    sheet = load_workbook(download_file(dealer_client, "xlsx"))["Top posts"]
+
+    assert sheet["A2"].value == "Kış bakımı"
+
+
 def test_captions_stay_text_in_the_pdf(dealer, dealer_client, download_file):
     create_posts(dealer, [*HOSTILE_CAPTIONS, "🚗 Şişli Iğdır ₺"])
 

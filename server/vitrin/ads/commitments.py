@@ -1,7 +1,7 @@
 """How much of a dealer's monthly cap is spent, reserved by open ads, and left."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -16,6 +16,8 @@ from vitrin.organizations.models import Dealer, User
 from vitrin.organizations.scope import build_overseer_condition
 
 NEAR_CAP_FRACTION = Decimal("0.9")
+# Meta dates spend in the ad account's timezone, in which a month can end later.
+MONTH_END_MARGIN = timedelta(days=1)
 
 
 @dataclass(frozen=True)
@@ -38,10 +40,14 @@ def select_commitments(
 ) -> Select[UUID, date, Decimal, Decimal, Decimal, Decimal, Decimal]:
     """Select `dealer_id` and the fields of `Commitment` from `Dealer`. Add a condition on it.
 
-    `month` defaults to each dealer's current month. `excluded_ad_id` reserves nothing.
+    `month` defaults to each dealer's current month. `excluded_ad_id` reserves nothing, and
+    no ad reserves anything in a month that has ended.
     """
     month_start = truncate_to_month(
         literal(month) if month else func.timezone(Dealer.timezone, get_current_time())
+    )
+    first_open_month = truncate_to_month(
+        func.timezone(Dealer.timezone, get_current_time() - MONTH_END_MARGIN)
     )
     budget_limit = func.greatest(
         AdCampaign.total_budget, AdCampaign.requested_total_budget, AdCampaign.provider_budget
@@ -61,6 +67,7 @@ def select_commitments(
             AdCampaign.id.is_distinct_from(excluded_ad_id),
             truncate_to_month(AdCampaign.start_date.expression) <= month_start,
             AdCampaign.end_date >= month_start,
+            month_start >= first_open_month if month else true(),
         )
         .correlate(Dealer)
         .lateral()

@@ -7,6 +7,7 @@ from vitrin.ads.models import CLOSED_STATES, AdCampaign, AdProblemCode, AdState
 from vitrin.core.clock import get_current_time, get_local_date
 from vitrin.core.resources import Resource
 from vitrin.meta import ad_campaigns
+from vitrin.meta.ad_results import DeliveryStatus, read_delivery_status
 from vitrin.meta.errors import MetaError, MetaErrorKind
 from vitrin.meta.graph import GraphClient
 from vitrin.meta.money import from_minor_units, to_minor_units
@@ -30,6 +31,13 @@ def record_status(ad: AdCampaign, is_active: bool) -> None:
         ad.stopped_at = get_current_time()
 
 
+def is_removed_at_meta(ad: AdCampaign, client: GraphClient) -> bool:
+    if ad.external_ad_id is None:
+        return False
+    status, _ = read_delivery_status(client, ad.external_ad_id)
+    return status == DeliveryStatus.REMOVED
+
+
 def converge_status(lease: AdLease, client: GraphClient, *, can_activate: bool) -> None:
     with lease.lock_ad() as ad:
         is_active = should_deliver(ad)
@@ -43,7 +51,12 @@ def converge_status(lease: AdLease, client: GraphClient, *, can_activate: bool) 
         if is_active:
             ad.launched_at = ad.launched_at or get_current_time()
             ad.provider_budget = max(ad.provider_budget, ad.total_budget)
-    ad_campaigns.update_status(client, campaign_id, is_active=is_active)
+    try:
+        ad_campaigns.update_status(client, campaign_id, is_active=is_active)
+    except MetaError as error:
+        # Meta refuses every edit of a deleted campaign, which needs no pause.
+        if is_active or error.kind != MetaErrorKind.REFUSED or not is_removed_at_meta(ad, client):
+            raise
     with lease.lock_ad() as ad:
         record_status(ad, is_active)
         emit_dealer_change(ad.dealer, Resource.ADS, Resource.SUSPENSIONS)

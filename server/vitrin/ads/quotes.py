@@ -11,7 +11,7 @@ from vitrin.ads.budget import (
     count_days,
     list_months,
 )
-from vitrin.ads.commitments import get_commitment
+from vitrin.ads.commitments import MONTH_END_MARGIN, get_commitment
 from vitrin.ads.models import AdCampaign
 from vitrin.ads.review import calculate_revised_total
 from vitrin.ads.schemas import AdBudgetChoice, AdQuote
@@ -26,11 +26,13 @@ def calculate_available_budget(
 ) -> Decimal:
     """Return what every overlapped month can still reserve, ignoring the reservation of `ad`.
 
-    The result is negative when a lowered cap is below the committed amount.
+    The result is negative when a lowered cap is below the committed amount. A month that has
+    ended sets no limit.
     """
+    first_open_date = max(start_date, get_local_date(dealer.timezone) - MONTH_END_MARGIN)
     commitments = [
         get_commitment(dealer, month, excluded_ad_id=ad.id if ad else None)
-        for month in list_months(start_date, end_date)
+        for month in list_months(first_open_date, end_date)
     ]
     return min(commitment.cap - commitment.committed for commitment in commitments)
 

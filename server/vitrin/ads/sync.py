@@ -22,13 +22,14 @@ from vitrin.ads.models import (
 from vitrin.ads.results import pull_delivery_status, pull_leads, pull_results
 from vitrin.ads.review import list_text_errors
 from vitrin.ads.suspension import apply_suspension
-from vitrin.core.clock import get_current_time
+from vitrin.core.clock import get_current_time, get_local_date
 from vitrin.core.database import db
 from vitrin.core.leases import LeaseLostError
 from vitrin.core.resources import Resource
 from vitrin.meta.ad_campaigns import NO_PAYMENT_METHOD_SUBCODE
 from vitrin.meta.errors import TOKEN_ERROR_KINDS, MetaError, MetaErrorKind
 from vitrin.meta.lead_forms import LEAD_TERMS_SUBCODE
+from vitrin.metrics.rollups import get_next_month
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.sockets import emit_dealer_change
 from vitrin.social_accounts.status import record_token_error
@@ -40,7 +41,8 @@ PULL_INTERVAL = timedelta(minutes=15)
 POLL_INTERVAL = timedelta(seconds=10)
 # Meta revises figures, and a person can submit a lead form after the ad has stopped.
 LATE_PULL_INTERVAL, LATE_PULL_PERIOD = timedelta(days=1), timedelta(days=3)
-# A closed ad whose final spend cannot be read is settled this long after its end date.
+# A closed ad whose final spend cannot be read is settled this long after its last month. Within
+# that month, a release would let the dealer spend the same budget twice.
 SETTLEMENT_TIMEOUT = timedelta(days=7)
 MAX_CREATION_FAILURE_COUNT = 10
 
@@ -89,8 +91,7 @@ def attempt_sync(lease: AdLease) -> timedelta | None:
 
 
 def apply_calendar(ad: AdCampaign) -> None:
-    overdue_time = get_current_time() - calculate_end_time(ad.end_date, ad.dealer.timezone)
-    if overdue_time <= timedelta(0):
+    if get_current_time() <= calculate_end_time(ad.end_date, ad.dealer.timezone):
         return
     if ad.state in RUNNING_STATES:
         close_ad(ad, AdState.COMPLETED)
@@ -99,7 +100,7 @@ def apply_calendar(ad: AdCampaign) -> None:
     if ad.sync_failure_count and ad.settled_at is None:
         # Meta cannot confirm a pause, but the ad set's end time has stopped the delivery.
         record_status(ad, is_active=False)
-        if overdue_time > SETTLEMENT_TIMEOUT:
+        if get_local_date(ad.dealer.timezone) >= get_next_month(ad.end_date) + SETTLEMENT_TIMEOUT:
             ad.settled_at = get_current_time()
 
 

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from decimal import Decimal
@@ -25,6 +26,8 @@ LEFT_ALIGNMENT = Alignment(horizontal="left")
 COLUMN_WIDTHS = {"post": 56, "ad": 56, "dealer": 32, "region": 22, "metric": 24}
 DEFAULT_COLUMN_WIDTH = 20
 DATE_FORMATS = {Language.TURKISH: "dd.mm.yyyy", Language.ENGLISH: "d mmm yyyy"}
+# openpyxl's own pattern lacks the two noncharacters, which make the file unreadable.
+NON_XML_CHARACTERS = re.compile(rf"{ILLEGAL_CHARACTERS_RE.pattern}|[\ufffe\uffff]")
 
 # A value with its Excel number format, or a text, or a date.
 CellValue = tuple[int | Decimal | None, str] | str | date
@@ -56,7 +59,7 @@ class WorkbookWriter:
     def build_cell(self, sheet: WriteOnlyWorksheet, content: CellValue) -> Cell:
         cell = WriteOnlyCell(sheet)
         if isinstance(content, str):
-            cell.value = ILLEGAL_CHARACTERS_RE.sub(" ", content)
+            cell.value = NON_XML_CHARACTERS.sub(" ", content)
             # openpyxl stores a text that starts with "=" as a formula.
             cell.data_type = "s"
         elif isinstance(content, date):
