@@ -32,8 +32,8 @@ from vitrin.social_accounts.models import Platform
 
 POST_KINDS = {Platform.FACEBOOK: "facebook_post", Platform.INSTAGRAM: "instagram_media"}
 NOTIFICATION_CODES = {
-    ContentState.PUBLISHED: NotificationCode.CONTENT_PUBLISHED,
-    ContentState.FAILED: NotificationCode.CONTENT_FAILED,
+    ContentState.PUBLISHED: [NotificationCode.CONTENT_PUBLISHED],
+    ContentState.FAILED: [NotificationCode.CONTENT_FAILED, NotificationCode.CONTENT_UNCONFIRMED],
 }
 
 
@@ -128,7 +128,9 @@ def audit_content(meta: FakeMetaClient, item_ids: list[UUID]) -> ContentAudit:
                 audit.stuck.append(label)
                 continue
             publication = publications[platform]
-            is_notified = (item.id, NOTIFICATION_CODES[item.state]) in notifications
+            is_notified = any(
+                (item.id, code) in notifications for code in NOTIFICATION_CODES[item.state]
+            )
             if not is_notified or not is_consistent(publication, post_ids):
                 audit.lost.append(label)
             elif publication.state == PublicationState.PUBLISHED:

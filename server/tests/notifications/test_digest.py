@@ -2,8 +2,10 @@ import pytest
 
 from dev.ports import find_free_port
 from tests.factories.notifications import create_notification
+from vitrin.core.database import db
 from vitrin.core.errors import ServiceUnavailableError
 from vitrin.core.settings import get_settings
+from vitrin.notifications import digest
 from vitrin.notifications.codes import NotificationCode
 from vitrin.organizations.models import Language
 
@@ -77,3 +79,15 @@ def test_digest_is_sent_after_a_mail_outage(dealer_user, run_tasks, mailbox, mon
     run_tasks(DIGEST_TASK)
 
     assert len(mailbox) == 1
+
+
+def test_no_transaction_is_open_during_the_smtp_call(dealer_user, run_tasks, monkeypatch):
+    create_notification(dealer_user, age_minutes=11)
+    transaction_states = []
+    monkeypatch.setattr(
+        digest, "send_mail", lambda *_: transaction_states.append(db.session().in_transaction())
+    )
+
+    run_tasks(DIGEST_TASK)
+
+    assert transaction_states == [False]

@@ -82,6 +82,15 @@ def test_failure_notification_names_only_the_failed_platform(
     assert notification.params["platforms"] == "instagram"
 
 
+def test_unconfirmed_post_is_not_reported_as_unpublished(schedule_item, run_publisher, add_fault):
+    schedule_item()
+    add_fault(edge="feed", status_code=503)
+
+    run_publisher()
+
+    assert [entry.code for entry in list_notifications()] == ["content_unconfirmed"]
+
+
 def test_concurrent_dispatches_start_an_item_once(schedule_item):
     item = schedule_item()
 

@@ -2,9 +2,12 @@ from datetime import timedelta
 
 import pytest
 
+from dev.fake_meta import facebook_video_edges
+from tests.factories.media import create_video
 from tests.factories.organizations import create_dealer_user
 from tests.factories.records import save_record
 from vitrin.content.models import ContentState
+from vitrin.core.clock import get_current_time
 from vitrin.publishing.failures import FailureCode
 from vitrin.social_accounts.models import AccountStatus, Platform
 from vitrin.suspensions.models import Suspension
@@ -144,3 +147,44 @@ def test_publish_again_permits_only_one_request(
 
 def test_resolving_a_refused_publication_returns_409(failed_item, resolve_item):
     assert resolve_item(failed_item, "live", INSTAGRAM).status_code == 409
+
+
+def test_publish_again_waits_for_a_video_that_meta_is_still_processing(
+    dealer, schedule_item, run_publisher, resolve_item, fake_meta, monkeypatch
+):
+    monkeypatch.setattr(facebook_video_edges, "PROCESSING_READ_COUNT", 10**6)
+    item = schedule_item([create_video(dealer)], platforms=[FACEBOOK])
+    run_publisher()
+
+    resolve_item(item, "publish_again")
+    run_publisher()
+
+    assert len(fake_meta.find_objects("facebook_video")) == 1
+
+
+def test_retry_does_not_reuse_an_earlier_choice_to_publish_again(
+    unconfirmed_item, resolve_item, retry_item, run_publisher, add_fault, fake_meta, count_calls
+):
+    add_fault(edge="published_posts", status_code=500, remaining_count=None)
+    resolve_item(unconfirmed_item, "publish_again")
+    run_publisher()
+    fake_meta.faults.clear()
+
+    retry_item(unconfirmed_item)
+    run_publisher()
+
+    assert count_calls("feed") == 1
+
+
+def test_resolution_by_headquarters_returns_403(unconfirmed_item, manager_client):
+    body = {"version": unconfirmed_item.version, "platform": FACEBOOK, "resolution": "live"}
+
+    response = manager_client.post(f"/content/{unconfirmed_item.id}/resolve", json=body)
+
+    assert response.status_code == 403
+
+
+def test_retry_for_an_archived_dealer_returns_403(failed_item, dealer, retry_item):
+    dealer.archived_at = get_current_time()
+
+    assert retry_item(failed_item).status_code == 403

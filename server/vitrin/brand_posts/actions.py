@@ -19,6 +19,7 @@ from vitrin.core.database import db
 from vitrin.core.errors import ApiError
 from vitrin.organizations.models import Dealer, User
 from vitrin.organizations.scope import ScopeQuery, build_dealer_scope
+from vitrin.publishing.cancellation import cancel_publications
 from vitrin.publishing.retry import retry_content
 
 
@@ -79,17 +80,20 @@ def cancel_unpublished(user: User, post_id: UUID, query: ScopeQuery) -> None:
     """Delete the unedited items. An edited item is the dealer's work and becomes its own draft."""
     post = get_brand_post(user, post_id)
     recipients = lock_open_recipients(user, post, query)
-    unedited_ids = []
+    unedited_ids, started_ids = [], []
     for recipient, item in recipients:
-        if item and item.state in (ContentState.PUBLISHING, ContentState.PUBLISHED):
+        if item and item.state == ContentState.PUBLISHED:
             continue
         recipient.cancelled_at = get_current_time()
-        if item is None or list_possibly_live_platforms(item):
+        if item is None:
             continue
-        if has_original_content(recipient, item):
+        if list_possibly_live_platforms(item):
+            started_ids.append(item.id)
+        elif has_original_content(recipient, item):
             unedited_ids.append(item.id)
         else:
             detach_item(recipient, item, user)
+    cancel_publications(started_ids)
     db.session.execute(delete(Approval).where(Approval.subject_id.in_(unedited_ids)))
     db.session.execute(delete(ContentItem).where(ContentItem.id.in_(unedited_ids)))
     emit_brand_post_change(post, [recipient.dealer_id for recipient, _ in recipients])

@@ -49,13 +49,17 @@ def list_actions(item: ContentItem) -> list[ContentAction]:
     # Editing or deleting discards the publications, which are the record of what is live.
     is_discardable = state in UNSUBMITTED_STATES and not list_possibly_live_platforms(item)
     has_duplicate_target = state != ContentState.FAILED or bool(list_duplicate_platforms(item))
+    # A cancelled publication that was sent can still be reconciled.
+    is_cancelled = any(entry.is_cancelled for entry in item.publications) and not any(
+        entry.failure_code == FailureCode.COULD_NOT_CONFIRM for entry in item.publications
+    )
     is_allowed = {
         ContentAction.EDIT: is_submitted or is_discardable,
         ContentAction.SUBMIT: state == ContentState.DRAFT,
         ContentAction.WITHDRAW: is_submitted,
         ContentAction.RESCHEDULE: is_submitted or state == ContentState.DRAFT,
         ContentAction.PUBLISH_NOW: state == ContentState.APPROVED,
-        ContentAction.RETRY: state == ContentState.FAILED,
+        ContentAction.RETRY: state == ContentState.FAILED and not is_cancelled,
         ContentAction.PROMOTE: state == ContentState.PUBLISHED
         and item.format != ContentFormat.STORY,
         ContentAction.DUPLICATE: state != ContentState.PUBLISHING and has_duplicate_target,

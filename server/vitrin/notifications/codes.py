@@ -14,6 +14,7 @@ class NotificationCode(StrEnum):
     # Content item: title, format, dealerName, platforms (comma-separated).
     CONTENT_PUBLISHED = "content_published"
     CONTENT_FAILED = "content_failed"
+    CONTENT_UNCONFIRMED = "content_unconfirmed"
     # Content item: title, format, dealerName, reach.
     CONTENT_HIGH_REACH = "content_high_reach"
 

@@ -1,13 +1,14 @@
 """Emails the notifications that a closed app did not receive."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, select
 
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
+from vitrin.core.errors import ServiceUnavailableError
 from vitrin.core.mail import send_mail
 from vitrin.notifications import digest_texts
 from vitrin.notifications.models import Notification
@@ -53,8 +54,14 @@ def format_body(notifications: Sequence[Notification], language: Language) -> st
     return "\n".join([*lines, "", digest_texts.FOOTERS[language]])
 
 
+def commit_emailed_at(notifications: Sequence[Notification], emailed_at: datetime | None) -> None:
+    for notification in notifications:
+        notification.emailed_at = emailed_at
+    db.session.commit()
+
+
 def send_digest(user_id: UUID) -> None:
-    """The row locks last until the mail is accepted, so a failure leaves the rows due."""
+    """Commit the claim first, so that a slow SMTP server blocks no change to the inbox."""
     notifications = db.session.scalars(
         select_due_notifications()
         .where(User.id == user_id)
@@ -64,8 +71,10 @@ def send_digest(user_id: UUID) -> None:
     if not notifications:
         return
     user = db.session.get_one(User, user_id)
-    send_mail(
-        user.email, digest_texts.SUBJECTS[user.language], format_body(notifications, user.language)
-    )
-    for notification in notifications:
-        notification.emailed_at = get_current_time()
+    body = format_body(notifications, user.language)
+    commit_emailed_at(notifications, get_current_time())
+    try:
+        send_mail(user.email, digest_texts.SUBJECTS[user.language], body)
+    except ServiceUnavailableError:
+        commit_emailed_at(notifications, None)
+        raise

@@ -28,6 +28,10 @@ HEADLINE_PAIRS = {
     ),
     NotificationCode.CONTENT_REJECTED: ("Rejected", "Reddedildi"),
     NotificationCode.CONTENT_FAILED: ("Could not be published", "Yayınlanamadı"),
+    NotificationCode.CONTENT_UNCONFIRMED: (
+        "May be live; check the account",
+        "Yayına girmiş olabilir; hesabı kontrol edin",
+    ),
     NotificationCode.AD_SUBMITTED: ("Ad waiting for your approval", "Reklam onayınızı bekliyor"),
     NotificationCode.AD_APPROVED: ("Ad approved", "Reklam onaylandı"),
     NotificationCode.AD_REJECTED: ("Ad rejected", "Reklam reddedildi"),

@@ -89,9 +89,11 @@ class PublicationAttempt:
 
         # Meta's lists can lag behind a new post.
         is_settled = get_current_time() >= sent_at + get_lease_duration()
+        # An upload that Meta is still processing is not on the account yet, but will be.
+        is_found = verdict in (Verdict.PUBLISHED, Verdict.PROCESSING)
         if verdict == Verdict.PUBLISHED and (post or is_settled):
             self.progress.record_success(post)
-        elif policy == ResendPolicy.UNLESS_FOUND and verdict != Verdict.PUBLISHED:
+        elif policy == ResendPolicy.UNLESS_FOUND and not is_found:
             self.progress.discard_upload()
             return True
         elif verdict == Verdict.NOT_PUBLISHED and policy == ResendPolicy.IF_NOT_PUBLISHED:
@@ -106,6 +108,9 @@ class PublicationAttempt:
 
     def publish_post(self, account: SocialAccount) -> None:
         progress = self.progress
+        if self.publication.is_cancelled:
+            self.fail_publication(FailureCode.CANCELLED)
+            return
         if self.was_suspended:
             self.wait_or_fail(FailureCode.SUSPENDED)
             return

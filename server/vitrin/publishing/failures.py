@@ -9,6 +9,7 @@ class FailureCode(StrEnum):
     COULD_NOT_CONFIRM = "could_not_confirm"
     # failure_message holds the matched words.
     BANNED_WORDS = "banned_words"
+    CANCELLED = "cancelled"
     # The remaining codes give the reason why the publication became 60 minutes overdue.
     ACCOUNT_NOT_CONNECTED = "account_not_connected"
     SUSPENDED = "suspended"

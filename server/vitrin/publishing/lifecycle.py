@@ -15,7 +15,8 @@ from vitrin.notifications.delivery import notify_users
 from vitrin.notifications.sockets import emit_dealer_change
 from vitrin.organizations.models import User
 from vitrin.organizations.scope import build_overseer_condition
-from vitrin.publishing.models import Publication, PublicationState
+from vitrin.publishing.failures import FailureCode
+from vitrin.publishing.models import Publication, PublicationState, ResendPolicy
 from vitrin.publishing.queries import list_publication_results
 
 
@@ -27,6 +28,9 @@ def restart_publication(publication: Publication, due_at: datetime) -> None:
     publication.wait_reason = None
     publication.failure_code = None
     publication.failure_message = None
+    # The post can have appeared since the user looked at the account.
+    if publication.resend_policy == ResendPolicy.UNLESS_FOUND:
+        publication.resend_policy = ResendPolicy.NEVER
     # An upload that was sent is the evidence for reconciliation.
     if publication.sent_at is None:
         publication.upload = {}
@@ -55,11 +59,18 @@ def finish_publishing(item: ContentItem) -> None:
     platforms = ",".join(result.platform for result in failures or results)
     notify_users(
         build_recipient_condition(item),
-        NotificationCode.CONTENT_FAILED if failures else NotificationCode.CONTENT_PUBLISHED,
+        select_notification_code([result.failure_code for result in failures]),
         item.id,
         build_notification_params(item) | {"platforms": platforms},
     )
     emit_dealer_change(item.dealer, Resource.CONTENT)
+
+
+def select_notification_code(failure_codes: list[FailureCode | None]) -> NotificationCode:
+    # A user who is told that a live post has failed would post it again by hand.
+    if FailureCode.COULD_NOT_CONFIRM in failure_codes:
+        return NotificationCode.CONTENT_UNCONFIRMED
+    return NotificationCode.CONTENT_FAILED if failure_codes else NotificationCode.CONTENT_PUBLISHED
 
 
 def build_recipient_condition(item: ContentItem) -> ColumnElement[bool]:

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, func
+from sqlalchemy import ForeignKey, UniqueConstraint, false, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.content.models import ContentItem
@@ -60,6 +60,8 @@ class Publication(LeasedEntity):
     resend_policy: Mapped[ResendPolicy] = mapped_column(
         server_default=ResendPolicy.IF_NOT_PUBLISHED.value, default=ResendPolicy.IF_NOT_PUBLISHED
     )
+    # Headquarters cancelled the brand post. Reconciliation continues, but nothing more is sent.
+    is_cancelled: Mapped[bool] = mapped_column(default=False, server_default=false())
     error_count: Mapped[int] = mapped_column(default=0, server_default="0")
     last_error_message: Mapped[str | None]
     # Why the last attempt was postponed.

@@ -24,7 +24,9 @@ ITEM_LOCK_QUERY = (
     .with_for_update(key_share=True)
 )
 RESULT_QUERY = (
-    select(Publication.platform, Publication.state, Publication.published_at)
+    select(
+        Publication.platform, Publication.state, Publication.published_at, Publication.failure_code
+    )
     .where(Publication.content_item_id == bindparam("item_id"))
     .order_by(Publication.platform)
 )

@@ -62,6 +62,7 @@ export const content = {
     meta_unavailable: "{{platform}} was not responding.",
     could_not_confirm: "It may already be live. Look at the {{platform}} account to find out.",
     banned_words: "The caption has words that the brand rules no longer allow.",
+    cancelled: "Headquarters cancelled it.",
     account_not_connected: "The {{platform}} account was not connected.",
     suspended: "Headquarters had suspended publishing.",
     rate_limited: "The account reached its publishing limit on {{platform}}. Try again later.",

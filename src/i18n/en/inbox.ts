@@ -27,6 +27,10 @@ export const inbox = {
       title: "{{format}} could not be published",
       body: "“{{title}}” did not go out on {{platforms}}.",
     },
+    content_unconfirmed: {
+      title: "{{format}} may be live",
+      body: "Check {{platforms}} before you post “{{title}}” again.",
+    },
     content_high_reach: {
       title: "A post is doing well",
       body: "“{{title}}” reached {{reach, amount}} people.",

@@ -67,6 +67,7 @@ export const content: typeof english = {
     meta_unavailable: "{{platform}} yanıt vermedi.",
     could_not_confirm: "İçerik yayına girmiş olabilir. {{platform}} hesabına bakarak kontrol edin.",
     banned_words: "Açıklamada marka kurallarının artık izin vermediği kelimeler var.",
+    cancelled: "Genel merkez bu içeriği iptal etti.",
     account_not_connected: "{{platform}} hesabı bağlı değildi.",
     suspended: "Genel merkez yayınları durdurmuştu.",
     rate_limited: "{{platform}} hesabı paylaşım sınırına ulaştı. Daha sonra tekrar deneyin.",

@@ -29,6 +29,10 @@ export const inbox: typeof english = {
       title: "{{format}} yayınlanamadı",
       body: "“{{title}}”, {{platforms}} üzerinde yayınlanamadı.",
     },
+    content_unconfirmed: {
+      title: "{{format}} yayına girmiş olabilir",
+      body: "“{{title}}” içeriğini yeniden paylaşmadan önce {{platforms}} hesabına bakın.",
+    },
     content_high_reach: {
       title: "Bir gönderiniz çok ilgi görüyor",
       body: "“{{title}}” {{reach, amount}} kişiye ulaştı.",

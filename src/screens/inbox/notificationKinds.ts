@@ -18,6 +18,7 @@ export const NOTIFICATION_KINDS: Record<
   content_rejected: { icon: "close-circle-outline", tone: "error", subject: "content" },
   content_published: { icon: "checkmark-circle-outline", tone: "success", subject: "content" },
   content_failed: { icon: "alert-circle-outline", tone: "error", subject: "content" },
+  content_unconfirmed: { icon: "help-circle-outline", tone: "warning", subject: "content" },
   content_high_reach: { icon: "trending-up", tone: "info", subject: "content" },
   ad_submitted: { icon: "hourglass-outline", tone: "warning", subject: "ad" },
   ad_approved: { icon: "thumbs-up-outline", tone: "success", subject: "ad" },
