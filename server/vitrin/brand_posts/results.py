@@ -141,7 +141,7 @@ def list_dealer_results(user: User, post_id: UUID, query: DealerResultQuery) -> 
         Recipient.brand_post_id == get_brand_post(user, post_id).id
     )
     if query.status:
-        recipients = recipients.where(query.status.value == ADOPTION_STATUS)
+        recipients = recipients.where(ADOPTION_STATUS.in_([query.status.value]))
     page, next_cursor = paginate(recipients, query, [Dealer.name, Dealer.id])
     rows = db.session.execute(
         recipients.add_columns(Dealer.name, ADOPTION_STATUS, ContentTotal)

@@ -42,7 +42,7 @@ def insert_records(actor: User, plan: ImportPlan, records: ExistingRecords) -> N
 
     user_rows: list[dict[str, Any]] = []
     for change in plan.new_users:
-        row = {"id": uuid4(), "role": Role.DEALER} | ownership | change.values
+        row = {"id": uuid4(), "role": Role.DEALER, **ownership, **change.values}
         row["dealer_id"] = dealer_ids[fold_text(row.pop("dealer"))]
         user_rows.append(row)
     insert_rows(User, user_rows)
