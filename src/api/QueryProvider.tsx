@@ -2,7 +2,8 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import Constants from "expo-constants";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useSessionStore } from "../stores/session";
-import { CACHE_MAX_AGE_MS, createCachePersister, createQueryClient } from "./queryClient";
+import { createCachePersister } from "./cachePersister";
+import { CACHE_MAX_AGE_MS, createQueryClient } from "./queryClient";
 
 interface Props {
   userId: string;

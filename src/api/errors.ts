@@ -12,6 +12,11 @@ export function parseApiError(error: unknown): ErrorResponse {
   return { code, params: {}, fieldErrors: [] };
 }
 
+/** Cached data must not be shown for a record that was deleted or left the user's scope. */
+export function isAccessLost(error: unknown): boolean {
+  return ["not_found", "forbidden"].includes(parseApiError(error).code);
+}
+
 export function translateErrorCode({ code, params }: Pick<FieldError, "code" | "params">): string {
   return i18n.t(`errors.${code}`, {
     replace: params,

@@ -1,7 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { MutationCache, QueryClient } from "@tanstack/react-query";
-import type { Persister } from "@tanstack/react-query-persist-client";
 import { isAxiosError } from "axios";
 import { showError } from "./errors";
 
@@ -76,8 +73,4 @@ export function createQueryClient(): QueryClient {
     }),
   });
   return queryClient;
-}
-
-export function createCachePersister(userId: string): Persister {
-  return createAsyncStoragePersister({ storage: AsyncStorage, key: `vitrin.cache.${userId}` });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -30,14 +31,16 @@ export function BottomSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // The portal is above every screen, including one that a notification or a link opens.
+  const isFocused = useIsFocused();
   return (
     <Portal>
       <Modal
-        visible={isOpen}
+        visible={isOpen && isFocused}
         onDismiss={onClose}
         overlayAccessibilityLabel={t("common.cancel")}
         style={styles.wrapper}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={styles.surface}
       >
         <KeyboardAvoidingView
           behavior="padding"
@@ -76,6 +79,8 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   wrapper: { marginBottom: 0 },
+  // On iOS, Paper renders two layers, and the inner one stretches only when `height` is set.
+  surface: { height: "100%" },
   container: { flex: 1, justifyContent: "flex-end" },
   sheet: {
     maxHeight: "92%",

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Snackbar } from "react-native-paper";
 import { colors, radii, spacing } from "../constants/theme";
 import { answerConfirmation, hideSnackbar, useFeedbackStore } from "../stores/feedback";
@@ -18,6 +19,15 @@ const SNACKBAR_BOTTOM_OFFSET = 76;
 export function FeedbackHost(): ReactElement {
   const { t } = useTranslation();
   const { snackbar, confirmation } = useFeedbackStore();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+
+  useEffect(() => {
+    // The keyboard would cover the dialog's buttons.
+    if (confirmation) {
+      Keyboard.dismiss();
+    }
+  }, [confirmation]);
+
   return (
     <>
       {confirmation && (
@@ -50,7 +60,7 @@ export function FeedbackHost(): ReactElement {
           duration={snackbar.isError ? ERROR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={hideSnackbar}
           action={snackbar.action}
-          wrapperStyle={styles.snackbarWrapper}
+          wrapperStyle={{ bottom: keyboardHeight + SNACKBAR_BOTTOM_OFFSET }}
           style={styles.snackbar}
         >
           <Row>
@@ -76,7 +86,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   dialogMessage: { marginBottom: spacing.sm },
-  snackbarWrapper: { bottom: SNACKBAR_BOTTOM_OFFSET },
   snackbar: { borderRadius: radii.control },
   snackbarText: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export function Field({
       {label !== undefined && <AppText variant="label">{label}</AppText>}
       {children}
       {error ? (
-        <Row role="alert" gap="xs" align="flex-start">
+        <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
           <Icon name="alert-circle" size={18} color={colors.error} />
           <AppText color={colors.error} style={styles.message}>
             {error}

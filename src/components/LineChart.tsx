@@ -71,7 +71,8 @@ export function LineChart<Point>(props: Props<Point>): ReactElement {
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from role="slider".
+      accessibilityRole="adjustable"
       aria-label={props.label}
       aria-valuetext={selectedPoint && props.describePoint(selectedPoint)}
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

@@ -2,12 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { isAccessLost } from "../api/errors";
 import type { PagedQuery } from "../api/queryClient";
 import { spacing } from "../constants/theme";
 import { useRefresh } from "../hooks/useRefresh";
 import { Button } from "./Button";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
-import { isAccessLost, QueryView } from "./QueryView";
+import { QueryView } from "./QueryView";
 import { RowSkeleton } from "./Skeleton";
 
 interface Props<Item> {

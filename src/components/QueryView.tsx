@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { describeError, parseApiError } from "../api/errors";
+import { describeError, isAccessLost } from "../api/errors";
 import { EmptyState } from "./EmptyState";
 import { RowSkeleton } from "./Skeleton";
 
@@ -16,11 +16,6 @@ interface Props<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
   children(data: Data): ReactNode;
-}
-
-/** Cached data must not be shown for a record that was deleted or left the user's scope. */
-export function isAccessLost(error: unknown): boolean {
-  return ["not_found", "forbidden"].includes(parseApiError(error).code);
 }
 
 /** Renders a query's data, or its loading, offline or error state. */

@@ -49,7 +49,7 @@ function suggestDate({ scheduledTime }: ReschedulableItem, today: string): strin
 }
 
 function RescheduleForm({ item, onClose }: Props & { item: ReschedulableItem }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
   const { dealer } = useProfile();
   const limits = useContentLimits().data;
@@ -85,7 +85,7 @@ function RescheduleForm({ item, onClose }: Props & { item: ReschedulableItem }):
         hint={
           isPhoneTimezone
             ? undefined
-            : t("content.reschedule.timezone", { city: getTimezoneCity(timezone) })
+            : t("content.reschedule.timezone", { city: getTimezoneCity(timezone, i18n.language) })
         }
         error={reschedule.error ? describeError(reschedule.error) : undefined}
       >

@@ -30,12 +30,12 @@ export function ScheduleField({
   requiresApproval,
   error,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const limits = useContentLimits().data;
   const { publishNow, scheduledLocalTime } = value;
   const isScheduled = !publishNow && scheduledLocalTime !== null;
   const timezoneHint = timezone
-    ? t("composer.schedule.timezone", { city: getTimezoneCity(timezone) })
+    ? t("composer.schedule.timezone", { city: getTimezoneCity(timezone, i18n.language) })
     : t("composer.schedule.eachTimezone");
 
   const schedule = (localTime: string) =>

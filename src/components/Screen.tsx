@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../constants/theme";
 import { useRefresh } from "../hooks/useRefresh";
 import { ConnectionBanner } from "./ConnectionBanner";
+
+// The footer, and the hint or error under the focused field.
+const KEYBOARD_CLEARANCE = 120;
 
 interface ScreenProps {
   header: ReactNode;
@@ -43,11 +46,23 @@ interface ScreenScrollViewProps {
 
 export function ScreenScrollView({ children, onRefresh }: ScreenScrollViewProps): ReactElement {
   const refresh = useRefresh(async () => onRefresh?.());
+  if (!onRefresh) {
+    // Forms have no refresh. iOS does not scroll to the focused field when the view shrinks.
+    return (
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    );
+  }
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      refreshControl={onRefresh && <RefreshControl {...refresh} colors={[colors.primary]} />}
+      refreshControl={<RefreshControl {...refresh} colors={[colors.primary]} />}
     >
       {children}
     </ScrollView>

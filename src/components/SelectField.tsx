@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { colors } from "../constants/theme";
 import { AppText } from "./AppText";
 import { controlStyles, Field, type FieldProps } from "./Field";
@@ -26,7 +26,10 @@ export function SelectField({
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${value}`}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[controlStyles.box, !!field.error && controlStyles.invalid]}
       >
         {icon && <Icon name={icon} color={colors.secondaryText} />}

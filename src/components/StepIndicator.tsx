@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../constants/theme";
+import { useBackButton } from "../hooks/useBackButton";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -9,14 +10,22 @@ import { Touchable } from "./Touchable";
 interface Props {
   steps: string[];
   currentIndex: number;
-  /** Called when the user taps a completed step. */
+  /** Called when the user taps a completed step or presses Android's back button. */
   onSelect(index: number): void;
+  /** Keeps the current step open while a request is in flight. */
+  disabled?: boolean;
 }
 
 const CIRCLE_SIZE = 28;
 
-export function StepIndicator({ steps, currentIndex, onSelect }: Props): ReactElement {
+export function StepIndicator({ steps, currentIndex, onSelect, disabled }: Props): ReactElement {
   const { t } = useTranslation();
+  useBackButton(currentIndex > 0, () => {
+    if (!disabled) {
+      onSelect(currentIndex - 1);
+    }
+  });
+
   return (
     <View style={styles.bar}>
       {steps.map((name, index) => {
@@ -26,7 +35,7 @@ export function StepIndicator({ steps, currentIndex, onSelect }: Props): ReactEl
             key={name}
             aria-label={t("common.step", { number: index + 1, total: steps.length, name })}
             aria-selected={index === currentIndex}
-            disabled={index >= currentIndex}
+            disabled={disabled || index >= currentIndex}
             onPress={() => onSelect(index)}
             style={styles.step}
           >

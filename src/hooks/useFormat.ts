@@ -24,11 +24,11 @@ function formatAge(t: TFunction, instant: string): string {
 }
 
 /** The dealer's clock time, with the timezone's city when the phone's clock differs. */
-function formatZonedClock({ instant, localTime, timezone }: ZonedTime): string {
+function formatZonedClock({ instant, localTime, timezone }: ZonedTime, language: string): string {
   const time = dates.extractTime(localTime);
   return dates.toPhoneTime(instant) === localTime
     ? time
-    : `${time} (${dates.getTimezoneCity(timezone)})`;
+    : `${time} (${dates.getTimezoneCity(timezone, language)})`;
 }
 
 /** Formatters for the user's language and the organization's currency. Null formats as "—". */
@@ -49,8 +49,9 @@ export function useFormat() {
     formatCompactMoney: (value: numbers.NumericValue) =>
       numbers.prefixCurrency(numbers.formatCompactNumber(value, language), currency),
     formatDate,
-    formatZonedClock,
-    formatZonedTime: (time: ZonedTime) => `${formatDate(time.localTime)} ${formatZonedClock(time)}`,
+    formatZonedClock: (time: ZonedTime) => formatZonedClock(time, language),
+    formatZonedTime: (time: ZonedTime) =>
+      `${formatDate(time.localTime)} ${formatZonedClock(time, language)}`,
     /** Date and time on the phone's clock. */
     formatInstant: (instant: string) => {
       const phoneTime = dates.toPhoneTime(instant);

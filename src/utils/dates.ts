@@ -45,9 +45,19 @@ export function toPhoneTime(instant: string | number): string {
   return format(instant, "yyyy-MM-dd'T'HH:mm:ss");
 }
 
+const TURKISH_CITY_NAMES: Record<string, string> = {
+  "Asia/Baku": "Bakü",
+  "Asia/Famagusta": "Gazimağusa",
+  "Asia/Istanbul": "İstanbul",
+  "Asia/Nicosia": "Lefkoşa",
+  "Europe/Istanbul": "İstanbul",
+  "Europe/London": "Londra",
+};
+
 /** "America/New_York" gives "New York". */
-export function getTimezoneCity(timezone: string): string {
-  return timezone.slice(timezone.lastIndexOf("/") + 1).replaceAll("_", " ");
+export function getTimezoneCity(timezone: string, language: string): string {
+  const turkishName = language === "tr" ? TURKISH_CITY_NAMES[timezone] : undefined;
+  return turkishName ?? timezone.slice(timezone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 
 export function getPhoneDate(): string {

@@ -1,5 +1,4 @@
 export const common = {
-  add: "Add",
   all: "All",
   apply: "Apply",
   back: "Back",
@@ -79,7 +78,6 @@ export const tabs = {
 
 export const time = {
   today: "Today",
-  tomorrow: "Tomorrow",
   yesterday: "Yesterday",
   justNow: "just now",
   ago: "{{duration}} ago",

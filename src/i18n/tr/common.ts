@@ -1,7 +1,6 @@
 import type * as english from "../en/common";
 
 export const common: typeof english.common = {
-  add: "Ekle",
   all: "Tümü",
   apply: "Uygula",
   back: "Geri",
@@ -81,7 +80,6 @@ export const tabs: typeof english.tabs = {
 
 export const time: typeof english.time = {
   today: "Bugün",
-  tomorrow: "Yarın",
   yesterday: "Dün",
   justNow: "az önce",
   ago: "{{duration}} önce",

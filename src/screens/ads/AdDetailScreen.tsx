@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAd } from "../../api/ads";
+import { isAccessLost } from "../../api/errors";
 import { StackHeader } from "../../components/Header";
 import { OfflineHint } from "../../components/OfflineHint";
-import { isAccessLost, QueryView } from "../../components/QueryView";
+import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { StatusTabs } from "../../components/StatusTabs";

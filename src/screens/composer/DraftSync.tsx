@@ -2,8 +2,8 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useContent, useContentLimits } from "../../api/content";
+import { isAccessLost } from "../../api/errors";
 import { invalidateResources } from "../../api/queryClient";
-import { isAccessLost } from "../../components/QueryView";
 import { useServices } from "../../services/AppServices";
 import { useIsOnline } from "../../stores/connection";
 import {

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContent } from "../../api/content";
+import { isAccessLost } from "../../api/errors";
 import { useContentMetrics } from "../../api/metrics";
 import { IconButton } from "../../components/Button";
 import { StackHeader } from "../../components/Header";
-import { isAccessLost, QueryView } from "../../components/QueryView";
+import { QueryView } from "../../components/QueryView";
 import { PreviewSkeleton } from "../../components/review/PreviewSkeleton";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/routes";

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { describeError } from "../../api/errors";
+import { describeError, isAccessLost } from "../../api/errors";
 import type { ExportFormat, Report } from "../../api/generated";
 import { useCreateExport, useExport, useExportFile, type ReportFilter } from "../../api/reports";
 import { AppText } from "../../components/AppText";
@@ -12,7 +12,6 @@ import { Column, Row } from "../../components/Layout";
 import { OptionRow } from "../../components/Menu";
 import { Notice } from "../../components/Notice";
 import { ProgressBar } from "../../components/ProgressBar";
-import { isAccessLost } from "../../components/QueryView";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
 import { useReportFormat } from "./useReportFormat";

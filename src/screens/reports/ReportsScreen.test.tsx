@@ -33,7 +33,7 @@ test("a period without data shows the empty state and cannot be exported", async
 
 test("touching the chart shows the value of the nearest point", async () => {
   await renderReport();
-  const chart = screen.getByRole("slider");
+  const chart = screen.getByRole("adjustable");
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: 300 } } });
 
   fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 280 } });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import type { DealerSummary } from "../../../api/generated";
 import { DealerPickerSheet } from "../../../components/DealerPickerSheet";
 import { Field } from "../../../components/Field";
@@ -60,10 +59,7 @@ export function AccessFields({ control, savedDealer }: Props): ReactElement {
           value={dealer?.name ?? t("common.dealerPicker.title")}
           isPlaceholder={!dealer}
           error={dealerId.fieldState.error?.message}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsPickerOpen(true);
-          }}
+          onPress={() => setIsPickerOpen(true)}
         />
       )}
       {role.value === "hq_manager" && (

@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { setFormErrors } from "../../../api/errors";
+import { isAccessLost, setFormErrors } from "../../../api/errors";
 import { Button } from "../../../components/Button";
 import { StackHeader } from "../../../components/Header";
 import { Column } from "../../../components/Layout";
 import { Notice } from "../../../components/Notice";
 import { OfflineHint } from "../../../components/OfflineHint";
-import { isAccessLost, QueryView, type QueryState } from "../../../components/QueryView";
+import { QueryView, type QueryState } from "../../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { useAppNavigation } from "../../../navigation/routes";

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { useTimezones } from "../../../api/admin";
 import { BottomSheet } from "../../../components/BottomSheet";
 import { OptionRow } from "../../../components/Menu";
@@ -22,15 +21,7 @@ export function TimezoneField({ value, onChange, ...field }: Props): ReactElemen
   const label = t("admin.fields.timezone");
   return (
     <>
-      <SelectField
-        {...field}
-        label={label}
-        value={value}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      />
+      <SelectField {...field} label={label} value={value} onPress={() => setIsOpen(true)} />
       <BottomSheet hasList isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <TimezoneList
           value={value}

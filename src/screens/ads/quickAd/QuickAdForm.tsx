@@ -15,6 +15,7 @@ import { Screen } from "../../../components/Screen";
 import { StepIndicator } from "../../../components/StepIndicator";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { useIsStepSettled } from "../../../hooks/useIsStepSettled";
 import { useUploadedMedia } from "../../../hooks/useUploadedMedia";
 import { useAppNavigation } from "../../../navigation/routes";
 import { useIsOnline } from "../../../stores/connection";
@@ -42,6 +43,7 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
   const [initialValues] = useState(() => buildInitialValues(setup, i18n.language));
   const [values, setValues] = useState(initialValues);
   const [stepIndex, setStepIndex] = useState(setup.post ? 1 : 0);
+  const isStepSettled = useIsStepSettled(stepIndex);
   const [showsAllErrors, setShowsAllErrors] = useState(false);
   const allowLeaving = useDiscardConfirmation(values !== initialValues);
 
@@ -49,6 +51,7 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
   const liveQuote = useAdQuote(useDebouncedValue(draft)).data;
   const check = useAdQuoteCheck();
   const creation = useCreateAd();
+  const isPending = check.isPending || creation.isPending;
   const uploadedFile = useUploadedMedia(values.attachments)?.[0];
   const post = values.source === "post" ? values.post : null;
   const media = values.source === "post" ? post?.media : uploadedFile;
@@ -119,6 +122,7 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
           <StepIndicator
             steps={STEPS.map(({ name }) => t(`ads.quickAd.steps.${name}`))}
             currentIndex={stepIndex}
+            disabled={isPending}
             onSelect={openStep}
           />
         </>
@@ -133,7 +137,7 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
                 fill={step !== "review"}
                 variant="secondary"
                 label={t("common.back")}
-                disabled={creation.isPending}
+                disabled={isPending}
                 onPress={() => openStep(stepIndex - 1)}
                 style={styles.backButton}
               />
@@ -141,8 +145,8 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
             <Button
               fill
               label={step === "review" ? submitLabel : t("common.next")}
-              disabled={!isOnline || !media}
-              isLoading={check.isPending || creation.isPending}
+              disabled={!isOnline || !media || (step === "review" && !isStepSettled)}
+              isLoading={isPending}
               onPress={step === "review" ? submitAd : openNextStep}
             />
           </Row>

@@ -20,7 +20,7 @@ const PREVIEW: BrandPostPreview = {
 };
 
 const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole("button", { name }));
+  userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 
 async function openCaptionStep(): Promise<void> {
   fireEvent.changeText(screen.getByLabelText("Title"), "Kış bakımı");

@@ -12,6 +12,7 @@ import { OfflineHint } from "../../../components/OfflineHint";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { StepIndicator } from "../../../components/StepIndicator";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { useIsStepSettled } from "../../../hooks/useIsStepSettled";
 import { useUploadedMedia } from "../../../hooks/useUploadedMedia";
 import { useAppNavigation } from "../../../navigation/routes";
 import { useIsOnline } from "../../../stores/connection";
@@ -32,6 +33,7 @@ export function BrandPostFormScreen(): ReactElement {
   const isOnline = useIsOnline();
   const form = useBrandPostForm();
   const { values, errors, stepIndex } = form;
+  const isStepSettled = useIsStepSettled(stepIndex);
   const isUploaded = useUploadedMedia(values.attachments) !== null;
   const markSaved = useDiscardConfirmation(
     values.title !== "" || values.caption !== "" || values.attachments.length > 0,
@@ -55,6 +57,7 @@ export function BrandPostFormScreen(): ReactElement {
           <StepIndicator
             steps={STEPS.map((step) => t(`brandPosts.form.steps.${step}`))}
             currentIndex={stepIndex}
+            disabled={form.isPending}
             onSelect={(index) => form.openStep(index)}
           />
         </>
@@ -78,7 +81,7 @@ export function BrandPostFormScreen(): ReactElement {
               label={
                 isLastStep ? t(`brandPosts.form.${values.distribution}.confirm`) : t("common.next")
               }
-              disabled={!isOnline || !isUploaded}
+              disabled={!isOnline || !isUploaded || (isLastStep && !isStepSettled)}
               isLoading={form.isPending}
               onPress={isLastStep ? () => form.sendPost(openResults) : form.openNextStep}
             />

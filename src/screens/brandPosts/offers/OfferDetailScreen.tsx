@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useOffer } from "../../../api/brandPosts";
-import { translateErrorCode } from "../../../api/errors";
+import { isAccessLost, translateErrorCode } from "../../../api/errors";
 import type { OfferDetail } from "../../../api/generated";
 import { ContentRow } from "../../../components/ContentRow";
 import { StackHeader } from "../../../components/Header";
 import { Notice } from "../../../components/Notice";
 import { PostPreview } from "../../../components/PostPreview";
-import { isAccessLost, QueryView } from "../../../components/QueryView";
+import { QueryView } from "../../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/routes";

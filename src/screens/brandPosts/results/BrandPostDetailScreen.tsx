@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useBrandPost, useDealerResults, type BrandPostScope } from "../../../api/brandPosts";
+import { isAccessLost } from "../../../api/errors";
 import type { AdoptionStatus, BrandPostDetail } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
 import { BottomSheet } from "../../../components/BottomSheet";
@@ -10,7 +11,7 @@ import { Chip, ChipScroller } from "../../../components/Chip";
 import { StackHeader } from "../../../components/Header";
 import { MediaCarousel } from "../../../components/MediaCarousel";
 import { PagedList } from "../../../components/PagedList";
-import { isAccessLost, QueryView } from "../../../components/QueryView";
+import { QueryView } from "../../../components/QueryView";
 import { RegionSelector } from "../../../components/RegionSelector";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";

@@ -1,0 +1,9 @@
+import { getTimezoneCity } from "./dates";
+
+test.each([
+  ["Europe/Istanbul", "tr", "İstanbul"],
+  ["Europe/Istanbul", "en", "Istanbul"],
+  ["America/New_York", "tr", "New York"],
+])("the city of %s in %s is %s", (timezone, language, expected) => {
+  expect(getTimezoneCity(timezone, language)).toBe(expected);
+});
