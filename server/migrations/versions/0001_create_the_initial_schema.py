@@ -779,6 +779,7 @@ def upgrade() -> None:
         sa.Column("dealer_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.Column("brand_post_id", sa.Uuid(), nullable=True),
+        sa.Column("replaced_item_id", sa.Uuid(), nullable=True),
         sa.Column(
             "format",
             sa.Enum("post", "story", "reel", name="contentformat", native_enum=False, length=40),
@@ -826,6 +827,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["dealer_id"], ["dealers.id"], name=op.f("fk_content_items_dealer_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["replaced_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_content_items_replaced_item_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_content_items")),
     )
     op.create_index(
@@ -857,6 +864,12 @@ def upgrade() -> None:
         op.f("ix_content_items_published_at_dealer_id"),
         "content_items",
         ["published_at", "dealer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_content_items_replaced_item_id"),
+        "content_items",
+        ["replaced_item_id"],
         unique=False,
     )
     op.create_index(
@@ -1384,6 +1397,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ad_campaigns_content_item_id"), table_name="ad_campaigns")
     op.drop_table("ad_campaigns")
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
+    op.drop_index(op.f("ix_content_items_replaced_item_id"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_published_at_dealer_id"), table_name="content_items")
     op.drop_index(
         "ix_content_items_due",

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
@@ -119,6 +121,17 @@ def test_retry_skips_a_suspended_dealer(admin_client, post_id, dealer, other_dea
     response = admin_client.post(f"/brand-posts/{post_id}/retry")
 
     assert response.json == {"retriedCount": 1, "skippedCount": 1}
+
+
+def test_retry_skips_an_item_that_the_dealer_has_duplicated(
+    admin_client, dealer_client, post_id, dealer
+):
+    item = fail_item(dealer)
+    dealer_client.post(f"/content/{item.id}/duplicate", json={"id": uuid4()})
+
+    response = admin_client.post(f"/brand-posts/{post_id}/retry")
+
+    assert response.json == {"retriedCount": 0, "skippedCount": 1}
 
 
 def test_cancel_deletes_only_unpublished_items(admin_client, post_id, dealer, other_dealer):

@@ -1,5 +1,6 @@
 """What headquarters does to all of a brand post's dealers in scope at once."""
 
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -64,15 +65,19 @@ def retry_failures(user: User, post_id: UUID, query: ScopeQuery) -> BrandPostRet
         for _, item in lock_open_recipients(user, post, query)
         if item and item.state == ContentState.FAILED
     ]
-    skipped_count = 0
-    for item in failed_items:
-        try:
+    # Retrying an item that its dealer has replaced with a duplicate would publish it twice.
+    replaces_failed_item = ContentItem.replaced_item_id.in_([item.id for item in failed_items])
+    replaced_ids = set(
+        db.session.scalars(select(ContentItem.replaced_item_id).where(replaces_failed_item))
+    )
+    retried_count = 0
+    for item in (item for item in failed_items if item.id not in replaced_ids):
+        with suppress(ApiError):
             retry_content(item, user)
-        except ApiError:
-            skipped_count += 1
+            retried_count += 1
     emit_brand_post_change(post, [item.dealer_id for item in failed_items])
     return BrandPostRetryResult(
-        retried_count=len(failed_items) - skipped_count, skipped_count=skipped_count
+        retried_count=retried_count, skipped_count=len(failed_items) - retried_count
     )
 
 

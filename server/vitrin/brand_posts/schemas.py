@@ -150,7 +150,7 @@ class DealerResultPage(Schema):
 
 class BrandPostRetryResult(Schema):
     retried_count: int
-    # Failures that the dealer must resolve first, such as a disconnected account.
+    # Failures of a suspended or disconnected dealer, and those that the dealer has duplicated.
     skipped_count: int
 
 

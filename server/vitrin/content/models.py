@@ -78,6 +78,10 @@ class ContentItem(Entity):
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     # Set when the item originates from a headquarters post.
     brand_post_id: Mapped[UUID | None] = mapped_column(ForeignKey("brand_posts.id"), index=True)
+    # Set on the duplicate of a failed item, which takes over its unpublished platforms.
+    replaced_item_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("content_items.id", ondelete="SET NULL"), index=True
+    )
     format: Mapped[ContentFormat]
     platforms: Mapped[list[Platform]] = mapped_column(ARRAY(build_enum_type(Platform)))
     caption: Mapped[str]

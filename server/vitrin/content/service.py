@@ -84,7 +84,10 @@ def duplicate_content(user: User, content_id: UUID, duplicate_id: UUID) -> Conte
         publish_now=False,
         local_time=None,
     )
-    return create_draft(user, duplicate_id, values)
+    duplicate = create_draft(user, duplicate_id, values)
+    if source.state == ContentState.FAILED:
+        duplicate.replaced_item_id = source.id
+    return duplicate
 
 
 def update_content(user: User, content_id: UUID, update: ContentUpdate) -> ContentItem:

@@ -70,7 +70,7 @@ export const brandPosts = {
     retried_one: "Publishing again for {{count}} dealer.",
     retried_other: "Publishing again for {{count, amount}} dealers.",
     partlyRetried:
-      "Retried: {{retriedCount, amount}}. Waiting for a reconnect or the end of a suspension: {{skippedCount, amount}}.",
+      "Retried: {{retriedCount, amount}}. Skipped (suspended, disconnected or duplicated by the dealer): {{skippedCount, amount}}.",
     cancel: "Cancel unpublished",
     cancelTitle_one: "Cancel for {{count}} dealer?",
     cancelTitle_other: "Cancel for {{count, amount}} dealers?",

@@ -72,7 +72,7 @@ export const brandPosts: typeof english = {
     retried_one: "{{count}} bayi için yeniden yayınlanıyor.",
     retried_other: "{{count, amount}} bayi için yeniden yayınlanıyor.",
     partlyRetried:
-      "Yeniden denenen: {{retriedCount, amount}}. Hesap bağlantısını ya da yayınların başlamasını bekleyen: {{skippedCount, amount}}.",
+      "Yeniden denenen: {{retriedCount, amount}}. Atlanan (yayını durdurulan, hesabı bağlı olmayan ya da içeriği kopyalayan): {{skippedCount, amount}}.",
     cancel: "Kalanları iptal et",
     cancelTitle_one: "{{count}} bayi için iptal edilsin mi?",
     cancelTitle_other: "{{count, amount}} bayi için iptal edilsin mi?",

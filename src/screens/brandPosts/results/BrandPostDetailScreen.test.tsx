@@ -18,7 +18,7 @@ test("Retry reports the failures that it skipped", async () => {
 
   await userEvent.press(await screen.findByRole("button", { name: "Retry 2 failed" }));
 
-  expect(await screen.findByText(/Retried: 1\. Waiting .*: 1\./)).toBeOnTheScreen();
+  expect(await screen.findByText(/Retried: 1\. Skipped .*: 1\./)).toBeOnTheScreen();
 });
 
 test("cancelling asks first, with the number of affected dealers", async () => {
