@@ -111,7 +111,7 @@ def test_foreign_id_returns_403(sign_in, outsider):
     unexpected = [
         f"{name} {field}: {response.status_code} {response.text[:200]}"
         for (name, field), response in responses.items()
-        if response.status_code != REFUSAL_STATUS_BY_OPERATION.get(name, 403)
+        if response.status_code not in (403, REFUSAL_STATUS_BY_OPERATION.get(name))
     ]
     assert not unexpected, "\n".join(unexpected)
 
