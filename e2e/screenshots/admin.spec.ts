@@ -31,7 +31,7 @@ test("admin lists and forms", async ({ openApp, capture, t }) => {
   await page.getByRole("button", { name: "Bodrum" }).waitFor();
   await capture(page, "admin-dealers");
   await pressButton(page, "Bodrum");
-  await page.getByLabel(t("admin.dealers.name")).waitFor();
+  await page.getByLabel(t("admin.dealers.name"), { exact: true }).waitFor();
   await capture(page, "admin-dealer-edit");
   await page.getByRole("button", { name: t("admin.fields.timezone") }).scrollIntoViewIfNeeded();
   await capture(page, "admin-dealer-location");

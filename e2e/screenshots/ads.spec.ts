@@ -84,6 +84,7 @@ test("quick ad", async ({ openApp, capture, t }) => {
   await pressButton(page, t("ads.quote.useBudget"));
 
   await openNextStep(page, t, t("ads.quickAd.feesNote"));
+  await page.getByRole("button", { name: t("ads.quickAd.sendForApproval") }).click({ trial: true });
   await capture(page, "quick-ad-review");
 });
 

@@ -48,6 +48,9 @@ test("brand posts and offers", async ({ openApp, capture, t }) => {
     await capture(page, "brand-form-schedule");
     await advanceSteps(page, t);
     await page.getByText(t("brandPosts.review.previewAs")).waitFor();
+    await page
+      .getByRole("button", { name: t("brandPosts.form.schedule.confirm"), exact: true })
+      .click({ trial: true });
     await capture(page, "brand-form-review");
   });
 

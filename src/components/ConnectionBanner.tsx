@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { colors } from "../constants/theme";
 import { useConnectionStore } from "../stores/connection";
+import { useProfile } from "../stores/session";
 import { AppText } from "./AppText";
 import { Banner } from "./Banner";
 
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const isDealer = useProfile().role === "dealer";
   const isOnline = useConnectionStore((state) => state.isOnline);
   const isServerReachable = useConnectionStore((state) => state.isServerReachable);
 
@@ -18,7 +20,7 @@ export function ConnectionBanner(): ReactElement | null {
         <AppText variant="label" color={colors.onPrimary}>
           {t("common.offline.title")}.
         </AppText>{" "}
-        {t("common.offline.banner")}
+        {t(isDealer ? "common.offline.banner" : "common.offline.headquartersBanner")}
       </Banner>
     );
   }

@@ -21,7 +21,14 @@ export function TabHeader({ title, subtitle, children }: HeaderProps): ReactElem
   return (
     <Row style={styles.tabHeader}>
       <Column style={[styles.tabTitle, subtitle !== undefined && styles.shrinkable]}>
-        <AppText role="heading" variant="title" color={colors.primary} maxFontSizeMultiplier={1.15}>
+        <AppText
+          role="heading"
+          variant="title"
+          color={colors.primary}
+          maxFontSizeMultiplier={1.15}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

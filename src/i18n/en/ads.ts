@@ -1,4 +1,5 @@
 export const ads = {
+  title: "Ads",
   objectives: { traffic: "Traffic", engagement: "Engagement", leads: "Leads" },
   objectiveHints: {
     traffic: "Sends people to your website.",

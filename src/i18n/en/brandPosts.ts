@@ -29,7 +29,7 @@ export const brandPosts = {
     nameHint: "Dealers see the title in Vitrin. It is not published.",
     variablesHint: "Tap a detail to insert it. Each dealer's own value takes its place.",
     audience: "Which dealers?",
-    addDealers: "Add single dealers",
+    addDealers: "Add individual dealers",
     distribution: "How is it published?",
     offer: {
       label: "Offer it",
@@ -71,7 +71,7 @@ export const brandPosts = {
     retried_other: "Publishing again for {{count, amount}} dealers.",
     partlyRetried:
       "Retried: {{retriedCount, amount}}. Skipped (suspended, disconnected or duplicated by the dealer): {{skippedCount, amount}}.",
-    cancel: "Cancel unpublished",
+    cancel: "Cancel the rest",
     cancelTitle_one: "Cancel for {{count}} dealer?",
     cancelTitle_other: "Cancel for {{count, amount}} dealers?",
     cancelMessage:

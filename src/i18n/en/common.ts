@@ -26,6 +26,7 @@ export const common = {
   offline: {
     title: "Offline",
     banner: "Drafts are saved on this phone.",
+    headquartersBanner: "You are seeing saved data.",
     notCached: "This opens once you are back online.",
     actionDisabled: "Connect to the internet to continue.",
   },

@@ -65,7 +65,7 @@ export const admin: typeof english = {
     dealerCount_one: "{{count, amount}} bayi",
     dealerCount_other: "{{count, amount}} bayi",
     emptyTitle: "Henüz bölge yok",
-    emptyMessage: "Bölgeler, bayileri yöneticiler ve raporlar için gruplar.",
+    emptyMessage: "Bayiler, yönetim ve raporlama için bölgelere ayrılır.",
     delete: "Bölgeyi sil",
     deleteMessage:
       "Bölge, yöneticilerinin yetkisinden çıkarılır. Geçmiş raporlarda adı görünmeye devam eder.",

@@ -1,6 +1,7 @@
 import type { ads as english } from "../en/ads";
 
 export const ads: typeof english = {
+  title: "Reklamlar",
   objectives: { traffic: "Trafik", engagement: "Etkileşim", leads: "Müşteri adayı" },
   objectiveHints: {
     traffic: "Kişileri web sitenize yönlendirir.",
@@ -27,7 +28,7 @@ export const ads: typeof english = {
   settings: {
     objective: "Amaç",
     link: "Bağlantı",
-    privacyPolicy: "Gizlilik politikası",
+    privacyPolicy: "Gizlilik",
     category: "Kategori",
     financingOffer: "Finansman teklifi",
     audience: "Hedef kitle",
@@ -250,7 +251,7 @@ export const ads: typeof english = {
     new: "Yeni",
     unnamed: "İsim belirtilmemiş",
     contacted: "Görüşüldü",
-    markContacted: "Görüşüldü işaretle",
+    markContacted: "Görüşüldü olarak işaretle",
     call: "Ara: {{name}}",
     email: "E-posta gönder: {{name}}",
     noApp: "Bu telefonda bunu açabilecek bir uygulama yok.",

@@ -28,6 +28,7 @@ export const common: typeof english.common = {
   offline: {
     title: "Çevrimdışı",
     banner: "Taslaklar bu telefona kaydedilir.",
+    headquartersBanner: "Kayıtlı verileri görüyorsunuz.",
     notCached: "İnternete bağlandığınızda açılacak.",
     actionDisabled: "Devam etmek için internete bağlanın.",
   },

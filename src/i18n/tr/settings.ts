@@ -6,7 +6,7 @@ export const settings: typeof english = {
   drafts: "Taslaklar",
   submissions: "Onaya gönderdiklerim",
   brandRules: "Marka kuralları",
-  brandPosts: "Marka içerikleri",
+  brandPosts: "Marka gönderileri",
   budgetCaps: "Bütçe limitleri",
   suspensions: "Yayınları durdur",
   admin: "Sistem yönetimi",

@@ -47,7 +47,7 @@ export const suspensions: typeof english = {
     action: "Yayınları başlat",
     title: "{{name}}: yayınlar başlatılsın mı?",
     message:
-      "Bu nedenle duraklatılan reklamlar yeniden harcamaya başlar. Bir saatten fazla geciken içerikler, yeniden denenmedikçe yayınlanmaz.",
+      "Durdurma sırasında duraklatılan reklamlar yeniden harcamaya başlar. Bir saatten fazla geciken içerikler, yeniden denenmedikçe yayınlanmaz.",
     confirm: "Başlat",
     done: "Yayın durdurma kaldırıldı.",
   },

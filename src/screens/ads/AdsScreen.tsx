@@ -55,7 +55,7 @@ export function AdsScreen(): ReactElement {
       header={
         <>
           <TabHeader
-            title={t("tabs.Ads")}
+            title={t("ads.title")}
             subtitle={hasAge ? t("time.updated", { age: formatAge(updatedAt) }) : undefined}
           >
             {isDealer ? <Chip isSelected {...quickAd} /> : <RegionSelector />}

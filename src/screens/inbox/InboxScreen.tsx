@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { InboxNotification } from "../../api/generated";
 import {
   useMarkAllNotificationsRead,
@@ -50,6 +51,7 @@ export function InboxScreen(): ReactElement {
           disabled={!isOnline}
           isLoading={markAllRead.isPending}
           onPress={() => markAllRead.mutate({})}
+          style={styles.markAllRead}
         />
       )}
     </TabHeader>
@@ -95,3 +97,5 @@ function DayHeading({ date }: { date: string }): ReactElement {
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ markAllRead: { flexShrink: 1 } });

@@ -25,7 +25,7 @@ export function OfferCard({ offer, width }: { offer: OfferSummary; width?: numbe
     }
     return offer.blocker
       ? { label: t("brandPosts.offers.unavailable"), tone: "warning" }
-      : { label: t("brandPosts.offers.ready"), tone: "brand" };
+      : { label: t("brandPosts.offers.ready"), tone: "accepted" };
   }
 
   return (
@@ -65,7 +65,7 @@ export function OfferCard({ offer, width }: { offer: OfferSummary; width?: numbe
 }
 
 const styles = StyleSheet.create({
-  image: { width: "100%", aspectRatio: 1.2, backgroundColor: colors.fill },
+  image: { width: "100%", aspectRatio: 1, backgroundColor: colors.fill },
   compactText: { padding: spacing.sm },
   text: { padding: spacing.md },
 });

@@ -24,7 +24,7 @@ test("Retry reports the failures that it skipped", async () => {
 test("cancelling asks first, with the number of affected dealers", async () => {
   const requests = serveRoute("post", "/brand-posts/post-1/cancel");
 
-  await userEvent.press(await screen.findByRole("button", { name: "Cancel unpublished" }));
+  await userEvent.press(await screen.findByRole("button", { name: "Cancel the rest" }));
 
   expect(await screen.findByText("Cancel for 3 dealers?")).toBeOnTheScreen();
   expect(requests).toEqual([]);
