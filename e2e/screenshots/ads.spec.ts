@@ -120,6 +120,15 @@ test("headquarters ads and caps", async ({ openApp, capture, t }) => {
   await capture(page, "caps-dealer");
 });
 
+test("headquarters reviews an ad", async ({ openApp, capture, t }) => {
+  const page = await openApp(demo.adminEmail);
+  await openTab(page, t("tabs.Ads"));
+  await openTab(page, t("ads.groups.pending"));
+  await page.getByRole("button", { name: /\d km/ }).first().click();
+  await page.getByRole("button", { name: t("approvals.approve"), exact: true }).waitFor();
+  await capture(page, "ads-detail-review");
+});
+
 test("empty, loading and error states", async ({ openApp, capture, t }) => {
   const page = await openApp((await createNetwork([{ accountStatus: null }])).dealers[0]!.email);
   await openTab(page, t("tabs.Ads"));

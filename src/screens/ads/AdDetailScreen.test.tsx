@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { buildAd } from "../../../test/factories/ads";
 import { buildDealerProfile, buildManagerProfile } from "../../../test/factories/profiles";
@@ -26,6 +26,21 @@ test("headquarters sees the cost per lead and no list of leads", async () => {
 
   expect(await screen.findByLabelText("Cost per lead: ₺250")).toBeVisible();
   expect(screen.queryByRole("tab")).toBeNull();
+});
+
+test.each<[string, Partial<Ad>]>([
+  ["a pending ad", { state: "pending" }],
+  ["a budget increase", { requestedDailyBudget: "200.00", requestedTotalBudget: "2000.00" }],
+])("headquarters approves %s from its detail", async (_, overrides) => {
+  const ad = buildAd({ version: 3, ...overrides });
+  const entry = { id: "approval-1", subjectId: ad.id, bannedWords: [] };
+  serveRoute("get", "/approvals", { items: [entry], nextCursor: null });
+  const requests = serveRoute("patch", "/approvals/approval-1", entry);
+  renderAd(ad, buildManagerProfile());
+
+  fireEvent.press(await screen.findByRole("button", { name: "Approve" }));
+
+  await waitFor(() => expect(requests[0]?.body).toEqual({ version: 3, decision: "approved" }));
 });
 
 test.each([

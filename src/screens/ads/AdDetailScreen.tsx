@@ -13,6 +13,7 @@ import { useProfile } from "../../stores/session";
 import { AdActions, listActions } from "./AdActions";
 import { hasResults } from "./AdFigures";
 import { AdOverview } from "./AdOverview";
+import { AdReviewerActions, isAwaitingDecision } from "./AdReviewerActions";
 import { EditBudgetSheet } from "./EditBudgetSheet";
 import { LeadList } from "./LeadList";
 
@@ -26,6 +27,7 @@ export function AdDetailScreen({ route }: ScreenProps<"AdDetail">): ReactElement
   const hasLeadsTab = role === "dealer" && ad?.objective === "leads" && hasResults(ad);
   const showsLeads = hasLeadsTab && tab === "leads";
   const actions = ad && !showsLeads ? listActions(ad, role) : [];
+  const canDecide = role !== "dealer" && !!ad && isAwaitingDecision(ad);
 
   return (
     <Screen
@@ -46,15 +48,17 @@ export function AdDetailScreen({ route }: ScreenProps<"AdDetail">): ReactElement
       }
       footer={
         ad &&
-        actions.length > 0 && (
+        (canDecide || actions.length > 0) && (
           <>
-            <OfflineHint />
-            <AdActions
-              ad={ad}
-              actions={actions}
-              variant={ad.canRetry ? "primary" : "secondary"}
-              onEditBudget={() => setIsEditingBudget(true)}
-            />
+            {canDecide ? <AdReviewerActions ad={ad} /> : <OfflineHint />}
+            {actions.length > 0 && (
+              <AdActions
+                ad={ad}
+                actions={actions}
+                variant={ad.canRetry ? "primary" : "secondary"}
+                onEditBudget={() => setIsEditingBudget(true)}
+              />
+            )}
           </>
         )
       }
