@@ -30,7 +30,7 @@ export default defineConfig<TestOptions>({
     timezoneId: "Europe/Istanbul",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: chromiumPath, args: ["--disable-gpu"] },
   },
   projects: [{ name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" }, ...screenshotProjects],
   // PREVIEW_URL selects a test stack that is already running.

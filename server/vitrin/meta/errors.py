@@ -38,6 +38,8 @@ class MetaError(Exception):
         self.code = code
         self.subcode = subcode
         self.retry_after_seconds = retry_after_seconds
+        # The token of the failed call, where the transport knows it.
+        self.access_token: str | None = None
 
 
 def classify_error(error: dict[str, Any], status_code: int) -> MetaErrorKind:

@@ -100,5 +100,7 @@ class GraphClient:
             raise MetaError(MetaErrorKind.UNCERTAIN, message) from None
         self.backoff_seconds = calculate_backoff_seconds(response.headers)
         if not response.ok:
-            raise parse_error(body.get("error", {}), response.status_code, self.backoff_seconds)
+            refusal = parse_error(body.get("error", {}), response.status_code, self.backoff_seconds)
+            refusal.access_token = self.access_token
+            raise refusal
         return body

@@ -4,7 +4,7 @@ import math
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, case, update
+from sqlalchemy import ColumnElement, case, select, update
 
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
@@ -50,9 +50,19 @@ def count_days_until(instant: datetime) -> int:
     return max(math.ceil((instant - get_current_time()) / timedelta(days=1)), 0)
 
 
+def list_tokens(dealer: Dealer) -> list[str]:
+    return [
+        *db.session.scalars(select(MetaConnection.user_token).filter_by(dealer_id=dealer.id)),
+        *db.session.scalars(select(SocialAccount.access_token).filter_by(dealer_id=dealer.id)),
+    ]
+
+
 def record_token_error(dealer: Dealer, error: MetaError) -> None:
     """Invalidate the dealer's connection if `error` is a token error. Other kinds are ignored."""
-    if error.kind in STATUS_BY_ERROR_KIND:
+    if error.kind not in STATUS_BY_ERROR_KIND:
+        return
+    # A call that started before a reconnect says nothing about the new tokens.
+    if error.access_token is None or error.access_token in list_tokens(dealer):
         invalidate_connection(dealer, STATUS_BY_ERROR_KIND[error.kind])
 
 
