@@ -1,6 +1,8 @@
+import type { PanelDealerPage } from "../src/api/generated";
 import { formatAmount, formatCompactNumber } from "../src/utils/numbers";
 import { runScenario } from "./support/control";
-import { expect, test, type Network } from "./support/fixtures";
+import { createNetwork, expect, test, type Network } from "./support/fixtures";
+import { patchResponse, reloadWithoutCache } from "./support/loadStates";
 
 const MARMARA_DEALERS = [
   "Çorlu Oto",
@@ -43,4 +45,26 @@ test("acceptance 7: a manager sees only their region, and its totals are the row
       );
     }).toPass({ timeout: 20_000 });
   }
+});
+
+test("a panel of 1,000 dealers mounts only the rows near the viewport", async ({ openApp }) => {
+  const page = await openApp((await createNetwork()).adminEmail);
+  await patchResponse<PanelDealerPage>(page, /\/panel\/dealers/, ({ items: [dealer] }) => ({
+    nextCursor: null,
+    items: Array.from({ length: 1000 }, (_, index) => ({
+      ...dealer,
+      id: `dealer-${index + 1}`,
+      name: `Dealer ${index + 1}`,
+    })),
+  }));
+  await reloadWithoutCache(page);
+  await page.getByText("Dealer 1", { exact: true }).hover();
+
+  // The list's height is an estimate until its rows are measured.
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByText("Dealer 1000")).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
+
+  expect(await page.getByText("Posts this week").count()).toBeLessThan(40);
 });

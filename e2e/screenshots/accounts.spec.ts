@@ -1,6 +1,7 @@
 import { logInToMeta } from "../support/accounts";
 import { runScenario } from "../support/control";
 import { createNetwork, test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 test("connecting accounts", async ({ openApp, capture, t }) => {
   const [dealer] = (await createNetwork([{ name: "Ilgaz Oto", accountStatus: null }])).dealers;
@@ -55,4 +56,10 @@ test("accounts that need a reconnect", async ({ openApp, capture, t }) => {
   await page.getByRole("button", { name: t("accounts.disconnect.action") }).click();
   await page.getByText(t("accounts.disconnect.title")).waitFor();
   await capture(page, "accounts-disconnect");
+});
+
+test("accounts while loading and after an error", async ({ openApp, capture, t }) => {
+  const page = await openApp((await createNetwork()).dealers[0].email, "accounts");
+
+  await captureLoadStates({ page, capture, t }, /\/social-accounts/, "accounts");
 });

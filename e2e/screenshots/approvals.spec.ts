@@ -1,7 +1,8 @@
 import type { Route } from "@playwright/test";
 import { createContent } from "../support/content";
-import { runScenario } from "../support/control";
+import { getAddresses, runScenario } from "../support/control";
 import { createNetwork, test, type Network } from "../support/fixtures";
+import { captureLoadStates, reloadWithoutCache } from "../support/loadStates";
 
 test("approval queues", async ({ openApp, capture, t }) => {
   test.slow();
@@ -33,7 +34,16 @@ test("approval queues", async ({ openApp, capture, t }) => {
     .getByRole("tab", { name: new RegExp(`^${t("approvals.tabs.ad")}( \\d+)?$`) })
     .first()
     .click();
+  await page.getByText(t("approvals.newAd")).first().waitFor();
   await capture(page, "approvals-ads");
+  await page
+    .getByRole("button", { name: t("approvals.approve"), exact: true })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture(page, "approvals-ads-end");
+  await pressButton(t("approvals.select"));
+  await page.getByRole("checkbox").first().click();
+  await capture(page, "approvals-ads-selection");
   await openTab(t("approvals.tabs.decided"));
   await capture(page, "approvals-decided");
 
@@ -111,4 +121,15 @@ test("brand rules", async ({ openApp, capture, t }) => {
   await rule.click();
   await page.getByText(t("brandRules.form.editTitle")).waitFor();
   await capture(page, "brand-rules-form");
+});
+
+test("brand rules while empty, loading and after an error", async ({ openApp, capture, t }) => {
+  const page = await openApp((await createNetwork()).managerEmail, "brand-rules");
+  const url = `${(await getAddresses()).apiUrl}/brand-rules`;
+  await page.route(url, (route) => route.fulfill({ json: { items: [] } }));
+  await reloadWithoutCache(page);
+  await page.getByText(t("brandRules.emptyTitle")).waitFor();
+  await capture(page, "brand-rules-empty");
+
+  await captureLoadStates({ page, capture, t }, url, "brand-rules");
 });

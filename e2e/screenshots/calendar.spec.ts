@@ -1,6 +1,7 @@
 import { shiftDate } from "../../src/utils/dates";
 import { dragOver, getDayCell, scheduleForNextMonth } from "../support/calendar";
 import { createNetwork, test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 test("moving an item", async ({ openApp, capture, t, language }) => {
   const [dealer] = (await createNetwork()).dealers;
@@ -24,4 +25,12 @@ test("moving an item", async ({ openApp, capture, t, language }) => {
   await page.mouse.up();
   await page.getByText(t("calendar.move.title")).waitFor();
   await capture(page, "calendar-move-warning");
+});
+
+test("calendar while loading and after an error", async ({ openApp, capture, t }) => {
+  const page = await openApp((await createNetwork()).dealers[0].email);
+
+  await captureLoadStates({ page, capture, t }, /\/calendar\?/, "calendar", () =>
+    page.getByRole("tab", { name: t("tabs.Calendar") }).click(),
+  );
 });

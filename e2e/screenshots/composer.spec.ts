@@ -6,8 +6,10 @@ import {
   pressButton,
   readPhoto,
 } from "../support/composer";
+import { createContent } from "../support/content";
 import { getAddresses, runScenario } from "../support/control";
 import { createNetwork, expect, test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 const CAPTION =
   "Yeni SUV Kadıköy showroomumuzda! Bu hafta sonu test sürüşüne gelen herkese bedava kahve.\n#testsürüşü #kadıköy";
@@ -130,4 +132,14 @@ test("composer: drafts", async ({ openApp, capture, t }) => {
   await page.getByRole("button", { name: t("composer.drafts.title") }).click();
   await page.getByText("Kış bakımında").waitFor();
   await capture(page, "composer-7-drafts");
+});
+
+test("composer: loading, failed and locked item", async ({ openApp, capture, t }) => {
+  const [dealer] = (await createNetwork()).dealers;
+  const { id } = await createContent(dealer.id, { state: "published" });
+  const page = await openApp(dealer.email, `compose/${id}`);
+  await page.getByText(t("composer.notEditable.title")).waitFor();
+  await capture(page, "composer-8-not-editable");
+
+  await captureLoadStates({ page, capture, t }, `**/content/${id}`, "composer-8");
 });

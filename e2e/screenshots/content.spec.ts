@@ -1,7 +1,8 @@
 import type { ContentPage } from "../../src/api/generated";
 import { createContent } from "../support/content";
-import { callApi, runScenario } from "../support/control";
+import { callApi, getAddresses, runScenario } from "../support/control";
 import { createNetwork, test, type Network } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 const VARIANTS = {
   draft: { state: "draft", minutesAhead: null, artwork: [], caption: "Hafta sonu bedava kahve" },
@@ -74,4 +75,12 @@ test("deleted content", async ({ openApp, capture, t }) => {
 
   await page.getByText(t("errors.not_found")).waitFor();
   await capture(page, "content-deleted");
+});
+
+test("content while loading and after an error", async ({ openApp, capture, t }) => {
+  const contentId = crypto.randomUUID();
+  const page = await openApp((await createNetwork()).dealers[0].email, `content/${contentId}`);
+  const url = `${(await getAddresses()).apiUrl}/content/${contentId}`;
+
+  await captureLoadStates({ page, capture, t }, url, "content");
 });

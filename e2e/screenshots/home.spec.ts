@@ -1,5 +1,11 @@
+import type { DealerHome, PanelDealerPage, PanelTotals } from "../../src/api/generated";
+import { createContent } from "../support/content";
 import { runScenario } from "../support/control";
 import { createNetwork, test, type Network } from "../support/fixtures";
+import { captureLoadStates, patchResponse, reloadWithoutCache } from "../support/loadStates";
+
+const LONG_NAME = "Kahramanmaraş Onikişubat Motorlu Araçlar";
+const LONG_CAPTION = "Yeni hibrit SUV ailesi bu hafta sonu test sürüşü için showroomumuzda";
 
 test("Home, panel and calendar", async ({ openApp, capture, t }) => {
   const network = await runScenario<Network>("demo-networks");
@@ -64,18 +70,55 @@ test("Home states", async ({ openApp, capture, t }) => {
 test("Home while loading and after an error", async ({ openApp, capture, t }) => {
   const [dealer] = (await createNetwork()).dealers;
   const page = await openApp(dealer.email);
-  await page.addInitScript(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith("vitrin.cache"))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
-  await page.route("**/dealers/*/home", () => {});
-  await page.reload();
-  await page.getByRole("progressbar", { name: t("common.loading") }).waitFor();
-  await capture(page, "home-loading", { isLoading: true });
 
-  await page.route("**/dealers/*/home", (route) => route.abort());
-  await page.reload();
-  await page.getByText(t("common.loadFailed")).waitFor();
-  await capture(page, "home-error");
+  await captureLoadStates({ page, capture, t }, "**/dealers/*/home", "home");
+});
+
+test("panel while empty, loading and after an error", async ({ openApp, capture, t }) => {
+  const page = await openApp((await createNetwork([])).adminEmail);
+  await page.getByText(t("panel.empty.title")).waitFor();
+  await capture(page, "panel-empty");
+
+  await captureLoadStates({ page, capture, t }, /\/panel\//, "panel");
+});
+
+test("long names and large numbers", async ({ openApp, capture, t }) => {
+  const { adminEmail, dealers } = await createNetwork([{ name: LONG_NAME }]);
+  await createContent(dealers[0].id, { state: "failed", caption: LONG_CAPTION });
+  const page = await openApp(adminEmail);
+  const figures = { reach: 128_456_789, spent: "1184250.75", pendingCount: 1284 };
+  const budget = { cap: "2500000.00", spent: figures.spent, reserved: "0.00", left: "1315749.25" };
+  await patchResponse<PanelTotals>(page, /\/panel\/totals/, (totals) => ({
+    ...totals,
+    ...figures,
+  }));
+  await patchResponse<PanelDealerPage>(page, /\/panel\/dealers/, ({ items }) => ({
+    nextCursor: null,
+    items: items.map((dealer) => ({
+      ...dealer,
+      ...figures,
+      connectionStatus: "expiring",
+      cap: budget.cap,
+      committed: "2384250.75",
+      isNearCap: true,
+    })),
+  }));
+  await patchResponse<DealerHome>(page, /\/home$/, (home) => ({
+    ...home,
+    budget,
+    pendingCount: figures.pendingCount,
+    reach: {
+      total: figures.reach,
+      dailyValues: [3, 5, 4, 8, 6, 9, 12],
+      changePercentage: 1240.5,
+      pulledAt: new Date().toISOString(),
+    },
+  }));
+  await reloadWithoutCache(page);
+  await page.getByText(LONG_NAME).waitFor();
+  await capture(page, "panel-large");
+
+  await page.getByText(LONG_NAME).click();
+  await page.getByText(t("home.reach")).waitFor();
+  await capture(page, "home-large");
 });

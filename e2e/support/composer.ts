@@ -3,6 +3,9 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import { getPreviewUrl } from "./control";
 
+// Chromium encodes a canvas in idle time, which takes seconds per photo on a busy machine.
+const IMPORT_TIMEOUT_MS = 60_000;
+
 export interface UploadFile {
   name: string;
   mimeType: string;
@@ -35,7 +38,9 @@ export async function pickFiles(page: Page, t: TFunction, files: UploadFile[]): 
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: t("composer.media.gallery") }).click();
   await (await chooser).setFiles(files);
-  await page.getByRole("button", { name: t("composer.media.remove") }).waitFor();
+  await page
+    .getByRole("button", { name: t("composer.media.remove") })
+    .waitFor({ timeout: IMPORT_TIMEOUT_MS });
 }
 
 export async function advanceSteps(page: Page, t: TFunction, stepCount = 1): Promise<void> {

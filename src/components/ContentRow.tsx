@@ -50,7 +50,8 @@ export function ContentRow({
           <Row gap="xs">
             <PlatformIcons platforms={item.platforms} />
             <AppText variant="caption" isSecondary style={styles.details}>
-              {t(`common.formats.${item.format}`)} · {timeLabel}
+              {/* A date and the format do not both fit beside the badge. */}
+              {showsDate ? timeLabel : `${t(`common.formats.${item.format}`)} · ${timeLabel}`}
             </AppText>
             <StatusBadge
               label={t(`common.contentStates.${item.state}`)}

@@ -34,6 +34,8 @@ const DEFAULT_POST_MEDIA_COUNT = 10;
 interface Props extends MediaTarget {
   value: Attachment[];
   onChange(attachments: Attachment[]): void;
+  /** Picked files reach `onChange` only when their import has ended. */
+  onImportingChange?(isImporting: boolean): void;
   /** The server's errors on "mediaIds" and "mediaIds.N". */
   errors?: FieldError[];
   /** Overrides the format's limit. */
@@ -70,7 +72,9 @@ export function MediaField(props: Props): ReactElement {
   async function addMedia(source: MediaSource, requestedKinds: MediaKind[]): Promise<void> {
     setIsSheetOpen(false);
     const request = { source, kinds: requestedKinds, limit: maxCount - value.length };
+    props.onImportingChange?.(true);
     const added = await importMedia(request, ratios[0]);
+    props.onImportingChange?.(false);
     if (added.length > 0) {
       const latest = latestProps.current;
       const latestRatio = getSharedRatio(latest.value) ?? listAllowedRatios(latest)[0];

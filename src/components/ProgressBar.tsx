@@ -34,10 +34,8 @@ export function ProgressBar({
       <View
         style={[
           styles.segment,
-          {
-            width: `${toPercentage(fraction + secondaryFraction)}%`,
-            backgroundColor: colors.primarySoft,
-          },
+          styles.secondary,
+          { width: `${toPercentage(fraction + secondaryFraction)}%`, backgroundColor: color },
         ]}
       />
       <View style={[styles.segment, { width: `${percentage}%`, backgroundColor: color }]} />
@@ -48,4 +46,5 @@ export function ProgressBar({
 const styles = StyleSheet.create({
   track: { height: 6, borderRadius: radii.round, backgroundColor: colors.fill, overflow: "hidden" },
   segment: { position: "absolute", height: "100%", borderRadius: radii.round },
+  secondary: { opacity: 0.35 },
 });

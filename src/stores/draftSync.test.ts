@@ -6,6 +6,7 @@ import { configureHttpClient } from "../api/httpClient";
 import { getDraftStatus, type DraftValues } from "../utils/drafts";
 import { editDraft, findDraft, loadDrafts, saveDraft, unloadDrafts } from "./drafts";
 import { submitDraft, syncDraft } from "./draftSync";
+import { useFeedbackStore } from "./feedback";
 
 const DRAFT_ID = "draft-1";
 const services = createMediaServices();
@@ -97,6 +98,17 @@ test("a conflict during a submission submits neither version", async () => {
 
   expect(await submitDraft(DRAFT_ID)).toBeNull();
   expect(remote.writes).toEqual(["create"]);
+});
+
+test("an edit of an item that has gone live warns of a second post", async () => {
+  const remote = await arrangeDraft();
+  await sync();
+  remote.changeItem(DRAFT_ID, { state: "published", actions: [] });
+
+  editDraft(DRAFT_ID, { caption: "Mine" });
+  await sync();
+
+  expect(useFeedbackStore.getState().snackbar?.text).toMatch(/already gone out/);
 });
 
 test("edits of a deleted item create it again", async () => {

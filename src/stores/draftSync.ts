@@ -61,10 +61,11 @@ export function renewMissingMedia(draftId: string, mediaIds: string[], error: un
 }
 
 /** Keeps both versions: the server's item stays, and the draft becomes a new one. */
-async function separateDraft(draftId: string): Promise<void> {
+async function separateDraft(draftId: string, item: ContentDetail): Promise<void> {
   await patchDraft(draftId, { contentId: randomUUID(), remote: null, sentFingerprint: null });
   editDraft(draftId, {});
-  showSnackbar(i18n.t("composer.drafts.conflict"));
+  const reason = item.actions.includes("edit") ? "conflict" : "alreadyPublished";
+  showSnackbar(i18n.t(`composer.drafts.${reason}`), { isError: true });
 }
 
 /** Returns the item with the draft's values, or null if they were not written. */
@@ -83,7 +84,7 @@ async function writeDraft(draft: Draft, isSubmission: boolean): Promise<ContentD
 
   const isChanged = computeFingerprint(readValues(item)) !== fingerprint;
   if (isChanged && (hasForeignChanges(draft, item) || !item.actions.includes("edit"))) {
-    await separateDraft(id);
+    await separateDraft(id, item);
     return null;
   }
   if (isChanged && isSubmitted(item.state) && !isSubmission) {

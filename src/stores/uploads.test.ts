@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { serveDraftRoutes } from "../../test/draftServer";
 import { buildAttachment } from "../../test/factories/drafts";
 import { createMediaServices } from "../../test/mediaServices";
@@ -67,4 +68,21 @@ test("a cancelled upload waits for the user's retry while the others continue", 
   await startUpload(services, video);
 
   expect(remote.uploadedIds).toEqual(["media-2", "media-1"]);
+});
+
+test.each([
+  ["background", 2],
+  ["active", 1],
+] as const)("a compression that fails after app state %s runs %d times", async (state, count) => {
+  const { services } = arrangeUploads();
+  const addListener = jest.spyOn(AppState, "addEventListener");
+  services.videoCompressor.compressVideo.mockImplementationOnce(async () => {
+    addListener.mock.lastCall?.[1](state);
+    throw new Error("Operation interrupted");
+  });
+
+  await ensureUploaded(services, video);
+  await ensureUploaded(services, video);
+
+  expect(services.videoCompressor.compressVideo).toHaveBeenCalledTimes(count);
 });

@@ -1,5 +1,6 @@
 /** Prepares and uploads attachments one at a time, whichever screen is open. */
 import { isAxiosError } from "axios";
+import { AppState } from "react-native";
 import { create } from "zustand";
 import { parseApiError } from "../api/errors";
 import type { FieldError, MediaFile } from "../api/generated";
@@ -70,12 +71,12 @@ async function prepareFile(
   return image.uri;
 }
 
-function describeFailure(error: unknown): UploadState {
+function describeFailure(error: unknown, wasInterrupted: boolean): UploadState {
   if (!isAxiosError(error)) {
     return {
       status: "failed",
       error: { code: "media_preparation_failed", params: {} },
-      isTransient: false,
+      isTransient: wasInterrupted,
     };
   }
   const response = parseApiError(error);
@@ -90,6 +91,11 @@ async function runUpload(
 ): Promise<MediaFile | null> {
   const { id, crop } = attachment;
   const reportState = (state: UploadState) => signal.aborted || setUploadState(id, state);
+  // iOS stops the video encoder of an app in the background, which is no fault of the file.
+  let wasInterrupted = AppState.currentState === "background";
+  const subscription = AppState.addEventListener("change", (appState) => {
+    wasInterrupted ||= appState === "background";
+  });
   try {
     reportState({ status: "preparing", progress: 0 });
     const uri = preparedUris.get(id) ?? (await prepareFile(services, attachment, signal));
@@ -106,9 +112,10 @@ async function runUpload(
     reportState({ status: "uploaded", file });
     return file;
   } catch (error) {
-    reportState(describeFailure(error));
+    reportState(describeFailure(error, wasInterrupted));
     return null;
   } finally {
+    subscription.remove();
     if (!signal.aborted) {
       activeUploads.delete(id);
     }

@@ -7,6 +7,7 @@ from dev.seed.ads import AdSeed, seed_ads
 from dev.seed.network import SeededNetwork
 from dev.seed.step_10_content import CAPTIONS, UNCONNECTED_DEALER
 from vitrin.ads.models import AdObjective, AdProblemCode, AdState
+from vitrin.core.clock import get_current_time
 from vitrin.organizations.models import Dealer
 
 # Share of the cap that each dealer's ad commits.
@@ -72,13 +73,15 @@ def plan_showcase() -> list[AdSeed]:
 
 def plan_running_ad(dealer: Dealer, artwork: str, cap_share: str) -> AdSeed:
     daily_budget = int(dealer.monthly_ad_cap * Decimal(cap_share) / DAY_COUNT)
+    # Spend from last month would not count, and no dealer would be near its cap.
+    elapsed_day_count = min(ELAPSED_DAY_COUNT, get_current_time().day - 1)
     return plan_ad(
         artwork,
         AdState.ACTIVE,
         daily_budget,
         day_count=DAY_COUNT,
-        elapsed_day_count=ELAPSED_DAY_COUNT,
-        spend=daily_budget * ELAPSED_DAY_COUNT,
+        elapsed_day_count=elapsed_day_count,
+        spend=daily_budget * elapsed_day_count,
     )
 
 

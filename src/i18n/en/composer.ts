@@ -116,6 +116,7 @@ export const composer = {
   notEditable: {
     title: "This can no longer be edited",
     message: "Duplicate it to start a new draft from it.",
+    open: "View it",
   },
   editingSubmitted:
     "The submitted version stays as it is until you confirm your changes in the last step.",
@@ -127,6 +128,8 @@ export const composer = {
     emptyMessage: "Whatever you start is saved here, even without a connection.",
     create: "Create a post",
     conflict: "This was changed on another phone. Your version was kept as a separate draft.",
+    alreadyPublished:
+      "This has already gone out. Your changes were kept as a new draft, which would be a second post.",
     delete: "Delete draft: {{title}}",
     deleteTitle: "Delete this draft?",
     deleteMessage: "Its caption and media are removed for good.",

@@ -21,7 +21,7 @@ export const panel = {
   showAll: "Show all dealers",
   empty: {
     title: "No dealers yet",
-    message: "Dealers appear here once an admin adds them to this region.",
+    message: "Dealers and their results appear here once they are added.",
     add: "Add dealers",
   },
 };

@@ -28,7 +28,7 @@ export const accounts: typeof english = {
     connected: "Bağlı",
     expiring: "Süresi doluyor",
     expired: "Süresi doldu",
-    revoked: "Erişim kalktı",
+    revoked: "İzin kaldırıldı",
     not_connected: "Bağlı değil",
   },
   problems: {

@@ -13,7 +13,7 @@ export const approvals: typeof english = {
   submitted: "{{age}} gönderildi",
   noBannedWords: "Yasaklı kelime yok",
   bannedWords: "Yasaklı: {{words}}",
-  due: { soon: "{{duration}} kaldı", passed: "Saati geçti", onApproval: "Onay sonrası" },
+  due: { soon: "{{duration}} kaldı", passed: "Saati geçti", onApproval: "Onaylanınca" },
   confirmation: {
     title_one: "{{count}} talep onaylansın mı?",
     title_other: "{{count}} talep onaylansın mı?",

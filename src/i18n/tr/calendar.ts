@@ -7,14 +7,14 @@ export const calendar: typeof english = {
   reschedule: "Yeniden planla: {{title}}",
   dropHint: "Yeni günün üzerine bırakın",
   move: {
-    title: "Yeniden onaya gönderilsin mi?",
+    title: "Onaya gönderilsin mi?",
     message: "Yeni zaman: {{time}}. Yayınlanması için genel merkezin yeniden onaylaması gerekir.",
     confirm: "Taşı ve gönder",
     done: "Yeni zaman: {{time}}",
     submitted: "Onaya gönderildi. Yeni zaman: {{time}}",
   },
   empty: {
-    day: "Bu günde içerik yok",
+    day: "Bu tarihte içerik yok",
     week: "Bu hafta içerik yok",
     message: "Tarihi belirlenen gönderi, hikâye ve Reels içerikleri burada görünür.",
   },

@@ -66,7 +66,7 @@ export const composer: typeof english = {
     down: "Alt tarafı göster",
   },
   upload: {
-    queued: "Yükleme sırasında",
+    queued: "Sırada bekliyor",
     offline: "Bağlantı gelince yüklenecek",
     preparing: "Sıkıştırılıyor",
     uploading: "Yükleniyor",
@@ -118,7 +118,8 @@ export const composer: typeof english = {
   },
   notEditable: {
     title: "Bu içerik artık düzenlenemez",
-    message: "Yeni bir taslak oluşturmak için içeriği çoğaltabilirsiniz.",
+    message: "Yeni bir taslakla başlamak için içeriğin kopyasını oluşturabilirsiniz.",
+    open: "İçeriği görüntüle",
   },
   editingSubmitted:
     "Değişikliklerinizi son adımda onaylayana kadar gönderdiğiniz sürüm geçerli kalır.",
@@ -131,6 +132,8 @@ export const composer: typeof english = {
     create: "Gönderi oluştur",
     conflict:
       "Bu içerik başka bir telefonda değiştirildi. Sizin sürümünüz ayrı bir taslak olarak saklandı.",
+    alreadyPublished:
+      "Bu içerik zaten yayına girdi. Değişiklikleriniz yeni bir taslağa kaydedildi; gönderirseniz ikinci kez paylaşılır.",
     delete: "Taslağı sil: {{title}}",
     deleteTitle: "Taslak silinsin mi?",
     deleteMessage: "Açıklaması ve medyası kalıcı olarak silinir.",

@@ -56,6 +56,8 @@ export function ConnectAccountsScreen(): ReactElement {
   }
 
   const hasAccounts = query.data?.status !== "not_connected";
+  const isHealthy =
+    query.data?.status === "connected" && query.data.unavailableFeatures.length === 0;
   const error = login.error ?? disconnect.error;
   const footer = query.data && (
     <>
@@ -63,21 +65,13 @@ export function ConnectAccountsScreen(): ReactElement {
       {!!error && <Notice message={describeError(error)} />}
       {login.data?.status === "failed" && <Notice message={t("accounts.loginFailed")} />}
       <Button
+        variant={isHealthy ? "secondary" : "primary"}
         icon="logo-facebook"
         label={hasAccounts ? t("accounts.reconnect") : t("accounts.logIn")}
         disabled={!isOnline || disconnect.isPending}
         isLoading={login.isPending}
         onPress={startLogin}
       />
-      {hasAccounts && (
-        <Button
-          variant="text"
-          label={t("accounts.disconnect.action")}
-          disabled={!isOnline || login.isPending}
-          isLoading={disconnect.isPending}
-          onPress={confirmDisconnect}
-        />
-      )}
     </>
   );
   return (
@@ -93,6 +87,15 @@ export function ConnectAccountsScreen(): ReactElement {
                   icon="link-outline"
                   title={t("accounts.empty.title")}
                   message={t("accounts.empty.message")}
+                />
+              )}
+              {hasAccounts && (
+                <Button
+                  variant="text"
+                  label={t("accounts.disconnect.action")}
+                  disabled={!isOnline || login.isPending}
+                  isLoading={disconnect.isPending}
+                  onPress={confirmDisconnect}
                 />
               )}
               <AppText variant="caption" isSecondary isCentered>

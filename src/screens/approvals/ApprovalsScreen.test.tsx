@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { mockBackButton } from "../../../test/backButton";
 import { buildContentSummary } from "../../../test/factories/content";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
@@ -101,4 +102,14 @@ test("decisions are disabled offline", async () => {
 
   expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Reject" })).toBeDisabled();
+});
+
+test("Android's back button ends the selection", async () => {
+  const pressBackButton = mockBackButton();
+  await renderQueue();
+  await pressButton("Select");
+
+  pressBackButton();
+
+  expect(screen.queryByRole("checkbox")).toBeNull();
 });

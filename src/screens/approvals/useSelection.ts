@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { MAX_SELECTION_COUNT } from "../../api/approvals";
 import type { ApprovalEntry } from "../../api/generated";
 import type { ReviewTarget } from "../../components/review/useReview";
+import { useBackButton } from "../../hooks/useBackButton";
 import { showSnackbar } from "../../stores/feedback";
 import { buildReviewTarget } from "./subjects";
 
@@ -21,6 +22,10 @@ export function useSelection(entries: ApprovalEntry[]) {
   const isSelected = (entry: ApprovalEntry) =>
     targets.some(({ approvalId }) => approvalId === entry.id);
 
+  const isActive = storedTargets !== null;
+  const endSelection = () => setStoredTargets(null);
+  useBackButton(isActive, endSelection);
+
   function toggleEntry(entry: ApprovalEntry): void {
     void Haptics.selectionAsync();
     if (isSelected(entry)) {
@@ -33,12 +38,12 @@ export function useSelection(entries: ApprovalEntry[]) {
   }
 
   return {
-    isActive: storedTargets !== null,
+    isActive,
     targets,
     isSelected,
     toggleEntry,
     startSelection: () => setStoredTargets([]),
-    endSelection: () => setStoredTargets(null),
+    endSelection,
     selectAll: () => setStoredTargets(currentTargets.slice(0, MAX_SELECTION_COUNT)),
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildContentSummary } from "../../../test/factories/content";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
@@ -62,4 +62,20 @@ test("a large month loads the selected day in pages", async () => {
   fireEvent.press(await screen.findByRole("button", { name: DAY_LABEL }));
 
   expect(await screen.findByText(ITEM.dealer.name)).toBeVisible();
+});
+
+test("an open reschedule sheet sends the item's current version", async () => {
+  serveMonth([ITEM]);
+  serveRoute("get", "/content/limits", { maxScheduleDays: 75 });
+  const requests = serveRoute("post", "/content/:id/reschedule", ITEM);
+  const { queryClient } = renderScreen(<CalendarScreen />);
+  fireEvent.press(await screen.findByRole("button", { name: DAY_LABEL }));
+  fireEvent.press(await screen.findByRole("button", { name: /^Reschedule/ }));
+  serveMonth([{ ...ITEM, title: "Edited", version: 9 }]);
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText("Edited", { includeHiddenElements: true });
+
+  fireEvent.press(screen.getByRole("button", { name: /^Save/ }));
+
+  await waitFor(() => expect(requests[0]?.body).toMatchObject({ version: 9 }));
 });

@@ -47,7 +47,11 @@ export function CalendarScreen(): ReactElement {
   );
   const dragRef = useRef<DragController>(null);
   const moveToDate = useMoveToDate(period.showDate);
-  const [rescheduledItem, setRescheduledItem] = useState<ContentSummary | null>(null);
+  const [pressedItem, setPressedItem] = useState<ContentSummary | null>(null);
+  // After a conflict, the sheet needs the version that the list has refetched.
+  const rescheduledItem =
+    list.data?.pages.flatMap(({ items }) => items).find(({ id }) => id === pressedItem?.id) ??
+    pressedItem;
 
   function renderItem(item: ContentSummary, previousItem?: ContentSummary): ReactElement {
     const openDetail = () => navigation.navigate("ContentDetail", { contentId: item.id });
@@ -60,7 +64,7 @@ export function CalendarScreen(): ReactElement {
             item={item}
             dragRef={dragRef}
             onPress={openDetail}
-            onReschedule={() => setRescheduledItem(item)}
+            onReschedule={() => setPressedItem(item)}
           />
         ) : (
           <ContentRow item={item} showsDealer={!isDealer} onPress={openDetail} />
@@ -141,7 +145,7 @@ export function CalendarScreen(): ReactElement {
           onDrop={moveToDate}
         />
       </Column>
-      <RescheduleSheet item={rescheduledItem} onClose={() => setRescheduledItem(null)} />
+      <RescheduleSheet item={rescheduledItem} onClose={() => setPressedItem(null)} />
     </Screen>
   );
 }

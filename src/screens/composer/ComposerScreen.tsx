@@ -11,7 +11,7 @@ import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { RowSkeleton } from "../../components/Skeleton";
 import { i18n } from "../../i18n";
-import type { ScreenProps } from "../../navigation/routes";
+import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { useServices } from "../../services/AppServices";
 import {
   findDraft,
@@ -102,6 +102,7 @@ function NewDraft({ draftId }: { draftId: string }): ReactElement {
 
 function ItemImport({ draftId, contentId }: { draftId: string; contentId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const query = useContent(contentId);
   // Editing an outdated cached copy would end in a conflict.
   const item = query.isFetching ? undefined : query.data;
@@ -124,6 +125,10 @@ function ItemImport({ draftId, contentId }: { draftId: string; contentId: string
               tone="neutral"
               title={t("composer.notEditable.title")}
               message={t("composer.notEditable.message")}
+              action={{
+                label: t("composer.notEditable.open"),
+                onPress: () => navigation.popTo("ContentDetail", { contentId }),
+              }}
             />
           )
         }

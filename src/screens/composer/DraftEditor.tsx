@@ -2,9 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { translateErrorCode } from "../../api/errors";
-import { Button } from "../../components/Button";
 import { StackHeader } from "../../components/Header";
-import { Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { ScheduleField } from "../../components/ScheduleField";
 import { Screen, ScreenScrollView } from "../../components/Screen";
@@ -17,7 +15,8 @@ import { CaptionStep } from "./CaptionStep";
 import { DraftStatusLabel } from "./DraftStatusLabel";
 import { MediaStep } from "./MediaStep";
 import { PreviewStep } from "./PreviewStep";
-import { SubmitFooter } from "./SubmitFooter";
+import { StepFooter } from "./StepFooter";
+import { useIsSubmitting } from "./SubmitFooter";
 import { getErrorStep, STEPS, useDraftForm, type Step } from "./useDraftForm";
 
 export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolean }): ReactElement {
@@ -25,6 +24,9 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
   const { dealer } = useProfile();
   const [step, setStep] = useState<Step>("media");
   const [isCaptionValid, setIsCaptionValid] = useState(true);
+  const [isImporting, setIsImporting] = useState(false);
+  // An edit during a submission would become a second draft of a post that is going out.
+  const isSubmitting = useIsSubmitting(draftId);
   const form = useDraftForm(draftId, step);
   const hasStorageError = useDraftStore((state) => state.hasStorageError);
   const wasSubmitted = useDraftStore(({ drafts }) => isSubmitted(drafts[draftId]?.remote?.state));
@@ -37,43 +39,28 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
   const stepIndex = STEPS.indexOf(step);
   const scheduleError = form.errors.find((error) => getErrorStep(error) === "schedule");
   // Media errors do not block the first step, because a platform chosen later can resolve them.
-  const canContinue =
-    step === "caption"
-      ? isCaptionValid && values.platforms.length > 0
-      : step === "media" || !scheduleError;
+  const canContinue = {
+    media: !isImporting,
+    caption: isCaptionValid && values.platforms.length > 0,
+    schedule: !scheduleError,
+    preview: form.isUploaded && form.errors.length === 0,
+  };
 
   function openStep(index: number): void {
     Keyboard.dismiss();
     setStep(STEPS[index] ?? step);
   }
 
-  const backButton = (
-    <Button
-      fill
-      variant="secondary"
-      label={t("common.back")}
-      onPress={() => openStep(stepIndex - 1)}
+  const footer = (
+    <StepFooter
+      form={form}
+      step={step}
+      canContinue={canContinue[step]}
+      requiresApproval={requiresApproval}
+      wasSubmitted={wasSubmitted}
+      onOpenStep={openStep}
     />
   );
-  const footer =
-    step === "preview" ? (
-      <SubmitFooter
-        form={form}
-        requiresApproval={requiresApproval}
-        wasSubmitted={wasSubmitted}
-        backButton={backButton}
-      />
-    ) : (
-      <Row gap="md">
-        {stepIndex > 0 && backButton}
-        <Button
-          fill
-          label={t("common.next")}
-          disabled={!canContinue}
-          onPress={() => openStep(stepIndex + 1)}
-        />
-      </Row>
-    );
 
   return (
     <Screen
@@ -89,6 +76,7 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
             steps={STEPS.map((name) => t(`composer.steps.${name}`))}
             currentIndex={stepIndex}
             onSelect={openStep}
+            disabled={isSubmitting}
           />
         </>
       }
@@ -100,7 +88,9 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
         {step === "media" && wasSubmitted && (
           <Notice tone="info" message={t("composer.editingSubmitted")} />
         )}
-        {step === "media" && <MediaStep form={form} isNew={isNew} />}
+        {step === "media" && (
+          <MediaStep form={form} isNew={isNew} onImportingChange={setIsImporting} />
+        )}
         {step === "caption" && (
           <CaptionStep
             form={form}

@@ -1,7 +1,7 @@
-import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContentList } from "../../api/content";
+import type { PagedQuery } from "../../api/queryClient";
 import { StackHeader } from "../../components/Header";
 import { PagedList } from "../../components/PagedList";
 import { Screen } from "../../components/Screen";
@@ -9,10 +9,8 @@ import { useAppNavigation } from "../../navigation/routes";
 import { isDisposable, useDraftStore } from "../../stores/drafts";
 import { DraftRow, type DraftEntry } from "./DraftRow";
 
-type EntryQuery = UseInfiniteQueryResult<InfiniteData<{ items: DraftEntry[] }>, unknown>;
-
 /** This phone's drafts, newest first, followed by the server's other undated drafts. */
-function useDraftEntries(): EntryQuery {
+function useDraftEntries(): PagedQuery<DraftEntry> {
   const query = useContentList({ states: ["draft"], undated: true });
   const localEntries = Object.values(useDraftStore((state) => state.drafts))
     .filter((draft) => !isDisposable(draft))
@@ -23,8 +21,8 @@ function useDraftEntries(): EntryQuery {
     .filter((item) => !localEntries.some(({ id }) => id === item.id))
     .map((item) => ({ id: item.id, item }));
   const items = [...localEntries, ...serverEntries];
-  const data = items.length > 0 || query.data ? { pages: [{ items }], pageParams: [] } : undefined;
-  return { ...query, data } as unknown as EntryQuery;
+  const data = items.length > 0 || query.data ? { pages: [{ items }] } : undefined;
+  return { ...query, data };
 }
 
 export function DraftsScreen(): ReactElement {

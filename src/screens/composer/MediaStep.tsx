@@ -6,7 +6,13 @@ import { MenuGroup, MenuRow } from "../../components/Menu";
 import { useAppNavigation } from "../../navigation/routes";
 import { getErrorStep, type DraftForm } from "./useDraftForm";
 
-export function MediaStep({ form, isNew }: { form: DraftForm; isNew: boolean }): ReactElement {
+interface Props {
+  form: DraftForm;
+  isNew: boolean;
+  onImportingChange(isImporting: boolean): void;
+}
+
+export function MediaStep({ form, isNew, onImportingChange }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { format, platforms, attachments } = form.values;
@@ -22,6 +28,7 @@ export function MediaStep({ form, isNew }: { form: DraftForm; isNew: boolean }):
         platforms={platforms}
         value={attachments}
         onChange={(newAttachments) => form.edit({ attachments: newAttachments })}
+        onImportingChange={onImportingChange}
         errors={isEmpty ? [] : form.errors.filter((error) => getErrorStep(error) === "media")}
       />
       {isNew && isEmpty && (

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,13 +23,21 @@ interface Props {
   requiresApproval: boolean;
   /** The draft holds edits of a pending, approved or scheduled item. */
   wasSubmitted: boolean;
+  disabled: boolean;
   backButton: ReactElement;
+}
+
+const buildMutationKey = (draftId: string) => ["submitDraft", draftId];
+
+export function useIsSubmitting(draftId: string): boolean {
+  return useIsMutating({ mutationKey: buildMutationKey(draftId) }) > 0;
 }
 
 export function SubmitFooter({
   form,
   requiresApproval,
   wasSubmitted,
+  disabled,
   backButton,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -37,16 +45,24 @@ export function SubmitFooter({
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const submission = useMutation({
+    mutationKey: buildMutationKey(form.draftId),
     mutationFn: submitDraft,
+    // Unlike a callback of `mutate`, this one also runs after the composer has closed.
+    onSuccess: announceSubmission,
     meta: { ...contentMutationMeta, hasInlineError: true },
   });
   const { publishNow, scheduledLocalTime } = form.values;
 
-  function openItem(item: ContentDetail | null): void {
+  function announceSubmission(item: ContentDetail | null): void {
     if (item) {
       const scheduledOutcome = item.publishNow ? "publishing" : "scheduled";
       void notificationAsync(NotificationFeedbackType.Success);
       showSnackbar(t(`composer.submit.${item.state === "pending" ? "pending" : scheduledOutcome}`));
+    }
+  }
+
+  function openItem(item: ContentDetail | null): void {
+    if (item) {
       navigation.popTo("ContentDetail", { contentId: item.id });
     }
   }
@@ -91,7 +107,7 @@ export function SubmitFooter({
         {backButton}
         <Button
           label={getButtonLabel()}
-          disabled={!isOnline || !form.isUploaded || form.errors.length > 0}
+          disabled={disabled || !isOnline}
           isLoading={submission.isPending}
           onPress={() => submission.mutate(form.draftId, { onSuccess: openItem })}
           style={styles.submit}

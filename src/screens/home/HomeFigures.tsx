@@ -11,6 +11,9 @@ import { Sparkline } from "../../components/Sparkline";
 import { colors } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 
+// Longer figures take a smaller font.
+const MAX_LARGE_FIGURE_LENGTH = 9;
+
 interface Props {
   home: DealerHome;
   onOpenReach(): void;
@@ -57,7 +60,11 @@ function TileFigure({ label, value }: { label: string; value: string }): ReactEl
       <AppText variant="caption" isSecondary>
         {label}
       </AppText>
-      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={value.length > MAX_LARGE_FIGURE_LENGTH ? "subheading" : "figure"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
     </Column>
@@ -67,6 +74,7 @@ function TileFigure({ label, value }: { label: string; value: string }): ReactEl
 function ReachCard({ reach, onPress }: { reach: HomeReach; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatNumber, formatPercent } = useFormat();
+  const total = formatNumber(reach.total);
   const change = reach.changePercentage;
   return (
     <Card onPress={onPress}>
@@ -75,8 +83,12 @@ function ReachCard({ reach, onPress }: { reach: HomeReach; onPress(): void }): R
           <AppText variant="caption" isSecondary>
             {t("home.reach")}
           </AppText>
-          <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatNumber(reach.total)}
+          <AppText
+            variant={total.length > MAX_LARGE_FIGURE_LENGTH ? "figure" : "display"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {total}
           </AppText>
           <AppText variant="caption" isSecondary>
             {change !== null && (
