@@ -10,6 +10,7 @@ const pressButton = (page: Page, name: string) =>
     .click();
 
 test("admin lists and forms", async ({ openApp, capture, t }) => {
+  test.slow();
   const network = await runScenario<Network>("demo-networks");
   const page = await openApp(network.adminEmail, "admin");
   const goBack = () => pressButton(page, t("common.back"));

@@ -63,7 +63,7 @@ export const brandPosts = {
     byDealer: "By dealer",
     reach: "Reach",
     engagements: "Engagements",
-    rate: "Engagement rate",
+    rate: "Rate",
     emptyTitle: "No dealers here",
     emptyMessage: "This post was not sent to this region. Choose another one.",
     retry: "Retry {{failedCount, amount}} failed",
