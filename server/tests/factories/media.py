@@ -37,7 +37,7 @@ def create_video(dealer, **overrides):
     media = save_media(dealer, defaults, overrides)
     with av.open(get_media_path(media), "w", options={"movflags": "+faststart"}) as container:
         stream = container.add_stream("libx264", FRAME_RATE, options={"preset": "ultrafast"})
-        stream.width, stream.height = media.width, media.height
+        stream.cctx.width, stream.cctx.height = media.width, media.height
         image = Image.new("RGB", (media.width, media.height), "navy")
         frame = av.VideoFrame.from_image(image).reformat(format="yuv420p")
         for index in range(round(media.duration_seconds * FRAME_RATE)):

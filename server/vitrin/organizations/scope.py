@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 
 from vitrin.core.database import Entity, db
-from vitrin.core.errors import ForbiddenError, NotFoundError
+from vitrin.core.errors import ForbiddenError, NotFoundError, UnauthorizedError
 from vitrin.core.schemas import Schema
 from vitrin.organizations.models import Dealer, Region, Role, User, user_regions
 
@@ -78,7 +78,11 @@ def get_dealer(user: User, dealer_id: UUID, *, lock: bool = False) -> Dealer:
 def get_own_dealer(user: User, *, lock: bool = False) -> Dealer:
     if user.dealer_id is None:
         raise ForbiddenError
-    return get_dealer(user, user.dealer_id, lock=lock)
+    dealer = get_dealer(user, user.dealer_id, lock=lock)
+    # Deleting a dealer deactivates its users under this lock, possibly while this request waited.
+    if lock and not db.session.scalar(select(User.active).where(User.id == user.id)):
+        raise UnauthorizedError
+    return dealer
 
 
 def get_region(user: User, region_id: UUID, *, lock: bool = False) -> Region:
