@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../constants/theme";
+import { registerOpenSheet } from "../stores/feedback";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { Row } from "./Layout";
@@ -32,11 +33,12 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // The portal is above every screen, including one that a notification or a link opens.
-  const isFocused = useIsFocused();
+  const isVisible = useIsFocused() && isOpen;
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
   return (
     <Portal>
       <Modal
-        visible={isOpen && isFocused}
+        visible={isVisible}
         onDismiss={onClose}
         overlayAccessibilityLabel={t("common.cancel")}
         style={styles.wrapper}

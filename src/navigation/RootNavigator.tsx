@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { Linking } from "react-native";
 import { Portal } from "react-native-paper";
+import { CoverableContent } from "../components/CoverableContent";
 import { navigationTheme } from "../constants/theme";
 import { accountScreens } from "../screens/accounts/routes";
 import { adminScreens } from "../screens/admin/routes";
@@ -61,18 +62,20 @@ export function RootNavigator({ children }: { children: ReactNode }): ReactEleme
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {screens.map(([name, { component, isModal }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component as ComponentType}
-              // A native modal would cover the sheets and dialogs, which are portals.
-              options={{ animation: isModal ? "slide_from_bottom" : "default" }}
-            />
-          ))}
-        </Stack.Navigator>
+        <CoverableContent>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {screens.map(([name, { component, isModal }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component as ComponentType}
+                // A native modal would cover the sheets and dialogs, which are portals.
+                options={{ animation: isModal ? "slide_from_bottom" : "default" }}
+              />
+            ))}
+          </Stack.Navigator>
+        </CoverableContent>
         {children}
       </Portal.Host>
     </NavigationContainer>

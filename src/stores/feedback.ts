@@ -16,11 +16,13 @@ export interface ConfirmationRequest {
 }
 
 interface FeedbackState {
+  openSheetCount: number;
   snackbar: (SnackbarMessage & { id: number }) | null;
   confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({
+  openSheetCount: 0,
   snackbar: null,
   confirmation: null,
 }));
@@ -46,4 +48,18 @@ export function requestConfirmation(request: ConfirmationRequest): Promise<boole
 export function answerConfirmation(isConfirmed: boolean): void {
   useFeedbackStore.getState().confirmation?.resolve(isConfirmed);
   useFeedbackStore.setState({ confirmation: null });
+}
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  const addToCount = (difference: number) =>
+    useFeedbackStore.setState(({ openSheetCount }) => ({
+      openSheetCount: openSheetCount + difference,
+    }));
+  addToCount(1);
+  return () => addToCount(-1);
+}
+
+export function useIsScreenCovered(): boolean {
+  return useFeedbackStore((state) => state.openSheetCount > 0 || state.confirmation !== null);
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { BackHandler, StyleSheet } from "react-native";
 import { z } from "zod";
 import { useCreateChallenge, useVerifyChallenge } from "../../api/auth";
 import { describeError } from "../../api/errors";
@@ -27,6 +27,14 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
     resolver: zodResolver(z.object({ code: z.string().length(CODE_LENGTH, t("auth.codeFormat")) })),
     defaultValues: { code: "" },
   });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onChangeEmail]);
 
   const showFieldError = (error: unknown) => setError("code", { message: describeError(error) });
   const submitForm = handleSubmit(({ code }) =>
