@@ -1,3 +1,5 @@
+import gc
+
 from flask import Flask
 from pydantic import ValidationError
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -50,6 +52,8 @@ def create_app(settings: Settings | None = None) -> Flask:
     register_error_handlers(app)
     register_features(app)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
+    # Otherwise a full collection scans every imported module and stalls a request for 150 ms.
+    gc.freeze()
     return app
 
 
