@@ -27,3 +27,6 @@ jest.mock("expo-video", () => ({
 
 // The mock that expo-crypto supplies returns undefined.
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("crypto").randomUUID() }));
+
+// The Android picker looks up its native module on import.
+jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));

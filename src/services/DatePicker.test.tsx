@@ -2,8 +2,6 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import { render } from "@testing-library/react-native";
 import { NativeDatePicker, type DatePickerProps } from "./DatePicker";
 
-jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
-
 const getPickerProps = () => jest.mocked(DateTimePicker).mock.lastCall[0];
 
 function buildPicker(overrides: Partial<DatePickerProps>) {
