@@ -14,7 +14,13 @@ const screenshotProjects = (["en", "tr"] as const).flatMap((language) =>
   VIEWPORTS.map((viewport) => ({
     name: `screenshots-${language}-${viewport.width}`,
     testDir: "e2e/screenshots",
-    use: { language, locale: language, viewport, deviceScaleFactor: 2 },
+    use: {
+      language,
+      locale: language,
+      viewport,
+      deviceScaleFactor: 2,
+      capturesLargeText: viewport.width === 360,
+    },
   })),
 );
 

@@ -4,11 +4,16 @@ import type { Language, SignInResult } from "../../src/api/generated";
 import * as english from "../../src/i18n/en";
 import * as turkish from "../../src/i18n/tr";
 import { getPreviewUrl, runScenario } from "./control";
+import { findBrokenWords, runWithFontScale } from "./textLayout";
 
 export { expect } from "@playwright/test";
 
+const LARGE_FONT_SCALE = 1.3;
+
 export interface TestOptions {
   language: Language;
+  /** Also captures each screen at the large font scale. */
+  capturesLargeText: boolean;
 }
 
 export interface Network {
@@ -41,8 +46,17 @@ export function createNetwork(dealers: Record<string, unknown>[] = [{}]): Promis
   return runScenario("networks", { dealers });
 }
 
+async function writeScreenshot(page: Page, path: string): Promise<void> {
+  await page.screenshot({ path });
+  const brokenWords = await findBrokenWords(page);
+  if (brokenWords.length > 0) {
+    console.warn(`${path} wraps inside ${brokenWords.join(", ")}`);
+  }
+}
+
 export const test = base.extend<TestOptions & Fixtures>({
   language: ["en", { option: true }],
+  capturesLargeText: [false, { option: true }],
 
   openApp: async ({ browser, language }, provide) => {
     const pages: Page[] = [];
@@ -74,7 +88,7 @@ export const test = base.extend<TestOptions & Fixtures>({
     );
   },
 
-  capture: async ({ language, viewport, t }, provide) => {
+  capture: async ({ language, viewport, capturesLargeText, t }, provide) => {
     await provide(async (page, name, { isLoading } = {}) => {
       if (!isLoading) {
         const skeletons = page.getByRole("progressbar", { name: t("common.loading") });
@@ -95,7 +109,13 @@ export const test = base.extend<TestOptions & Fixtures>({
           (element) => getComputedStyle(element).opacity === "1",
         ),
       );
-      await page.screenshot({ path: `screenshots/${language}-${viewport?.width}/${name}.png` });
+      const directory = `screenshots/${language}-${viewport?.width}`;
+      await writeScreenshot(page, `${directory}/${name}.png`);
+      if (capturesLargeText) {
+        await runWithFontScale(page, LARGE_FONT_SCALE, () =>
+          writeScreenshot(page, `${directory}-large-text/${name}.png`),
+        );
+      }
     });
   },
 });
