@@ -5,6 +5,9 @@ import {
   createDealer,
   createRegion,
   createUser,
+  deleteDealer,
+  deleteRegion,
+  deleteUser,
   updateDealer,
   updateRegion,
   updateUser,
@@ -19,9 +22,6 @@ import {
 } from "./generated";
 import {
   createOrganizationMutation,
-  deleteDealerMutation,
-  deleteRegionMutation,
-  deleteUserMutation,
   getDealerOptions,
   getOrganizationOverviewOptions,
   getRegionOptions,
@@ -93,7 +93,10 @@ export function useSaveRegion(region: AdminRegion | undefined) {
 }
 
 export function useDeleteRegion() {
-  return useMutation({ ...deleteRegionMutation(), meta: { invalidates } });
+  return useMutation({
+    mutationFn: (id: string) => deleteRegion({ path: { region_id: id }, throwOnError: true }),
+    meta: { invalidates },
+  });
 }
 
 export function useDealers(search: string, regionId: string | undefined) {
@@ -123,7 +126,10 @@ export function useSaveDealer(dealer: AdminDealer | undefined) {
 }
 
 export function useDeleteDealer() {
-  return useMutation({ ...deleteDealerMutation(), meta: { invalidates } });
+  return useMutation({
+    mutationFn: (id: string) => deleteDealer({ path: { dealer_id: id }, throwOnError: true }),
+    meta: { invalidates },
+  });
 }
 
 export function useUsers(search: string, role: Role | undefined) {
@@ -153,7 +159,10 @@ export function useSaveUser(user: AdminUser | undefined) {
 }
 
 export function useDeleteUser() {
-  return useMutation({ ...deleteUserMutation(), meta: { invalidates } });
+  return useMutation({
+    mutationFn: (id: string) => deleteUser({ path: { user_id: id }, throwOnError: true }),
+    meta: { invalidates },
+  });
 }
 
 export function useResendInvitation() {

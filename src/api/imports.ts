@@ -42,8 +42,8 @@ export function useShareImportTemplate() {
 
 export function usePreviewImport() {
   return useMutation({
-    mutationFn: async (document: PickedDocument) =>
-      (await previewImport(buildUploadOptions({ file: document.formPart }))).data,
+    mutationFn: async (pickedFile: PickedDocument) =>
+      (await previewImport(buildUploadOptions({ file: pickedFile.formPart }))).data,
     gcTime: 0,
     meta: { hasInlineError: true },
   });
@@ -51,8 +51,8 @@ export function usePreviewImport() {
 
 export function useConfirmImport() {
   return useMutation({
-    mutationFn: async ({ document, digest }: { document: PickedDocument; digest: string }) =>
-      (await confirmImport(buildUploadOptions({ file: document.formPart, digest }))).data,
+    mutationFn: async ({ pickedFile, digest }: { pickedFile: PickedDocument; digest: string }) =>
+      (await confirmImport(buildUploadOptions({ file: pickedFile.formPart, digest }))).data,
     meta: { invalidates: ["organization", "audit", "ads"], hasInlineError: true },
   });
 }

@@ -6,6 +6,7 @@ import { DealerPickerSheet } from "../../../components/DealerPickerSheet";
 import { Field } from "../../../components/Field";
 import { MenuGroup, OptionRow } from "../../../components/Menu";
 import { SelectField } from "../../../components/SelectField";
+import { toggleValue } from "../../../utils/toggleValue";
 import { ROLES } from "../roles";
 import { RegionChips } from "./RegionChips";
 import type { UserControl } from "./userSchema";
@@ -24,13 +25,6 @@ export function AccessFields({ control, savedDealer }: Props): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pickedDealer, setPickedDealer] = useState<DealerSummary>();
   const dealer = [pickedDealer, savedDealer].find((entry) => entry?.id === dealerId.field.value);
-
-  function toggleRegion(regionId: string): void {
-    const ids = regionIds.field.value;
-    regionIds.field.onChange(
-      ids.includes(regionId) ? ids.filter((id) => id !== regionId) : [...ids, regionId],
-    );
-  }
 
   function selectDealer(selection: DealerSummary): void {
     setPickedDealer(selection);
@@ -67,7 +61,7 @@ export function AccessFields({ control, savedDealer }: Props): ReactElement {
           label={t("admin.fields.regions")}
           error={regionIds.fieldState.error?.message}
           selectedIds={regionIds.field.value}
-          onPress={toggleRegion}
+          onPress={(id) => regionIds.field.onChange(toggleValue(regionIds.field.value, id))}
         />
       )}
       <DealerPickerSheet

@@ -8,7 +8,7 @@ import { Chip, ChipGroup } from "../../../components/Chip";
 import { EmptyState } from "../../../components/EmptyState";
 import { Field } from "../../../components/Field";
 import { StackHeader } from "../../../components/Header";
-import { MenuGroup, SwitchRow } from "../../../components/Menu";
+import { MenuGroup } from "../../../components/Menu";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { FormTextField } from "../../../components/TextField";
@@ -21,7 +21,9 @@ import {
   SECTORS,
   type DealerFormState,
 } from "./dealerSchema";
-import { FormLoader, FormScreen, mergeServerValues } from "./FormScreen";
+import { NameField, SwitchField } from "./fields";
+import { FormLoader } from "./FormLoader";
+import { FormScreen, mergeServerValues } from "./FormScreen";
 import { LocationFields } from "./LocationFields";
 import { RegionChips } from "./RegionChips";
 import { TimezoneField } from "./TimezoneField";
@@ -76,54 +78,31 @@ function DealerForm({ title, dealer }: { title: string; dealer?: AdminDealer }):
     resetOptions: mergeServerValues,
   });
   const { control } = form;
+  const getOptionalLabel = (name: "city" | "phone" | "website") =>
+    t("admin.optional", { label: t(`admin.fields.${name}`) });
   return (
     <FormScreen
       title={title}
       form={form}
       saveRecord={save.mutateAsync}
-      deletion={
-        dealer && {
-          label: t("admin.dealers.delete"),
-          question: t("admin.deleteQuestion", { name: dealer.name }),
-          consequences: t("admin.dealers.deleteMessage"),
-          doneMessage: t("admin.dealers.deleted"),
-          deleteRecord: (options) => removal.mutate({ path: { dealer_id: dealer.id } }, options),
-          isPending: removal.isPending,
-        }
-      }
+      deletion={dealer && { resource: "dealers", record: dealer, mutation: removal }}
     >
       <BusinessFields form={form} />
       <SectionHeader title={t("admin.location.title")} />
       <LocationFields form={form} isNewDealer={!dealer} />
-      <FormTextField
-        control={control}
-        name="city"
-        label={t("admin.optional", { label: t("admin.fields.city") })}
-        autoCapitalize="words"
-      />
-      <Controller
-        control={control}
-        name="timezone"
-        render={({ field, fieldState }) => (
-          <TimezoneField
-            value={field.value}
-            onChange={field.onChange}
-            hint={t("admin.dealers.timezoneHint")}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <NameField control={control} name="city" label={getOptionalLabel("city")} />
+      <TimezoneField control={control} name="timezone" hint={t("admin.dealers.timezoneHint")} />
       <SectionHeader title={t("admin.dealers.contact")} />
       <FormTextField
         control={control}
         name="phone"
-        label={t("admin.optional", { label: t("admin.fields.phone") })}
+        label={getOptionalLabel("phone")}
         keyboardType="phone-pad"
       />
       <FormTextField
         control={control}
         name="website"
-        label={t("admin.optional", { label: t("admin.fields.website") })}
+        label={getOptionalLabel("website")}
         hint={t("admin.dealers.websiteHint")}
         keyboardType="url"
         autoCapitalize="none"
@@ -138,12 +117,7 @@ function BusinessFields({ form: { control } }: { form: DealerFormState }): React
   const { currency } = useProfile().organization;
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t("admin.dealers.name")}
-        autoCapitalize="words"
-      />
+      <NameField control={control} name="name" label={t("admin.dealers.name")} />
       <Controller
         control={control}
         name="regionId"
@@ -183,17 +157,11 @@ function BusinessFields({ form: { control } }: { form: DealerFormState }): React
         keyboardType="decimal-pad"
       />
       <MenuGroup>
-        <Controller
+        <SwitchField
           control={control}
           name="requiresApproval"
-          render={({ field }) => (
-            <SwitchRow
-              label={t("admin.fields.requiresApproval")}
-              description={t("admin.dealers.approvalHint")}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label={t("admin.fields.requiresApproval")}
+          hint={t("admin.dealers.approvalHint")}
         />
       </MenuGroup>
     </>

@@ -1,13 +1,13 @@
+import type { UseMutationResult } from "@tanstack/react-query";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { isAccessLost, setFormErrors } from "../../../api/errors";
+import { setFormErrors } from "../../../api/errors";
 import { Button } from "../../../components/Button";
 import { StackHeader } from "../../../components/Header";
 import { Column } from "../../../components/Layout";
 import { Notice } from "../../../components/Notice";
 import { OfflineHint } from "../../../components/OfflineHint";
-import { QueryView, type QueryState } from "../../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { useAppNavigation } from "../../../navigation/routes";
@@ -18,14 +18,12 @@ import { requestConfirmation, showSnackbar } from "../../../stores/feedback";
 export const mergeServerValues = { keepDirtyValues: true, keepErrors: true };
 
 interface Deletion {
-  label: string;
-  question: string;
-  consequences: string;
-  doneMessage: string;
+  /** Selects the texts of the button, the confirmation and the snackbar. */
+  resource: "regions" | "dealers" | "users";
+  record: { id: string; name: string };
+  mutation: UseMutationResult<unknown, Error, string>;
   /** Disables the button. */
   blockedReason?: string;
-  deleteRecord(options: { onSuccess(): void }): void;
-  isPending: boolean;
 }
 
 interface Props<Values extends FieldValues, Output> {
@@ -77,7 +75,7 @@ export function FormScreen<Values extends FieldValues, Output>(
           <OfflineHint />
           <Button
             label={props.saveLabel ?? t("common.save")}
-            disabled={!isOnline || deletion?.isPending}
+            disabled={!isOnline || deletion?.mutation.isPending}
             isLoading={isSaving}
             onPress={submitForm}
           />
@@ -87,23 +85,29 @@ export function FormScreen<Values extends FieldValues, Output>(
       <ScreenScrollView>
         <Column gap="lg">
           {children}
-          {deletion && (
-            <DeleteButton {...deletion} onDeleted={() => closeScreen(deletion.doneMessage)} />
-          )}
+          {deletion && <DeleteButton {...deletion} onDeleted={closeScreen} />}
         </Column>
       </ScreenScrollView>
     </Screen>
   );
 }
 
-function DeleteButton(props: Deletion & { onDeleted(): void }): ReactElement {
-  const { label, blockedReason } = props;
+function DeleteButton(props: Deletion & { onDeleted(message: string): void }): ReactElement {
+  const { resource, record, mutation, blockedReason } = props;
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const label = t(`admin.${resource}.delete`);
 
   async function confirmDeletion(): Promise<void> {
-    const request = { title: props.question, message: props.consequences, confirmLabel: label };
-    if (await requestConfirmation(request)) {
-      props.deleteRecord({ onSuccess: props.onDeleted });
+    const isConfirmed = await requestConfirmation({
+      title: t("admin.deleteQuestion", { name: record.name }),
+      message: t(`admin.${resource}.deleteMessage`),
+      confirmLabel: label,
+    });
+    if (isConfirmed) {
+      mutation.mutate(record.id, {
+        onSuccess: () => props.onDeleted(t(`admin.${resource}.deleted`)),
+      });
     }
   }
 
@@ -114,30 +118,10 @@ function DeleteButton(props: Deletion & { onDeleted(): void }): ReactElement {
         icon="trash-outline"
         label={label}
         disabled={!isOnline || blockedReason !== undefined}
-        isLoading={props.isPending}
+        isLoading={mutation.isPending}
         onPress={confirmDeletion}
       />
       {blockedReason !== undefined && <Notice tone="neutral" message={blockedReason} />}
     </Column>
-  );
-}
-
-interface LoaderProps<Data> {
-  title: string;
-  query: QueryState<Data>;
-  children(data: Data): ReactElement;
-}
-
-/** Shows the loading, offline or error state in place of a form that needs `query`. */
-export function FormLoader<Data>({ title, query, children }: LoaderProps<Data>): ReactElement {
-  if (query.data !== undefined && !isAccessLost(query.error)) {
-    return children(query.data);
-  }
-  return (
-    <Screen header={<StackHeader title={title} />}>
-      <ScreenScrollView>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScreenScrollView>
-    </Screen>
   );
 }

@@ -1,17 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useCreateOrganization } from "../../../api/admin";
-import { Field } from "../../../components/Field";
-import { LanguageChips } from "../../../components/LanguageChips";
 import { Notice } from "../../../components/Notice";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { FormTextField } from "../../../components/TextField";
 import { useProfile } from "../../../stores/session";
-import { buildFieldSchemas, emailInputProps } from "./fieldSchemas";
+import { EmailField, LanguageField, NameField } from "./fields";
+import { buildFieldSchemas } from "./fieldSchemas";
 import { FormScreen } from "./FormScreen";
 import { TimezoneField } from "./TimezoneField";
 
@@ -50,12 +49,7 @@ export function NewOrganizationScreen(): ReactElement {
       savedMessage={t("admin.organization.created")}
     >
       <Notice tone="info" message={t("admin.organization.explanation")} />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t("admin.organization.name")}
-        autoCapitalize="words"
-      />
+      <NameField control={control} name="name" label={t("admin.organization.name")} />
       <FormTextField
         control={control}
         name="currency"
@@ -64,39 +58,15 @@ export function NewOrganizationScreen(): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Controller
-        control={control}
-        name="timezone"
-        render={({ field, fieldState }) => (
-          <TimezoneField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
+      <TimezoneField control={control} name="timezone" />
+      <LanguageField
         control={control}
         name="defaultLanguage"
-        render={({ field }) => (
-          <Field label={t("admin.organization.defaultLanguage")}>
-            <LanguageChips value={field.value} onChange={field.onChange} />
-          </Field>
-        )}
+        label={t("admin.organization.defaultLanguage")}
       />
       <SectionHeader title={t("admin.organization.firstAdmin")} />
-      <FormTextField
-        control={control}
-        name="adminName"
-        label={t("admin.users.name")}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="adminEmail"
-        label={t("admin.fields.email")}
-        {...emailInputProps}
-      />
+      <NameField control={control} name="adminName" label={t("admin.users.name")} />
+      <EmailField control={control} name="adminEmail" />
     </FormScreen>
   );
 }

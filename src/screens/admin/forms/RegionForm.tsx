@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useDeleteRegion, useRegion, useSaveRegion } from "../../../api/admin";
 import type { AdminRegion } from "../../../api/generated";
-import { FormTextField } from "../../../components/TextField";
 import type { ScreenProps } from "../../../navigation/routes";
+import { NameField } from "./fields";
 import { buildFieldSchemas } from "./fieldSchemas";
-import { FormLoader, FormScreen, mergeServerValues } from "./FormScreen";
+import { FormLoader } from "./FormLoader";
+import { FormScreen, mergeServerValues } from "./FormScreen";
 
 export function NewRegionScreen(): ReactElement {
   const { t } = useTranslation();
@@ -41,24 +42,20 @@ function RegionForm({ title, region }: { title: string; region?: AdminRegion }):
       saveRecord={save.mutateAsync}
       deletion={
         region && {
-          label: t("admin.regions.delete"),
-          question: t("admin.deleteQuestion", { name: region.name }),
-          consequences: t("admin.regions.deleteMessage"),
-          doneMessage: t("admin.regions.deleted"),
+          resource: "regions",
+          record: region,
+          mutation: removal,
           blockedReason: region.dealerCount
             ? t("admin.errors.region_has_dealers", { dealerCount: region.dealerCount })
             : undefined,
-          deleteRecord: (options) => removal.mutate({ path: { region_id: region.id } }, options),
-          isPending: removal.isPending,
         }
       }
     >
-      <FormTextField
+      <NameField
         control={form.control}
         name="name"
         label={t("admin.regions.name")}
         hint={t("admin.regions.emptyMessage")}
-        autoCapitalize="words"
       />
     </FormScreen>
   );

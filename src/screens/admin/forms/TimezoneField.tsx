@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useTimezones } from "../../../api/admin";
 import { BottomSheet } from "../../../components/BottomSheet";
@@ -7,35 +8,43 @@ import { PagedList } from "../../../components/PagedList";
 import { SelectField } from "../../../components/SelectField";
 import { SearchField } from "../../../components/TextField";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import type { FormFieldProps } from "./fields";
 
-interface Props {
-  value: string;
-  onChange(timezone: string): void;
-  hint?: string;
-  error?: string;
-}
-
-export function TimezoneField({ value, onChange, ...field }: Props): ReactElement {
+export function TimezoneField<Values extends FieldValues, Output>(
+  props: Omit<FormFieldProps<Values, Output>, "label">,
+): ReactElement {
   const { t } = useTranslation();
+  const { field, fieldState } = useController(props);
   const [isOpen, setIsOpen] = useState(false);
   const label = t("admin.fields.timezone");
+
+  function selectTimezone(timezone: string): void {
+    field.onChange(timezone);
+    setIsOpen(false);
+  }
+
   return (
     <>
-      <SelectField {...field} label={label} value={value} onPress={() => setIsOpen(true)} />
+      <SelectField
+        label={label}
+        hint={props.hint}
+        error={fieldState.error?.message}
+        value={field.value}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet hasList isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <TimezoneList
-          value={value}
-          onChange={(timezone) => {
-            onChange(timezone);
-            setIsOpen(false);
-          }}
-        />
+        <TimezoneList value={field.value} onChange={selectTimezone} />
       </BottomSheet>
     </>
   );
 }
 
-function TimezoneList({ value, onChange }: Props): ReactElement {
+interface ListProps {
+  value: string;
+  onChange(timezone: string): void;
+}
+
+function TimezoneList({ value, onChange }: ListProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const query = useTimezones(useDebouncedValue(search));

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   useDeleteUser,
@@ -10,18 +10,15 @@ import {
   useUser,
 } from "../../../api/admin";
 import type { AdminUser, Language } from "../../../api/generated";
-import { Field } from "../../../components/Field";
-import { LanguageChips } from "../../../components/LanguageChips";
-import { MenuGroup, MenuRow, SwitchRow } from "../../../components/Menu";
+import { MenuGroup, MenuRow } from "../../../components/Menu";
 import { Notice } from "../../../components/Notice";
-import { FormTextField } from "../../../components/TextField";
-import { colors } from "../../../constants/theme";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useIsOnline } from "../../../stores/connection";
 import { showSnackbar } from "../../../stores/feedback";
 import { AccessFields } from "./AccessFields";
-import { emailInputProps } from "./fieldSchemas";
-import { FormLoader, FormScreen, mergeServerValues } from "./FormScreen";
+import { EmailField, LanguageField, NameField, SwitchField } from "./fields";
+import { FormLoader } from "./FormLoader";
+import { FormScreen, mergeServerValues } from "./FormScreen";
 import { buildUserSchema, buildUserValues, type UserControl } from "./userSchema";
 
 export function NewUserScreen(): ReactElement {
@@ -67,44 +64,24 @@ function UserForm({ title, language, user }: Props): ReactElement {
       saveRecord={save.mutateAsync}
       saveLabel={user ? undefined : t("admin.users.sendInvitation")}
       savedMessage={user ? undefined : t("admin.users.invited")}
-      deletion={
-        user && {
-          label: t("admin.users.delete"),
-          question: t("admin.deleteQuestion", { name: user.name }),
-          consequences: t("admin.users.deleteMessage"),
-          doneMessage: t("admin.users.deleted"),
-          deleteRecord: (options) => removal.mutate({ path: { user_id: user.id } }, options),
-          isPending: removal.isPending,
-        }
-      }
+      deletion={user && { resource: "users", record: user, mutation: removal }}
     >
       {user?.invitationStatus === "failed" && (
         <Notice message={t("admin.users.invitationFailed")} />
       )}
-      <FormTextField
-        control={control}
-        name="name"
-        label={t("admin.users.name")}
-        autoCapitalize="words"
-      />
-      <FormTextField
+      <NameField control={control} name="name" label={t("admin.users.name")} />
+      <EmailField
         control={control}
         name="email"
-        label={t("admin.fields.email")}
         hint={user && t("admin.users.emailHint")}
         readOnly={!!user}
-        style={user && { color: colors.secondaryText }}
-        {...emailInputProps}
       />
       <AccessFields control={control} savedDealer={user?.dealer} />
-      <Controller
+      <LanguageField
         control={control}
         name="language"
-        render={({ field }) => (
-          <Field label={t("admin.fields.language")} hint={t("admin.users.languageHint")}>
-            <LanguageChips value={field.value} onChange={field.onChange} />
-          </Field>
-        )}
+        label={t("admin.fields.language")}
+        hint={t("admin.users.languageHint")}
       />
       {user && <AccountRows control={control} user={user} />}
     </FormScreen>
@@ -117,17 +94,11 @@ function AccountRows({ control, user }: { control: UserControl; user: AdminUser 
   const invitation = useResendInvitation();
   return (
     <MenuGroup>
-      <Controller
+      <SwitchField
         control={control}
         name="active"
-        render={({ field }) => (
-          <SwitchRow
-            label={t("admin.fields.active")}
-            description={t("admin.users.activeHint")}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t("admin.fields.active")}
+        hint={t("admin.users.activeHint")}
       />
       <MenuRow
         kind="action"

@@ -25,9 +25,3 @@ export function buildFieldSchemas(t: TFunction, language: string) {
       .pipe(z.number(t("admin.errors.invalid_coordinate"))),
   };
 }
-
-export const emailInputProps = {
-  keyboardType: "email-address",
-  autoCapitalize: "none",
-  autoCorrect: false,
-} as const;

@@ -14,34 +14,34 @@ export function useImport() {
   const preview = usePreviewImport();
   const confirmation = useConfirmImport();
   const [pickerError, setPickerError] = useState<string>();
-  const document = preview.variables;
+  const pickedFile = preview.variables;
 
   async function chooseFile(): Promise<void> {
-    const picked = await documentPicker.pickDocument().catch(() => {
+    const file = await documentPicker.pickDocument().catch(() => {
       setPickerError(t("admin.import.pickerFailed"));
       return null;
     });
-    if (!picked) {
+    if (!file) {
       return;
     }
     confirmation.reset();
-    if (limits && (picked.sizeBytes ?? 0) > limits.maxFileMegabytes * BYTES_PER_MEGABYTE) {
+    if (limits && (file.sizeBytes ?? 0) > limits.maxFileMegabytes * BYTES_PER_MEGABYTE) {
       preview.reset();
       setPickerError(t("admin.errors.import_file_too_large", { limit: limits.maxFileMegabytes }));
     } else {
       setPickerError(undefined);
-      preview.mutate(picked);
+      preview.mutate(file);
     }
   }
 
   function confirmPreview(): void {
-    if (document && preview.data) {
+    if (pickedFile && preview.data) {
       confirmation.mutate(
-        { document, digest: preview.data.digest },
+        { pickedFile, digest: preview.data.digest },
         {
           onError: (error) => {
             if (["import_outdated", "import_has_errors"].includes(parseApiError(error).code)) {
-              preview.mutate(document);
+              preview.mutate(pickedFile);
             }
           },
         },
@@ -52,7 +52,7 @@ export function useImport() {
   const requestError = preview.error ?? confirmation.error;
   return {
     limits,
-    fileName: document?.name,
+    fileName: pickedFile?.name,
     preview: preview.data,
     result: confirmation.data,
     errorMessage: pickerError ?? (requestError ? describeError(requestError) : undefined),
