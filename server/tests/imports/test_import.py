@@ -8,10 +8,12 @@ from sqlalchemy import event, func, select
 
 from tests.factories.ads import create_ad
 from tests.factories.imports import HEADER, ROW, build_csv, build_workbook
+from tests.factories.metrics import record_account_day
 from tests.factories.organizations import create_dealer, create_dealer_user, create_region
 from tests.factories.records import save_record
 from vitrin.ads.models import AdState
 from vitrin.audit.models import AuditEntry
+from vitrin.core.clock import get_local_date
 from vitrin.core.database import db
 from vitrin.imports.service import MAX_FILE_BYTES
 from vitrin.organizations.models import Dealer, Region, User
@@ -157,6 +159,14 @@ def test_move_into_a_suspended_region_pauses_ads(admin_client, organization, dea
     import_file(admin_client, build_csv(["Bayi", "Bölge"], [dealer.name, "Ege"]))
 
     assert ad.state == AdState.PAUSED
+
+
+def test_move_takes_the_dealers_figures_to_the_new_region(admin_client, dealer):
+    record_account_day(dealer, get_local_date(dealer.timezone), reach=100)
+
+    import_file(admin_client, build_csv(["Bayi", "Bölge"], [dealer.name, "Ege"]))
+
+    assert admin_client.get(f"/reports?regionId={dealer.region_id}").json["totals"]["reach"] == 100
 
 
 def test_dealer_of_another_organization_is_never_matched(admin_client, foreign_dealer):

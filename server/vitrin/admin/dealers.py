@@ -33,6 +33,7 @@ from vitrin.core.errors import ConflictError, NotFoundError, check_version
 from vitrin.core.pagination import paginate
 from vitrin.core.resources import Resource
 from vitrin.core.search import build_search_condition
+from vitrin.metrics.region_rollups import invalidate_region_rollups
 from vitrin.notifications.sockets import emit_dealer_change
 from vitrin.organizations.models import Dealer, User
 from vitrin.organizations.scope import (
@@ -109,7 +110,11 @@ def apply_dealer_changes(actor: User, dealer: Dealer, values: dict[str, Any]) ->
     if cap != dealer.monthly_ad_cap:
         change_cap(actor, dealer, cap)
         dealer.version += 1
+    previous_region = dealer.region
     apply_changes(actor, AuditAction.DEALER_UPDATED, dealer, other_values)
+    if dealer.region != previous_region:
+        invalidate_region_rollups(previous_region.id)
+        invalidate_region_rollups(dealer.region.id)
 
 
 def update_dealer(actor: User, dealer_id: UUID, update: DealerUpdate) -> Dealer:

@@ -22,14 +22,13 @@ from vitrin.ads.models import (
 from vitrin.ads.results import pull_delivery_status, pull_leads, pull_results
 from vitrin.ads.review import list_text_errors
 from vitrin.ads.suspension import apply_suspension
-from vitrin.core.clock import get_current_time, get_local_date
+from vitrin.core.clock import get_current_time, get_local_date, get_next_month
 from vitrin.core.database import db
 from vitrin.core.leases import LeaseLostError
 from vitrin.core.resources import Resource
 from vitrin.meta.ad_campaigns import NO_PAYMENT_METHOD_SUBCODE
 from vitrin.meta.errors import TOKEN_ERROR_KINDS, MetaError, MetaErrorKind
 from vitrin.meta.lead_forms import LEAD_TERMS_SUBCODE
-from vitrin.metrics.rollups import get_next_month
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.sockets import emit_dealer_change
 from vitrin.social_accounts.status import record_token_error

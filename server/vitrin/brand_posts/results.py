@@ -29,8 +29,8 @@ from vitrin.core.pagination import paginate
 from vitrin.media.schemas import build_media_file
 from vitrin.media.storage import build_thumbnail_url
 from vitrin.metrics.models import ContentTotal
-from vitrin.metrics.rollups import build_metric_sums
 from vitrin.metrics.schemas import EngagementMetrics
+from vitrin.metrics.sums import build_metric_sums
 from vitrin.organizations.models import Dealer, User
 from vitrin.organizations.scope import ScopeQuery, build_dealer_scope, get_in_scope
 from vitrin.publishing.models import Publication, PublicationState

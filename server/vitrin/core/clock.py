@@ -1,5 +1,7 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
+
+ONE_DAY = timedelta(days=1)
 
 
 def get_current_time() -> datetime:
@@ -13,3 +15,7 @@ def to_local_time(instant: datetime, timezone_name: str) -> datetime:
 
 def get_local_date(timezone_name: str) -> date:
     return to_local_time(get_current_time(), timezone_name).date()
+
+
+def get_next_month(day: date) -> date:
+    return (day.replace(day=1) + timedelta(days=31)).replace(day=1)

@@ -55,6 +55,7 @@ class DealerRollup(MetricRecord):
     dealer_id: Mapped[UUID] = mapped_column(
         ForeignKey("dealers.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
     )
+    # The first day of the row's day, week, month or quarter.
     date: Mapped[dt.date] = mapped_column(primary_key=True, index=True, sort_order=-1)
 
 
@@ -62,10 +63,27 @@ class DailyRollup(DealerRollup):
     __tablename__ = "daily_rollups"
 
 
-class MonthlyRollup(DealerRollup):
-    """`date` is the first day of the month."""
+class WeeklyRollup(DealerRollup):
+    __tablename__ = "weekly_rollups"
 
+
+class MonthlyRollup(DealerRollup):
     __tablename__ = "monthly_rollups"
+
+
+class QuarterlyRollup(DealerRollup):
+    __tablename__ = "quarterly_rollups"
+
+
+class RegionRollup(MetricRecord):
+    """The sum of the daily rollups of the region's current dealers, archived ones included."""
+
+    __tablename__ = "region_rollups"
+
+    region_id: Mapped[UUID] = mapped_column(
+        ForeignKey("regions.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
+    )
+    date: Mapped[dt.date] = mapped_column(primary_key=True, sort_order=-1)
 
 
 class ContentTotal(MetricRecord):

@@ -5,12 +5,14 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, or_, select, true, union_all
+from sqlalchemy import Select, select, true, union_all
 
 from vitrin.core.database import db
-from vitrin.metrics.models import ContentTotal, DailyRollup, MonthlyRollup
-from vitrin.metrics.rollups import build_metric_sums, get_next_month, select_newest_snapshot
+from vitrin.metrics.models import ContentTotal, DailyRollup
+from vitrin.metrics.rollups import select_newest_snapshot
 from vitrin.metrics.schemas import ContentMetrics, EngagementMetrics, PlatformMetrics
+from vitrin.metrics.sums import build_metric_sums
+from vitrin.metrics.tiers import cover_range
 from vitrin.publishing.models import Publication
 
 
@@ -22,31 +24,13 @@ class DailyReach:
     pulled_at: datetime | None
 
 
-def select_daily_rows(start_date: date, end_date: date) -> Subquery:
-    return select(DailyRollup).where(DailyRollup.date.between(start_date, end_date)).subquery()
-
-
-def select_rollup_rows(start_date: date, end_date: date) -> Subquery:
-    """Rows that cover the inclusive range once: monthly rows for whole months, else daily rows."""
-    months_start = get_next_month(start_date - timedelta(days=1))
-    months_end = (end_date + timedelta(days=1)).replace(day=1)
-    if months_start >= months_end:
-        return select_daily_rows(start_date, end_date)
-    months = select(MonthlyRollup).where(
-        MonthlyRollup.date >= months_start, MonthlyRollup.date < months_end
-    )
-    days = select(DailyRollup).where(
-        or_(
-            DailyRollup.date.between(start_date, months_start - timedelta(days=1)),
-            DailyRollup.date.between(months_end, end_date),
-        )
-    )
-    return union_all(months, days).subquery()
-
-
 def select_dealer_totals(start_date: date, end_date: date) -> Select[*tuple[Any, ...]]:
     """Per dealer: dealer_id, reach, impressions, engagements, clicks, spend and pulled_at."""
-    rows = select_rollup_rows(start_date, end_date)
+    parts = [
+        select(model).where(model.date.between(part_start, part_end))
+        for model, part_start, part_end in cover_range(start_date, end_date)
+    ]
+    rows = union_all(*parts).subquery()
     return select(rows.c.dealer_id, *build_metric_sums(rows.c)).group_by(rows.c.dealer_id)
 
 

@@ -1,63 +1,27 @@
 """Recomputes derived tables from snapshots, so that a revised value replaces the previous one."""
 
 from collections.abc import Collection
-from datetime import date, timedelta
+from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnCollection, Date, Label, Select, cast, func, select, true
+from sqlalchemy import Date, Select, cast, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from vitrin.content.models import ContentItem
 from vitrin.core.database import db
 from vitrin.metrics.models import (
-    METRIC_NAMES,
     ContentTotal,
     DailyRollup,
     MetricRecord,
     MetricSnapshot,
-    MonthlyRollup,
     SubjectType,
 )
+from vitrin.metrics.region_rollups import invalidate_region_rollups
+from vitrin.metrics.sums import build_metric_sums, build_snapshot_sums
+from vitrin.metrics.tiers import TIERS, Tier
 from vitrin.organizations.models import Dealer
 from vitrin.publishing.models import Publication
-
-# Account metrics already include ads and posts, so each value has exactly one source.
-SOURCE_BY_METRIC = {
-    "reach": SubjectType.ACCOUNT,
-    "impressions": SubjectType.ACCOUNT,
-    "engagements": SubjectType.ACCOUNT,
-    "clicks": SubjectType.AD,
-    "spend": SubjectType.AD,
-}
-
-
-def get_next_month(day: date) -> date:
-    return (day.replace(day=1) + timedelta(days=31)).replace(day=1)
-
-
-def build_metric_sums(columns: ColumnCollection[str, Any]) -> list[Label[Any]]:
-    """Aggregate the columns of a `MetricRecord` under their own names."""
-    # PostgreSQL sums bigint as numeric.
-    counts = [
-        cast(func.sum(columns[name]), BigInteger).label(name)
-        for name in METRIC_NAMES
-        if name != "spend"
-    ]
-    return [
-        *counts,
-        func.sum(columns.spend).label("spend"),
-        func.max(columns.pulled_at).label("pulled_at"),
-    ]
-
-
-def build_snapshot_sums() -> list[Label[Any]]:
-    return [
-        func.sum(getattr(MetricSnapshot, name))
-        .filter(MetricSnapshot.subject_type == source)
-        .label(name)
-        for name, source in SOURCE_BY_METRIC.items()
-    ]
 
 
 def replace_rows(model: type[MetricRecord], rows: Select[*tuple[Any, ...]]) -> None:
@@ -84,19 +48,26 @@ def refresh_rollups(dealer_ids: Collection[UUID], start_date: date, end_date: da
         .group_by(MetricSnapshot.date, MetricSnapshot.dealer_id)
     )
     replace_rows(DailyRollup, days)
-    month = cast(func.date_trunc("month", DailyRollup.date), Date)
-    months = (
-        select(
-            DailyRollup.dealer_id, month.label("date"), *build_metric_sums(DailyRollup.__table__.c)
-        )
+    for tier in TIERS:
+        refresh_tier(tier, dealer_ids, start_date, end_date)
+    for region_id in db.session.scalars(select(Dealer.region_id).where(Dealer.id.in_(dealer_ids))):
+        invalidate_region_rollups(region_id, start_date, end_date)
+
+
+def refresh_tier(
+    tier: Tier, dealer_ids: Collection[UUID], start_date: date, end_date: date
+) -> None:
+    unit_start = cast(func.date_trunc(tier.unit, DailyRollup.date), Date).label("date")
+    rows = (
+        select(DailyRollup.dealer_id, unit_start, *build_metric_sums(DailyRollup.__table__.c))
         .where(
             DailyRollup.dealer_id.in_(dealer_ids),
-            DailyRollup.date >= start_date.replace(day=1),
-            DailyRollup.date < get_next_month(end_date),
+            DailyRollup.date >= tier.get_start(start_date),
+            DailyRollup.date < tier.get_next_start(end_date),
         )
-        .group_by(month, DailyRollup.dealer_id)
+        .group_by(unit_start, DailyRollup.dealer_id)
     )
-    replace_rows(MonthlyRollup, months)
+    replace_rows(tier.model, rows)
 
 
 def select_newest_snapshot() -> Select[MetricSnapshot]:

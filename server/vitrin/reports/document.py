@@ -10,7 +10,7 @@ from vitrin.content.summaries import extract_title
 from vitrin.core.clock import get_current_time, to_local_time
 from vitrin.core.database import db
 from vitrin.metrics.models import MetricSnapshot, SubjectType
-from vitrin.metrics.rollups import build_metric_sums
+from vitrin.metrics.sums import build_metric_sums
 from vitrin.organizations.models import Dealer, Language
 from vitrin.reports.models import ExportFormat, ReportExport
 from vitrin.reports.periods import Bucket, Period

@@ -5,14 +5,13 @@ from datetime import date, timedelta
 from enum import StrEnum
 from itertools import count
 
+from vitrin.core.clock import ONE_DAY, get_next_month
 from vitrin.core.errors import FieldError, ValidationFailedError
-from vitrin.metrics.rollups import get_next_month
 
 MAX_MONTH_COUNT = 24
-# A longer period is charted and compared by month, which the monthly rollups answer.
+# A longer period is charted and compared by month.
 MAX_DAILY_DAY_COUNT = 92
 WEEKLY_DAY_COUNTS = range(14, 185)
-ONE_DAY = timedelta(days=1)
 
 
 class RangePreset(StrEnum):

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Bundle
 from vitrin.core.database import db
 from vitrin.core.pagination import paginate
 from vitrin.metrics.queries import select_dealer_totals
-from vitrin.metrics.rollups import build_metric_sums
+from vitrin.metrics.sums import build_metric_sums
 from vitrin.organizations.models import Dealer, Region
 from vitrin.reports.schemas import (
     RankingEntry,

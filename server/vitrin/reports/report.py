@@ -1,19 +1,17 @@
 """The report that the screen, the PDF and the workbook all show."""
 
-from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from itertools import chain, repeat
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Date, Select, func, literal, select
 
 from vitrin.core.database import db
 from vitrin.core.pagination import PageQuery
-from vitrin.metrics.models import METRIC_NAMES
-from vitrin.metrics.queries import select_daily_rows, select_rollup_rows
-from vitrin.metrics.rollups import build_metric_sums
+from vitrin.metrics.models import METRIC_NAMES, DailyRollup, RegionRollup
+from vitrin.metrics.sums import build_metric_sums
 from vitrin.organizations.models import Dealer
 from vitrin.reports.engagement import calculate_change
 from vitrin.reports.periods import (
@@ -47,22 +45,27 @@ def sum_rows(rows: Sequence[Any]) -> ReportTotals:
     return ReportTotals.model_validate(sums)
 
 
+def select_daily_rollups(selection: Selection) -> Select[Any]:
+    if not selection.is_consolidated:
+        return select(DailyRollup).join(Dealer).where(selection.dealer_condition)
+    # A consolidated selection always consists of whole regions.
+    region_ids = select(Dealer.region_id).where(selection.dealer_condition)
+    return select(RegionRollup).where(RegionRollup.region_id.in_(region_ids))
+
+
 def load_series(selection: Selection, period: Period, bucket: Bucket) -> Series:
-    select_rows = select_rollup_rows if bucket == Bucket.MONTH else select_daily_rows
-    rollups = select_rows(period.start_date, period.end_date)
-    rows = db.session.execute(
-        select(rollups.c.date, *build_metric_sums(rollups.c))
-        .join(Dealer, Dealer.id == rollups.c.dealer_id)
-        .where(selection.dealer_condition)
-        .group_by(rollups.c.date)
-    ).all()
+    rollups = select_daily_rollups(selection).subquery()
     parts = split_period(period, bucket)
-    start_dates = [part.start_date for part in parts]
-    rows_by_part: dict[Period, list[Any]] = {part: [] for part in parts}
-    for row in rows:
-        rows_by_part[parts[bisect_right(start_dates, row.date) - 1]].append(row)
+    start_dates = literal([part.start_date for part in parts], ARRAY(Date))
+    part_number = func.width_bucket(rollups.c.date, start_dates).label("part_number")
+    rows = db.session.execute(
+        select(part_number, *build_metric_sums(rollups.c))
+        .where(rollups.c.date.between(period.start_date, period.end_date))
+        .group_by(part_number)
+    ).all()
+    totals_by_part = {parts[row.part_number - 1]: ReportTotals.model_validate(row) for row in rows}
     return Series(
-        buckets={part: sum_rows(part_rows) for part, part_rows in rows_by_part.items()},
+        buckets=dict.fromkeys(parts, ReportTotals()) | totals_by_part,
         totals=sum_rows(rows),
         pulled_at=max((row.pulled_at for row in rows), default=None),
     )
