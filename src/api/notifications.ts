@@ -12,12 +12,15 @@ import { cursorPagination } from "./queryClient";
 
 const invalidates = ["notifications"];
 
-export function useNotifications() {
-  return useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...cursorPagination });
+export function useNotifications(regionId: string | undefined) {
+  return useInfiniteQuery({
+    ...listNotificationsInfiniteOptions({ query: { regionId } }),
+    ...cursorPagination,
+  });
 }
 
-export function useUnreadCount(): number {
-  return useQuery(getUnreadCountOptions()).data?.count ?? 0;
+export function useUnreadCount(regionId: string | undefined): number {
+  return useQuery(getUnreadCountOptions({ query: { regionId } })).data?.count ?? 0;
 }
 
 export function useUpdateNotification() {

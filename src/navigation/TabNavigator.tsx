@@ -8,6 +8,7 @@ import { HomeScreen } from "../screens/home/HomeScreen";
 import { InboxScreen } from "../screens/inbox/InboxScreen";
 import { PanelScreen } from "../screens/panel/PanelScreen";
 import { ReportsScreen } from "../screens/reports/ReportsScreen";
+import { useSelectedRegion } from "../stores/region";
 import { useProfile } from "../stores/session";
 import type { TabRoutes } from "./routes";
 import { TabBar } from "./TabBar";
@@ -16,7 +17,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const isDealer = useProfile().role === "dealer";
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadCount(useSelectedRegion()?.id);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -3,10 +3,11 @@ from uuid import UUID
 from flask import Blueprint
 
 from vitrin.auth.endpoint import endpoint, get_current_user
-from vitrin.core.pagination import PageQuery
 from vitrin.core.resources import Resource
 from vitrin.notifications import service
 from vitrin.notifications.schemas import (
+    InboxPageQuery,
+    InboxQuery,
     NotificationPage,
     NotificationPreferences,
     NotificationUpdate,
@@ -19,14 +20,14 @@ blueprint = Blueprint("notifications", __name__)
 
 @blueprint.get("/notifications")
 @endpoint(Resource.NOTIFICATIONS)
-def list_notifications(query: PageQuery) -> NotificationPage:
+def list_notifications(query: InboxPageQuery) -> NotificationPage:
     return service.list_notifications(get_current_user(), query)
 
 
 @blueprint.get("/notifications/unread-count")
 @endpoint(Resource.NOTIFICATIONS)
-def get_unread_count() -> UnreadCount:
-    return UnreadCount(count=service.count_unread(get_current_user()))
+def get_unread_count(query: InboxQuery) -> UnreadCount:
+    return UnreadCount(count=service.count_unread(get_current_user(), query))
 
 
 @blueprint.patch("/notifications/<uuid:notification_id>")
@@ -37,8 +38,8 @@ def update_notification(notification_id: UUID, json: NotificationUpdate) -> None
 
 @blueprint.post("/notifications/read-all")
 @endpoint(Resource.NOTIFICATIONS)
-def mark_all_notifications_read() -> None:
-    service.mark_all_read(get_current_user())
+def mark_all_notifications_read(query: InboxQuery) -> None:
+    service.mark_all_read(get_current_user(), query)
 
 
 @blueprint.get("/me/notification-preferences")

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from vitrin.core.pagination import PageQuery
 from vitrin.core.schemas import Params, Schema
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.models import NotificationType
@@ -17,6 +18,14 @@ class InboxNotification(NotificationEvent):
     id: UUID
     read: bool
     created_at: datetime
+
+
+class InboxQuery(Schema):
+    region_id: UUID | None = None
+
+
+class InboxPageQuery(InboxQuery, PageQuery):
+    pass
 
 
 class NotificationPage(Schema):

@@ -1,48 +1,49 @@
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import func, select, update
 
 from vitrin.core.database import db
-from vitrin.core.pagination import PageQuery, paginate
+from vitrin.core.pagination import paginate
 from vitrin.core.resources import Resource
 from vitrin.notifications.models import Notification, NotificationType
 from vitrin.notifications.schemas import (
     InboxNotification,
+    InboxPageQuery,
+    InboxQuery,
     NotificationPage,
     NotificationPreferences,
     PreferenceUpdate,
 )
+from vitrin.notifications.scope import build_inbox_condition
 from vitrin.notifications.sockets import emit_change
 from vitrin.organizations.models import User
 from vitrin.organizations.scope import get_in_scope
 
 
-def select_notifications(user: User) -> Select[Notification]:
-    return select(Notification).where(Notification.user_id == user.id)
-
-
-def list_notifications(user: User, query: PageQuery) -> NotificationPage:
+def list_notifications(user: User, query: InboxPageQuery) -> NotificationPage:
     sort_keys = [Notification.created_at, Notification.id]
-    items, next_cursor = paginate(select_notifications(user), query, sort_keys, descending=True)
+    statement = select(Notification).where(build_inbox_condition(user, query))
+    items, next_cursor = paginate(statement, query, sort_keys, descending=True)
     return NotificationPage(
         items=[InboxNotification.model_validate(item) for item in items], next_cursor=next_cursor
     )
 
 
-def count_unread(user: User) -> int:
-    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.read)
+def count_unread(user: User, query: InboxQuery) -> int:
+    statement = select(func.count()).where(build_inbox_condition(user, query), ~Notification.read)
     return db.session.scalars(statement).one()
 
 
 def set_read(user: User, notification_id: UUID, read: bool) -> None:
-    get_in_scope(Notification, notification_id, select_notifications(user)).read = read
+    statement = select(Notification).where(Notification.user_id == user.id)
+    get_in_scope(Notification, notification_id, statement).read = read
     emit_change(User.id == user.id, Resource.NOTIFICATIONS)
 
 
-def mark_all_read(user: User) -> None:
+def mark_all_read(user: User, query: InboxQuery) -> None:
     db.session.execute(
         update(Notification)
-        .where(Notification.user_id == user.id, ~Notification.read)
+        .where(build_inbox_condition(user, query), ~Notification.read)
         .values(read=True)
     )
     emit_change(User.id == user.id, Resource.NOTIFICATIONS)

@@ -2,6 +2,8 @@ export const inbox = {
   title: "Inbox",
   markAllRead: "Mark all read",
   unread: "Unread",
+  unreadCount_one: "{{count}} unread",
+  unreadCount_other: "{{count, amount}} unread",
   open: "Open",
   and: " and ",
   emptyTitle: "You are all caught up",

@@ -4,6 +4,8 @@ export const inbox: typeof english = {
   title: "Bildirimler",
   markAllRead: "Tümünü okundu say",
   unread: "Okunmadı",
+  unreadCount_one: "{{count}} yeni",
+  unreadCount_other: "{{count, amount}} yeni",
   open: "Aç",
   and: " ve ",
   emptyTitle: "Yeni bildirim yok",

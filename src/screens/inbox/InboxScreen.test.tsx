@@ -4,6 +4,7 @@ import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen } from "../../../test/render";
 import { serveNetworkFailure, serveRoute } from "../../../test/server";
 import type { InboxNotification, NotificationPage } from "../../api/generated";
+import { selectRegion } from "../../stores/region";
 import { InboxScreen } from "./InboxScreen";
 import { NotificationListener } from "./NotificationListener";
 
@@ -56,6 +57,27 @@ test("headquarters sees which dealer a notification is about", async () => {
   renderScreen(<InboxScreen />, { profile: buildManagerProfile() });
 
   expect(await screen.findByText("Gebze Plaza · Yeni SUV")).toBeVisible();
+});
+
+test("the selected region scopes the list", async () => {
+  serveInbox();
+  const requests = serveRoute("get", "/notifications", { items: [], nextCursor: null });
+  selectRegion("region-2");
+
+  renderScreen(<InboxScreen />, { profile: buildManagerProfile() });
+
+  await waitFor(() => expect(requests[0]?.query.regionId).toBe("region-2"));
+});
+
+test("marking all read applies to the selected region", async () => {
+  serveInbox({});
+  const requests = serveRoute("post", "/notifications/read-all");
+  selectRegion("region-2");
+  renderScreen(<InboxScreen />, { profile: buildManagerProfile() });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Mark all read" }));
+
+  await waitFor(() => expect(requests[0]?.query.regionId).toBe("region-2"));
 });
 
 test("an empty inbox says what will appear", async () => {

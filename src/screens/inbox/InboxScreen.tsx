@@ -11,18 +11,21 @@ import {
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { TabHeader } from "../../components/Header";
-import { Column } from "../../components/Layout";
+import { Column, Row } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
+import { RegionSelector } from "../../components/RegionSelector";
 import { Screen } from "../../components/Screen";
+import { spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
+import { useSelectedRegion } from "../../stores/region";
 import { useProfile } from "../../stores/session";
 import { extractDate, getPhoneDate, shiftDate, toPhoneTime } from "../../utils/dates";
 import { openSubject } from "./notificationKinds";
 import { NotificationRow } from "./NotificationRow";
 
-const getDate = (notification: InboxNotification) =>
+const getCreationDate = (notification: InboxNotification) =>
   extractDate(toPhoneTime(notification.createdAt));
 
 export function InboxScreen(): ReactElement {
@@ -30,8 +33,9 @@ export function InboxScreen(): ReactElement {
   const navigation = useAppNavigation();
   const profile = useProfile();
   const isOnline = useIsOnline();
-  const notifications = useNotifications();
-  const unreadCount = useUnreadCount();
+  const regionId = useSelectedRegion()?.id;
+  const notifications = useNotifications(regionId);
+  const unreadCount = useUnreadCount(regionId);
   const update = useUpdateNotification();
   const markAllRead = useMarkAllNotificationsRead();
 
@@ -44,26 +48,32 @@ export function InboxScreen(): ReactElement {
 
   const header = (
     <TabHeader title={t("inbox.title")}>
-      {unreadCount > 0 && (
-        <Button
-          variant="text"
-          label={t("inbox.markAllRead")}
-          disabled={!isOnline}
-          isLoading={markAllRead.isPending}
-          onPress={() => markAllRead.mutate({})}
-          style={styles.markAllRead}
-        />
-      )}
+      <RegionSelector />
     </TabHeader>
   );
   return (
     <Screen header={header}>
       <PagedList
+        key={regionId}
         query={notifications}
+        header={
+          unreadCount > 0 && (
+            <Row style={styles.summary}>
+              <AppText variant="label">{t("inbox.unreadCount", { count: unreadCount })}</AppText>
+              <Button
+                variant="text"
+                label={t("inbox.markAllRead")}
+                disabled={!isOnline}
+                isLoading={markAllRead.isPending}
+                onPress={() => markAllRead.mutate({ query: { regionId } })}
+              />
+            </Row>
+          )
+        }
         renderItem={(notification, previous) => (
           <Column gap="sm">
-            {(!previous || getDate(previous) !== getDate(notification)) && (
-              <DayHeading date={getDate(notification)} />
+            {(!previous || getCreationDate(previous) !== getCreationDate(notification)) && (
+              <DayHeading date={getCreationDate(notification)} />
             )}
             <NotificationRow
               notification={notification}
@@ -98,4 +108,11 @@ function DayHeading({ date }: { date: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ markAllRead: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  summary: {
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: 0,
+    marginVertical: -spacing.sm,
+  },
+});
