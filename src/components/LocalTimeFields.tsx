@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContentLimits } from "../api/content";
-import { extractDate, extractTime, shiftDate, toPhoneTime } from "../utils/dates";
+import { useToday } from "../hooks/useToday";
+import { extractDate, extractTime, shiftDate } from "../utils/dates";
 import { DateTimeField } from "./DateTimeField";
 import { Column, Row } from "./Layout";
 
@@ -17,7 +18,7 @@ interface Props {
 export function LocalTimeFields({ value, onChange, maximumDate }: Props): ReactElement {
   const { t } = useTranslation();
   const limits = useContentLimits().data;
-  const [today] = useState(() => extractDate(toPhoneTime(Date.now())));
+  const today = useToday();
   const date = extractDate(value);
   const time = extractTime(value);
   const windowEnd = limits && shiftDate(today, limits.maxScheduleDays);

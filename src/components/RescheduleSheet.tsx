@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useContentLimits, useRescheduleContent } from "../api/content";
 import { describeError } from "../api/errors";
 import type { ContentSummary } from "../api/generated";
+import { useToday } from "../hooks/useToday";
 import { useIsOnline } from "../stores/connection";
 import { showSnackbar } from "../stores/feedback";
 import { useProfile } from "../stores/session";
-import { extractDate, extractTime, getPhoneDate, getTimezoneCity, shiftDate } from "../utils/dates";
+import { extractDate, extractTime, getTimezoneCity, shiftDate } from "../utils/dates";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
 import { DateTimeField } from "./DateTimeField";
@@ -54,7 +55,7 @@ function RescheduleForm({ item, onClose }: Props & { item: ReschedulableItem }):
   const { dealer } = useProfile();
   const limits = useContentLimits().data;
   const reschedule = useRescheduleContent({ hasInlineError: true });
-  const [today] = useState(getPhoneDate);
+  const today = useToday();
   const [date, setDate] = useState(() => suggestDate(item, today));
   const [time, setTime] = useState(
     item.scheduledTime ? extractTime(item.scheduledTime.localTime) : DEFAULT_TIME,

@@ -29,6 +29,7 @@ export function buildDealerProfile(overrides: Partial<Profile> = {}): Profile {
     },
     dealer: buildDealer(),
     regions: [],
+    utcOffsetMinutes: 180,
     ...overrides,
   };
 }

@@ -19,3 +19,8 @@ def get_local_date(timezone_name: str) -> date:
 
 def get_next_month(day: date) -> date:
     return (day.replace(day=1) + timedelta(days=31)).replace(day=1)
+
+
+def get_utc_offset_minutes(timezone_name: str) -> int:
+    offset = get_current_time().astimezone(ZoneInfo(timezone_name)).utcoffset() or timedelta()
+    return offset // timedelta(minutes=1)

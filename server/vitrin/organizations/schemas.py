@@ -39,6 +39,8 @@ class Profile(Schema):
     organization: OrganizationSummary
     dealer: OwnDealer | None
     regions: list[RegionSummary]
+    # Of the dealer's timezone, or else the organization's. It gives the app today's date offline.
+    utc_offset_minutes: int | None = None
 
 
 class ProfileUpdate(Schema):

@@ -1,5 +1,6 @@
 from sqlalchemy import Select, select
 
+from vitrin.core.clock import get_utc_offset_minutes
 from vitrin.core.database import db
 from vitrin.core.pagination import PageQuery, paginate
 from vitrin.core.search import build_search_condition
@@ -26,6 +27,7 @@ def build_profile(user: User) -> Profile:
     # An admin has no assigned regions and oversees all of them.
     regions = db.session.scalars(select_current_regions(user).order_by(Region.name))
     profile.regions = [RegionSummary.model_validate(region) for region in regions]
+    profile.utc_offset_minutes = get_utc_offset_minutes((user.dealer or user.organization).timezone)
     return profile
 
 

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildContentSummary } from "../../../test/factories/content";
-import { buildManagerProfile } from "../../../test/factories/profiles";
+import { buildDealerProfile, buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
 import { serveRoute } from "../../../test/server";
 import type { CalendarItemPage, CalendarOverview } from "../../api/generated";
 import { CalendarScreen } from "./CalendarScreen";
 
-jest.mock("./calendarDates", () => ({
-  ...jest.requireActual("./calendarDates"),
-  getToday: () => "2027-01-11",
-}));
+beforeEach(() =>
+  jest.useFakeTimers({ now: new Date("2027-01-11T12:00:00Z"), advanceTimers: true }),
+);
+afterEach(() => jest.useRealTimers());
 
 // Scheduled for Tuesday 12 January.
 const ITEM = buildContentSummary();
@@ -29,6 +29,28 @@ async function openDayOffline(): Promise<void> {
   setOnline(false);
   fireEvent.press(day);
 }
+
+test.each([
+  [13 * 60, "Tuesday 12 January"],
+  [-5 * 60, "Monday 11 January"],
+])("at a UTC offset of %d minutes the calendar opens on %s", async (utcOffsetMinutes, name) => {
+  serveMonth([]);
+
+  renderScreen(<CalendarScreen />, { profile: buildDealerProfile({ utcOffsetMinutes }) });
+
+  expect(await screen.findByRole("heading", { name })).toBeVisible();
+});
+
+test("a stored profile without a UTC offset opens on the phone's date", async () => {
+  serveMonth([]);
+  jest.setSystemTime(new Date(2027, 0, 14, 23, 30));
+
+  renderScreen(<CalendarScreen />, {
+    profile: buildDealerProfile({ utcOffsetMinutes: undefined }),
+  });
+
+  expect(await screen.findByRole("heading", { name: "Thursday 14 January" })).toBeVisible();
+});
 
 test("a day that was never opened is readable offline", async () => {
   await openDayOffline();

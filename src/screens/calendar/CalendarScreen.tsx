@@ -20,7 +20,6 @@ import { useSelectedRegion } from "../../stores/region";
 import { useProfile } from "../../stores/session";
 import { extractDate } from "../../utils/dates";
 import { CalendarCard } from "./CalendarCard";
-import { getToday } from "./calendarDates";
 import { DealerFilter } from "./DealerFilter";
 import { DragLayer, type DragController } from "./DragLayer";
 import { MovableRow } from "./MovableRow";
@@ -40,7 +39,7 @@ export function CalendarScreen(): ReactElement {
   const [pickedDealer, setPickedDealer] = useState<DealerSummary>();
   const dealer = !regionId || pickedDealer?.regionId === regionId ? pickedDealer : undefined;
   const period = useCalendarPeriod();
-  const { view, anchorDate, selectedDate } = period;
+  const { today, view, anchorDate, selectedDate } = period;
   const { days, list } = useCalendar(
     { ...period.monthRange, regionId, dealerId: dealer?.id },
     period.listRange,
@@ -99,8 +98,8 @@ export function CalendarScreen(): ReactElement {
               <DealerFilter regionId={regionId} value={dealer} onChange={setPickedDealer} />
             </>
           )}
-          {anchorDate !== getToday() && (
-            <Chip label={t("time.today")} onPress={() => period.showDate(getToday())} />
+          {anchorDate !== today && (
+            <Chip label={t("time.today")} onPress={() => period.showDate(today)} />
           )}
         </ChipScroller>
       </Column>
@@ -123,7 +122,7 @@ export function CalendarScreen(): ReactElement {
                 days={days}
                 selectedDate={selectedDate}
                 onSelectDate={period.selectDate}
-                onShiftPeriod={period.shift}
+                onShiftPeriod={period.shiftPeriod}
               />
               {selectedDate && <SectionHeader title={formatDate(selectedDate, "full")} />}
             </>
@@ -134,7 +133,7 @@ export function CalendarScreen(): ReactElement {
             icon: "calendar-clear-outline",
             title: selectedDate ? t("calendar.empty.day") : t("calendar.empty.week"),
             message: t("calendar.empty.message"),
-            action: isDealer && period.listRange.endDate >= getToday() ? createPost : undefined,
+            action: isDealer && period.listRange.endDate >= today ? createPost : undefined,
           }}
         />
         <DragLayer

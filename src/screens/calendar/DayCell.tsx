@@ -7,7 +7,7 @@ import { Touchable } from "../../components/Touchable";
 import { CONTENT_STATE_TONES } from "../../constants/contentStates";
 import { colors, radii, sizes, tones } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
-import { getToday } from "./calendarDates";
+import { useToday } from "../../hooks/useToday";
 
 const MAX_DOT_COUNT = 5;
 
@@ -35,7 +35,7 @@ export function DayCell({ date, isDimmed }: { date: string; isDimmed?: boolean }
     ({ state, count }) => `${t(`common.contentStates.${state}`)} ${count}`,
   );
   const isSelected = date === selectedDate;
-  const isToday = date === getToday();
+  const isToday = date === useToday();
 
   function getColor(): string {
     if (isSelected) {

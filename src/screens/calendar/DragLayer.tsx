@@ -7,12 +7,13 @@ import { AppText } from "../../components/AppText";
 import { Thumbnail } from "../../components/Thumbnail";
 import { colors, radii, shadows, spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
 import { CalendarCard, type CalendarCardProps } from "./CalendarCard";
-import { findDateAt, getToday, listVisibleDates, type Point } from "./calendarDates";
+import { findDateAt, listVisibleDates, type Point } from "./calendarDates";
 
 const THUMBNAIL_SIZE = 48;
 // Keeps the thumbnail and the day under the finger visible.
-const THUMBNAIL_LIFT = 76;
+const THUMBNAIL_OFFSET_Y = 76;
 // The pinned calendar can appear under a resting finger, which must not select a day.
 const MIN_DRAG_DISTANCE = 16;
 
@@ -32,6 +33,7 @@ interface Props extends Pick<CalendarCardProps, "view" | "anchorDate" | "days"> 
 export function DragLayer({ ref, onDrop, ...calendar }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const today = useToday();
   const layerRef = useRef<View>(null);
   const gridRef = useRef<View>(null);
   const [position] = useState(() => new Animated.ValueXY());
@@ -40,7 +42,7 @@ export function DragLayer({ ref, onDrop, ...calendar }: Props): ReactElement {
 
   function moveThumbnail({ x, y }: Point): void {
     layerRef.current?.measure((_x, _y, _width, _height, pageX, pageY) =>
-      position.setValue({ x: x - pageX - THUMBNAIL_SIZE / 2, y: y - pageY - THUMBNAIL_LIFT }),
+      position.setValue({ x: x - pageX - THUMBNAIL_SIZE / 2, y: y - pageY - THUMBNAIL_OFFSET_Y }),
     );
   }
 
@@ -48,7 +50,7 @@ export function DragLayer({ ref, onDrop, ...calendar }: Props): ReactElement {
     gridRef.current?.measure((_x, _y, width, height, x, y) => {
       const dates = listVisibleDates(calendar.view, calendar.anchorDate);
       const date = findDateAt(point, { x, y, width, height }, dates);
-      const target = date && date >= getToday() ? date : undefined;
+      const target = date && date >= today ? date : undefined;
       if (target && target !== targetDate) {
         void selectionAsync();
       }

@@ -22,10 +22,6 @@ function toDateString(date: Date): string {
   return extractDate(toPhoneTime(date.getTime()));
 }
 
-export function getToday(): string {
-  return toDateString(new Date());
-}
-
 /** The whole weeks, Monday to Sunday, that `view` shows around `localDate`. */
 export function getVisibleRange(view: CalendarView, localDate: string): DateRange {
   const date = parseISO(localDate);

@@ -1,19 +1,22 @@
 import { useState } from "react";
-import { getToday, getVisibleRange, shiftPeriod, type CalendarView } from "./calendarDates";
+import { useToday } from "../../hooks/useToday";
+import { getVisibleRange, shiftPeriod, type CalendarView } from "./calendarDates";
 
 /** The month view lists one day. The week view lists the week until one of its days is pressed. */
 export function useCalendarPeriod() {
+  const today = useToday();
   const [view, setView] = useState<CalendarView>("month");
-  const [anchorDate, setAnchorDate] = useState(getToday);
-  const [isWeekNarrowed, setIsWeekNarrowed] = useState(false);
-  const selectedDate = view === "month" || isWeekNarrowed ? anchorDate : undefined;
+  const [anchorDate, setAnchorDate] = useState(today);
+  const [isWeekDaySelected, setIsWeekDaySelected] = useState(false);
+  const selectedDate = view === "month" || isWeekDaySelected ? anchorDate : undefined;
 
   function showDate(date: string): void {
     setAnchorDate(date);
-    setIsWeekNarrowed(false);
+    setIsWeekDaySelected(false);
   }
 
   return {
+    today,
     view,
     anchorDate,
     selectedDate,
@@ -22,14 +25,14 @@ export function useCalendarPeriod() {
       ? { startDate: selectedDate, endDate: selectedDate }
       : getVisibleRange("week", anchorDate),
     showDate,
-    shift: (periodCount: number) => showDate(shiftPeriod(view, anchorDate, periodCount)),
+    shiftPeriod: (periodCount: number) => showDate(shiftPeriod(view, anchorDate, periodCount)),
     setView(nextView: CalendarView): void {
       setView(nextView);
-      setIsWeekNarrowed(false);
+      setIsWeekDaySelected(false);
     },
     selectDate(date: string): void {
       setAnchorDate(date);
-      setIsWeekNarrowed(date !== selectedDate);
+      setIsWeekDaySelected(date !== selectedDate);
     },
   };
 }
