@@ -9,6 +9,7 @@ import { accountScreens } from "../screens/accounts/routes";
 import { adminScreens } from "../screens/admin/routes";
 import { adScreens } from "../screens/ads/routes";
 import { approvalScreens } from "../screens/approvals/routes";
+import { SignInScreen } from "../screens/auth/SignInScreen";
 import { brandPostScreens } from "../screens/brandPosts/routes";
 import { brandRuleScreens } from "../screens/brandRules/routes";
 import { composerScreens } from "../screens/composer/routes";
@@ -78,6 +79,17 @@ export function RootNavigator({ children }: { children: ReactNode }): ReactEleme
         </CoverableContent>
         {children}
       </Portal.Host>
+    </NavigationContainer>
+  );
+}
+
+/** Has no linking, so that the launch URL opens after sign-in. */
+export function SignedOutNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -6,11 +6,10 @@ import { createQueryClient } from "../api/queryClient";
 import { QueryProvider } from "../api/QueryProvider";
 import { i18n } from "../i18n";
 import { PasskeyOffer } from "../screens/auth/PasskeyOffer";
-import { SignInScreen } from "../screens/auth/SignInScreen";
 import { DraftSync } from "../screens/composer/DraftSync";
 import { NotificationListener } from "../screens/inbox/NotificationListener";
 import { SessionContext, useProfile, useSessionStore } from "../stores/session";
-import { RootNavigator } from "./RootNavigator";
+import { RootNavigator, SignedOutNavigator } from "./RootNavigator";
 
 export function SessionGate(): ReactElement {
   const session = useSessionStore((state) => state.session);
@@ -30,7 +29,7 @@ function SignedOutApp(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <SignInScreen />
+      <SignedOutNavigator />
     </QueryClientProvider>
   );
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { BackHandler, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useCreateChallenge, useVerifyChallenge } from "../../api/auth";
 import { describeError } from "../../api/errors";
@@ -10,6 +10,7 @@ import { Button } from "../../components/Button";
 import { Column } from "../../components/Layout";
 import { FormTextField } from "../../components/TextField";
 import { fonts, spacing, typography } from "../../constants/theme";
+import { useBackButton } from "../../hooks/useBackButton";
 import { showSnackbar } from "../../stores/feedback";
 
 const CODE_LENGTH = 6;
@@ -28,13 +29,7 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
     defaultValues: { code: "" },
   });
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onChangeEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onChangeEmail]);
+  useBackButton(true, onChangeEmail);
 
   const showFieldError = (error: unknown) => setError("code", { message: describeError(error) });
   const submitForm = handleSubmit(({ code }) =>
