@@ -26,11 +26,11 @@ export const common = {
   offline: {
     title: "Offline",
     banner: "Drafts are saved on this phone.",
-    headquartersBanner: "You are seeing saved data.",
+    headquartersBanner: "Screens update when you reconnect.",
     notCached: "This opens once you are back online.",
     actionDisabled: "Connect to the internet to continue.",
   },
-  serverUnreachable: "Vitrin is not responding. You are seeing saved data.",
+  serverUnreachable: "Vitrin is not responding, so screens cannot update.",
   discard: {
     title: "Discard your changes?",
     message: "What you entered here has not been saved.",

@@ -28,11 +28,11 @@ export const common: typeof english.common = {
   offline: {
     title: "Çevrimdışı",
     banner: "Taslaklar bu telefona kaydedilir.",
-    headquartersBanner: "Kayıtlı verileri görüyorsunuz.",
+    headquartersBanner: "Bağlandığınızda ekranlar güncellenir.",
     notCached: "İnternete bağlandığınızda açılacak.",
     actionDisabled: "Devam etmek için internete bağlanın.",
   },
-  serverUnreachable: "Vitrin yanıt vermiyor. Kayıtlı verileri görüyorsunuz.",
+  serverUnreachable: "Vitrin yanıt vermiyor, ekranlar güncellenemiyor.",
   discard: {
     title: "Değişiklikler silinsin mi?",
     message: "Buraya girdikleriniz henüz kaydedilmedi.",
