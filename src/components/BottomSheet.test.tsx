@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Platform, ScrollView, TextInput } from "react-native";
+import { KeyboardEvents } from "react-native-keyboard-controller";
 import { renderScreen } from "../../test/render";
 import { useAppNavigation } from "../navigation/routes";
 import { BottomSheet } from "./BottomSheet";
@@ -36,4 +37,16 @@ test("a sheet does not cover a screen that opens above its own", async () => {
   await userEvent.press(await screen.findByRole("button", { name: "Open settings" }));
 
   await waitFor(() => expect(screen.queryByText("Export")).toBeNull());
+});
+
+test("the open keyboard scrolls the focused field and its label to the top", async () => {
+  const input = { measureLayout: (_node: unknown, onSuccess: jest.Mock) => onSuccess(16, 236) };
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue(input as never);
+  renderScreen(<SheetScreen />);
+  await screen.findByText("Export");
+  const [, onKeyboardDidShow] = jest.mocked(KeyboardEvents.addListener).mock.lastCall!;
+
+  onKeyboardDidShow({ height: 300 } as never);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 200 });
 });

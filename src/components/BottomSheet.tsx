@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Pressable, ScrollView, StyleSheet, TextInput, View } from "react-native";
+import { KeyboardAvoidingView, KeyboardEvents } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../constants/theme";
@@ -10,6 +10,9 @@ import { registerOpenSheet } from "../stores/feedback";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { Row } from "./Layout";
+
+// Keeps the label above a field in view.
+const LABEL_CLEARANCE = 36;
 
 interface Props {
   isOpen: boolean;
@@ -44,6 +47,7 @@ export function BottomSheet({
         style={styles.wrapper}
         contentContainerStyle={styles.surface}
       >
+        {/* The modal starts under the status bar, and the keyboard covers the bottom inset. */}
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={insets.top - insets.bottom}
@@ -61,21 +65,35 @@ export function BottomSheet({
               </AppText>
               <IconButton icon="close" label={t("common.close")} onPress={onClose} />
             </Row>
-            {hasList ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
+            {hasList ? children : <SheetScrollView>{children}</SheetScrollView>}
             {!!footer && <View style={styles.content}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
       </Modal>
     </Portal>
+  );
+}
+
+/** The keyboard shrinks the sheet, so this scrolls the focused field to the top, above its button. */
+function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener("keyboardDidShow", () => {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current!, (_x, y) =>
+        scrollRef.current?.scrollTo({ y: Math.max(y - LABEL_CLEARANCE, 0) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 

@@ -1,14 +1,22 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type ReactElement, type ReactNode } from "react";
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../constants/theme";
 import { useRefresh } from "../hooks/useRefresh";
 import { ConnectionBanner } from "./ConnectionBanner";
 
-// The footer, and the hint or error under the focused field.
-const KEYBOARD_CLEARANCE = 120;
+// Room under the caret for the field's padding and two lines of its hint or error.
+const FIELD_CLEARANCE = 64;
+
+const FooterHeightContext = createContext(0);
+
+/** The home indicator's height, unless the tab bar already clears it. */
+function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+}
 
 interface ScreenProps {
   header: ReactNode;
@@ -17,24 +25,32 @@ interface ScreenProps {
   footer?: ReactNode;
 }
 
+/** The keyboard never resizes a screen: the footer moves, and `ScreenScrollView` adds an inset. */
 export function Screen({ header, children, footer }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    // The keyboard covers the bottom inset, so the offset removes it from the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
-      <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
+    <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
+      <View style={[styles.surface, { paddingTop: insets.top }]}>{header}</View>
       <ConnectionBanner />
-      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={styles.body}>{children}</View>
+      </FooterHeightContext>
       {!!footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.surface, { paddingBottom: bottomInset }]}
+        >
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -46,11 +62,14 @@ interface ScreenScrollViewProps {
 
 export function ScreenScrollView({ children, onRefresh }: ScreenScrollViewProps): ReactElement {
   const refresh = useRefresh(async () => onRefresh?.());
+  const footerHeight = useContext(FooterHeightContext);
+  const bottomInset = useBottomInset();
+  // Only screens without pull to refresh have text fields.
   if (!onRefresh) {
-    // Forms have no refresh. iOS does not scroll to the focused field when the view shrinks.
     return (
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        extraKeyboardSpace={-bottomInset}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -71,14 +90,13 @@ export function ScreenScrollView({ children, onRefresh }: ScreenScrollViewProps)
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { backgroundColor: colors.surface },
+  surface: { backgroundColor: colors.surface },
   body: { flex: 1 },
   content: { padding: spacing.lg, gap: spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    backgroundColor: colors.surface,
+    paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
