@@ -1,4 +1,4 @@
-import { NavigationContainer } from "@react-navigation/native";
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
@@ -32,6 +32,7 @@ export function renderScreen(
   const session = profile && { token: "test-token", profile };
   const queryClient = createQueryClient();
   const onNavigate = jest.fn();
+  const navigationRef = createNavigationContainerRef();
   useSessionStore.setState({ session, isRestored: true });
   configureHttpClient(API_URL, jest.fn());
 
@@ -40,6 +41,7 @@ export function renderScreen(
       <SessionContext value={session}>
         <QueryClientProvider client={queryClient}>
           <NavigationContainer
+            ref={navigationRef}
             onUnhandledAction={({ type, payload }) => onNavigate(payload ?? type)}
           >
             <Portal.Host>
@@ -52,7 +54,7 @@ export function renderScreen(
       </SessionContext>
     </AppProviders>,
   );
-  return { onNavigate, queryClient };
+  return { onNavigate, queryClient, navigationRef };
 }
 
 export function setOnline(isOnline: boolean): void {

@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: "stretch" },
   label: { flexShrink: 1 },
 });

@@ -30,7 +30,8 @@ export function Chip(props: ChipProps): ReactElement {
     >
       <View style={[styles.chip, isFilled && styles.filled]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <AppText color={color} numberOfLines={1} style={styles.label}>
+        {/* A chip with a trailing icon opens a picker, which shows the whole label. */}
+        <AppText color={color} numberOfLines={trailingIcon ? 1 : undefined} style={styles.label}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
@@ -59,7 +60,12 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: "center", flexShrink: 1 },
+  target: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    flexShrink: 1,
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -68,7 +74,8 @@ const styles = StyleSheet.create({
     minHeight: 34,
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.round,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
-import { Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 import { renderScreen } from "../../test/render";
-import { requestConfirmation } from "../stores/feedback";
+import { requestConfirmation, showSnackbar } from "../stores/feedback";
 
 test("a confirmation closes the keyboard", () => {
   const dismiss = jest.spyOn(Keyboard, "dismiss");
@@ -10,4 +10,13 @@ test("a confirmation closes the keyboard", () => {
   act(() => void requestConfirmation({ title: "Discard?", message: "", confirmLabel: "Discard" }));
 
   expect(dismiss).toHaveBeenCalled();
+});
+
+test("a snackbar is announced where the platform has no live regions", () => {
+  renderScreen(<></>);
+
+  act(() => showSnackbar("Saved"));
+
+  const announcements = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls;
+  expect(announcements).toEqual(Platform.OS === "ios" ? [["Saved"]] : []);
 });

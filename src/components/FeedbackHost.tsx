@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Snackbar } from "react-native-paper";
 import { colors, radii, spacing } from "../constants/theme";
@@ -27,6 +27,12 @@ export function FeedbackHost(): ReactElement {
       Keyboard.dismiss();
     }
   }, [confirmation]);
+  useEffect(() => {
+    // Paper marks the snackbar as a live region, which only Android announces.
+    if (snackbar && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(snackbar.text);
+    }
+  }, [snackbar]);
 
   return (
     <>

@@ -62,12 +62,12 @@ export function StackHeader({
         label={isModal ? t("common.close") : t("common.back")}
         onPress={navigation.goBack}
       />
-      <Column fill>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
+      <Column fill style={styles.stackTitle}>
+        <AppText role="heading" variant="heading" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" isSecondary numberOfLines={1}>
+          <AppText variant="caption" isSecondary numberOfLines={2}>
             {subtitle}
           </AppText>
         )}
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   tabTitle: { flexGrow: 1 },
   shrinkable: { flexBasis: 0, minWidth: 110 },
   stackHeader: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  stackTitle: { paddingVertical: spacing.xs },
   avatar: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -85,7 +85,11 @@ export function MenuRow({ onPress, value, kind = "link", ...row }: MenuRowProps)
   return (
     <Touchable disabled={row.disabled} onPress={() => onPress()} style={styles.row}>
       <RowContent {...row} color={kind === "destructive" ? colors.error : undefined} />
-      {value !== undefined && <AppText isSecondary>{value}</AppText>}
+      {value !== undefined && (
+        <AppText isSecondary style={styles.value}>
+          {value}
+        </AppText>
+      )}
       {kind === "link" && <Icon name="chevron-forward" size={18} color={colors.secondaryText} />}
     </Touchable>
   );
@@ -144,6 +148,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
 const styles = StyleSheet.create({
   groupTitle: { marginTop: spacing.xs },
   groupRow: { paddingHorizontal: spacing.md },
+  value: { maxWidth: "45%", textAlign: "right" },
   row: {
     flexDirection: "row",
     alignItems: "center",

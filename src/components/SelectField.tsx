@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { colors } from "../constants/theme";
+import { colors, spacing } from "../constants/theme";
 import { AppText } from "./AppText";
 import { controlStyles, Field, type FieldProps } from "./Field";
 import { Icon, type IconName } from "./Icon";
@@ -42,4 +42,4 @@ export function SelectField({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.sm } });

@@ -49,7 +49,9 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   tab: {
-    flex: 1,
+    // Widths follow the labels, so that a long word is not broken.
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: "center",
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

@@ -6,7 +6,7 @@ import { StepIndicator } from "./StepIndicator";
 async function renderSteps(currentIndex: number, disabled = false) {
   const onSelect = jest.fn();
   const pressBackButton = mockBackButton();
-  renderScreen(
+  const { navigationRef } = renderScreen(
     <StepIndicator
       steps={["Post", "Budget", "Review"]}
       currentIndex={currentIndex}
@@ -15,7 +15,7 @@ async function renderSteps(currentIndex: number, disabled = false) {
     />,
   );
   await screen.findByText("Review");
-  return { onSelect, pressBackButton };
+  return { onSelect, pressBackButton, navigationRef };
 }
 
 test("Android's back button opens the previous step", async () => {
@@ -32,4 +32,13 @@ test("Android's back button keeps the step while a request is in flight", async 
   pressBackButton();
 
   expect(onSelect).not.toHaveBeenCalled();
+});
+
+test.each([
+  [0, true],
+  [1, false],
+])("on step index %i, iOS's swipe back is enabled: %s", async (currentIndex, gestureEnabled) => {
+  const { navigationRef } = await renderSteps(currentIndex);
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ gestureEnabled });
 });

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../constants/theme";
 import { useBackButton } from "../hooks/useBackButton";
+import { useAppNavigation } from "../navigation/routes";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -20,6 +21,12 @@ const CIRCLE_SIZE = 28;
 
 export function StepIndicator({ steps, currentIndex, onSelect, disabled }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  // iOS's swipe back can only close the whole form, so later steps use the Back button.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: currentIndex === 0 }),
+    [navigation, currentIndex],
+  );
   useBackButton(currentIndex > 0, () => {
     if (!disabled) {
       onSelect(currentIndex - 1);
@@ -50,6 +57,7 @@ export function StepIndicator({ steps, currentIndex, onSelect, disabled }: Props
               ) : (
                 <AppText
                   variant="captionStrong"
+                  maxFontSizeMultiplier={1.3}
                   color={isReached ? colors.onPrimary : colors.secondaryText}
                 >
                   {index + 1}
@@ -60,6 +68,7 @@ export function StepIndicator({ steps, currentIndex, onSelect, disabled }: Props
               variant={isReached ? "captionStrong" : "caption"}
               color={isReached ? colors.primary : colors.secondaryText}
               isCentered
+              maxFontSizeMultiplier={1.3}
             >
               {name}
             </AppText>
@@ -73,7 +82,6 @@ export function StepIndicator({ steps, currentIndex, onSelect, disabled }: Props
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
-    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.md,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,

@@ -72,6 +72,8 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t("tabs.withUnread", { name: label, count: badgeCount }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}
     >
@@ -94,7 +96,7 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
           </View>
         )}
       </View>
-      {/* Six labels share the width, so they do not grow with the font scale. */}
+      {/* Six labels share the width, so a long press enlarges them in place of the font scale. */}
       <AppText
         color={color}
         allowFontScaling={false}
