@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { AppText } from "./AppText";
-import { Column } from "./Layout";
+import { Column, Row } from "./Layout";
 
 interface Props {
   label: string;
@@ -8,18 +9,21 @@ interface Props {
   /** A headline figure has its label above it. A compact one has it below. */
   isCompact?: boolean;
   color?: string;
+  /** Replaces the equal share of the row's width. */
+  style?: ViewStyle;
   children?: ReactNode;
 }
 
 /** One figure in a row of figures. */
-export function Statistic({ label, value, isCompact, color, children }: Props): ReactElement {
+export function Statistic(props: Props): ReactElement {
+  const { label, value, isCompact, color, style, children } = props;
   const labelText = (
     <AppText variant="caption" isSecondary>
       {label}
     </AppText>
   );
   return (
-    <Column fill accessible aria-label={`${label}: ${value}`}>
+    <Column fill={!style} accessible aria-label={`${label}: ${value}`} style={style}>
       {!isCompact && labelText}
       <AppText
         variant={isCompact ? "label" : "figure"}
@@ -34,3 +38,26 @@ export function Statistic({ label, value, isCompact, color, children }: Props): 
     </Column>
   );
 }
+
+interface RowProps extends Pick<Props, "isCompact"> {
+  figures: Pick<Props, "label" | "value">[];
+}
+
+/** Up to three figures per line. One that does not fit moves to the next line at its full size. */
+export function StatisticRow({ figures, isCompact }: RowProps): ReactElement {
+  const style = isCompact ? styles.compactFigure : styles.headlineFigure;
+  return (
+    <Row align="flex-start" style={styles.row}>
+      {figures.map((figure) => (
+        <Statistic key={figure.label} isCompact={isCompact} style={style} {...figure} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: "wrap" },
+  // Aligns the columns of the cards in a list.
+  compactFigure: { minWidth: "30%" },
+  headlineFigure: { flexGrow: 1 },
+});
