@@ -9,6 +9,8 @@ import { findBrokenWords, runWithFontScale } from "./textLayout";
 export { expect } from "@playwright/test";
 
 const LARGE_FONT_SCALE = 1.3;
+// Background jobs notify at any moment. Only a notification's snackbar has a button.
+const HIDDEN_NOTIFICATION_CSS = "[aria-live=polite]:has(button) { display: none; }";
 
 export interface TestOptions {
   language: Language;
@@ -32,13 +34,18 @@ export interface Network {
   }[];
 }
 
+export interface CaptureOptions {
+  isLoading?: boolean;
+  showsNotification?: boolean;
+}
+
 interface Fixtures {
   /** Opens the app on a phone of its own: signed in as `email`, or signed out. */
   openApp(email?: string, path?: string): Promise<Page>;
   /** Translates into the project's language. */
   t: TFunction;
   /** Writes screenshots/<language>-<width>/<name>.png once loading has finished. */
-  capture(page: Page, name: string, options?: { isLoading?: boolean }): Promise<void>;
+  capture(page: Page, name: string, options?: CaptureOptions): Promise<void>;
 }
 
 /** Creates an organization that no other test uses. Each entry overrides one dealer's defaults. */
@@ -46,8 +53,8 @@ export function createNetwork(dealers: Record<string, unknown>[] = [{}]): Promis
   return runScenario("networks", { dealers });
 }
 
-async function writeScreenshot(page: Page, path: string): Promise<void> {
-  await page.screenshot({ path });
+async function writeScreenshot(page: Page, path: string, style?: string): Promise<void> {
+  await page.screenshot({ path, style });
   const brokenWords = await findBrokenWords(page);
   if (brokenWords.length > 0) {
     console.warn(`${path} wraps inside ${brokenWords.join(", ")}`);
@@ -89,7 +96,7 @@ export const test = base.extend<TestOptions & Fixtures>({
   },
 
   capture: async ({ language, viewport, capturesLargeText, t }, provide) => {
-    await provide(async (page, name, { isLoading } = {}) => {
+    await provide(async (page, name, { isLoading, showsNotification } = {}) => {
       if (!isLoading) {
         const skeletons = page.getByRole("progressbar", { name: t("common.loading") });
         await base.expect(skeletons).toHaveCount(0);
@@ -110,10 +117,11 @@ export const test = base.extend<TestOptions & Fixtures>({
         ),
       );
       const directory = `screenshots/${language}-${viewport?.width}`;
-      await writeScreenshot(page, `${directory}/${name}.png`);
+      const style = showsNotification ? undefined : HIDDEN_NOTIFICATION_CSS;
+      await writeScreenshot(page, `${directory}/${name}.png`, style);
       if (capturesLargeText) {
         await runWithFontScale(page, LARGE_FONT_SCALE, () =>
-          writeScreenshot(page, `${directory}-large-text/${name}.png`),
+          writeScreenshot(page, `${directory}-large-text/${name}.png`, style),
         );
       }
     });
