@@ -1,13 +1,15 @@
 """A failed item that may be live must not become a second post."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
 from tests.factories.content import create_content_item
 from tests.factories.content_requests import format_local_time, patch_content, post_action
-from vitrin.content.models import ContentState
+from tests.factories.social_accounts import connect_accounts
+from vitrin.content.models import ContentItem, ContentState
 from vitrin.core.clock import get_current_time
+from vitrin.core.database import db
 from vitrin.publishing.failures import FailureCode
 from vitrin.publishing.models import Publication, PublicationState
 from vitrin.social_accounts.models import Platform
@@ -32,6 +34,14 @@ def create_failed_item(client, dealer, facebook_result, instagram_result=REFUSED
     return client.get(f"/content/{item.id}").json
 
 
+def duplicate_item(client, item):
+    return post_action(client, item, "duplicate", id=str(uuid4())).json
+
+
+def reload_item(client, item):
+    return client.get(f"/content/{item['id']}").json
+
+
 @with_possibly_live_result
 def test_possibly_live_item_cannot_be_changed(dealer_client, dealer, facebook_result):
     item = create_failed_item(dealer_client, dealer, facebook_result)
@@ -53,9 +63,61 @@ def test_possibly_live_item_cannot_be_changed(dealer_client, dealer, facebook_re
 def test_duplicate_omits_the_possibly_live_platform(dealer_client, dealer, facebook_result):
     item = create_failed_item(dealer_client, dealer, facebook_result)
 
-    copy = post_action(dealer_client, item, "duplicate", id=str(uuid4())).json
+    assert duplicate_item(dealer_client, item)["platforms"] == ["instagram"]
 
-    assert copy["platforms"] == ["instagram"]
+
+def test_duplicated_item_can_only_be_deleted(dealer_client, dealer):
+    item = create_failed_item(dealer_client, dealer, REFUSED)
+
+    duplicate_item(dealer_client, item)
+
+    assert reload_item(dealer_client, item)["actions"] == ["delete"]
+
+
+def test_failed_publication_names_the_duplicate_that_replaces_it(dealer_client, dealer):
+    item = create_failed_item(dealer_client, dealer, POSSIBLY_LIVE["published"])
+
+    copy = duplicate_item(dealer_client, item)
+
+    publications = reload_item(dealer_client, item)["publications"]
+    assert [entry["replacementId"] for entry in publications] == [None, copy["id"]]
+
+
+def test_retry_omits_the_platform_of_the_duplicate(dealer_client, dealer):
+    connect_accounts(dealer)
+    item = create_failed_item(dealer_client, dealer, POSSIBLY_LIVE["unconfirmed"])
+    duplicate_item(dealer_client, item)
+
+    post_action(dealer_client, item, "retry")
+
+    publications = reload_item(dealer_client, item)["publications"]
+    assert [entry["state"] for entry in publications] == ["publishing", "failed"]
+
+
+def test_deleting_the_duplicate_allows_a_retry_again(dealer_client, dealer):
+    item = create_failed_item(dealer_client, dealer, REFUSED)
+
+    dealer_client.delete(f"/content/{duplicate_item(dealer_client, item)['id']}")
+
+    assert "retry" in reload_item(dealer_client, item)["actions"]
+
+
+def test_duplicate_of_a_deleted_duplicate_replaces_the_original(dealer_client, dealer):
+    item = create_failed_item(dealer_client, dealer, REFUSED)
+    first_copy = duplicate_item(dealer_client, item)
+    db.session.get_one(ContentItem, UUID(first_copy["id"])).state = ContentState.FAILED
+    duplicate_item(dealer_client, first_copy)
+
+    dealer_client.delete(f"/content/{first_copy['id']}")
+
+    assert reload_item(dealer_client, item)["actions"] == ["delete"]
+
+
+def test_repeated_duplication_returns_the_same_copy(dealer_client, dealer):
+    item = create_failed_item(dealer_client, dealer, REFUSED)
+    copy = duplicate_item(dealer_client, item)
+
+    assert post_action(dealer_client, item, "duplicate", id=copy["id"]).json["id"] == copy["id"]
 
 
 def test_item_unconfirmed_everywhere_can_only_be_retried(dealer_client, dealer):

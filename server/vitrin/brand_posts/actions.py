@@ -50,6 +50,7 @@ def lock_open_recipients(
             selectinload(ContentItem.dealer),
             selectinload(ContentItem.media_links),
             selectinload(ContentItem.publications),
+            selectinload(ContentItem.replacements),
         )
         .order_by(ContentItem.id)
         .with_for_update(key_share=True)
@@ -65,13 +66,8 @@ def retry_failures(user: User, post_id: UUID, query: ScopeQuery) -> BrandPostRet
         for _, item in lock_open_recipients(user, post, query)
         if item and item.state == ContentState.FAILED
     ]
-    # Retrying an item that its dealer has replaced with a duplicate would publish it twice.
-    replaces_failed_item = ContentItem.replaced_item_id.in_([item.id for item in failed_items])
-    replaced_ids = set(
-        db.session.scalars(select(ContentItem.replaced_item_id).where(replaces_failed_item))
-    )
     retried_count = 0
-    for item in (item for item in failed_items if item.id not in replaced_ids):
+    for item in failed_items:
         with suppress(ApiError):
             retry_content(item, user)
             retried_count += 1

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 from vitrin.approvals.models import Approval, Decision
 from vitrin.brand_rules.matching import BannedWordMatch, find_banned_words
 from vitrin.brand_rules.service import list_banned_words
-from vitrin.content.actions import ContentAction, list_actions
+from vitrin.content.actions import ContentAction, find_replacement, list_actions
 from vitrin.content.models import ContentEvent, ContentItem, ContentState
 from vitrin.content.schemas import ContentPage, ContentQuery
 from vitrin.content.submission import is_approval_required
@@ -43,6 +43,8 @@ class ContentPublication(Schema):
     published_time: ZonedTime | None
     failure_code: FailureCode | None
     failure_message: str | None
+    # The duplicate that publishes on this platform instead.
+    replacement_id: UUID | None
 
 
 class ContentHistoryEntry(Schema):
@@ -72,16 +74,19 @@ class ContentDetail(ContentSummary):
     updated_at: datetime
 
 
-def build_publication(publication: Publication, timezone_name: str) -> ContentPublication:
+def build_publication(item: ContentItem, publication: Publication) -> ContentPublication:
     published_at = publication.published_at
+    is_failed = publication.state == PublicationState.FAILED
+    replacement = find_replacement(item, publication.platform) if is_failed else None
     return ContentPublication(
         platform=publication.platform,
         state=publication.state,
         external_post_id=publication.external_post_id,
         permalink=publication.permalink,
-        published_time=published_at and build_zoned_time(published_at, timezone_name),
+        published_time=published_at and build_zoned_time(published_at, item.dealer.timezone),
         failure_code=publication.failure_code,
         failure_message=publication.failure_message,
+        replacement_id=replacement.id if replacement else None,
     )
 
 
@@ -123,7 +128,7 @@ def build_content_detail(user: User, item: ContentItem) -> ContentDetail:
             for account in list_dealer_accounts(dealer.id)
             if account.platform in item.platforms
         ],
-        publications=[build_publication(entry, dealer.timezone) for entry in item.publications],
+        publications=[build_publication(item, entry) for entry in item.publications],
         history=list_history(item),
         actions=list_actions(item) if user.dealer_id == dealer.id else [],
         requires_approval=is_approval_required(item),

@@ -104,6 +104,7 @@ class ContentItem(Entity):
         passive_deletes=True,
     )
     events: Mapped[list[ContentEvent]] = relationship(order_by=ContentEvent.version, viewonly=True)
+    replacements: Mapped[list["ContentItem"]] = relationship(viewonly=True)
     publications: Mapped[list["Publication"]] = relationship(
         back_populates="content_item",
         order_by="Publication.platform",

@@ -77,6 +77,8 @@ def create_content(user: User, creation: ContentCreation) -> ContentItem:
 
 def duplicate_content(user: User, content_id: UUID, duplicate_id: UUID) -> ContentItem:
     source = lock_content(user, content_id)
+    if db.session.get(ContentItem, duplicate_id) is not None:
+        return get_dealer_record(user, ContentItem, duplicate_id)
     check_action(source, ContentAction.DUPLICATE)
     values = replace(
         read_values(source),
@@ -169,5 +171,7 @@ def delete_content(user: User, content_id: UUID) -> None:
     item = lock_content(user, content_id)
     check_action(item, ContentAction.DELETE)
     db.session.execute(delete(Approval).where(Approval.subject_id == item.id))
+    for replacement in item.replacements:
+        replacement.replaced_item_id = item.replaced_item_id
     emit_content_change(item.dealer)
     db.session.delete(item)

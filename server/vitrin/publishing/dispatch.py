@@ -78,7 +78,7 @@ def dispatch_due_content() -> None:
     while True:
         items = claim_due_items()
         for item in items:
-            start_publishing(item, item.scheduled_at or get_current_time())
+            start_publishing(item, item.platforms, item.scheduled_at or get_current_time())
         if items:
             emit_content_change([item.dealer for item in items])
         wake_up_workers()

@@ -1,5 +1,6 @@
 """Moves a content item into and out of the state `publishing`. Callers hold its row lock."""
 
+from collections.abc import Collection
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, or_, select
@@ -18,6 +19,7 @@ from vitrin.organizations.scope import build_overseer_condition
 from vitrin.publishing.failures import FailureCode
 from vitrin.publishing.models import Publication, PublicationState, ResendPolicy
 from vitrin.publishing.queries import list_publication_results
+from vitrin.social_accounts.models import Platform
 
 
 def restart_publication(publication: Publication, due_at: datetime) -> None:
@@ -36,13 +38,15 @@ def restart_publication(publication: Publication, due_at: datetime) -> None:
         publication.upload = {}
 
 
-def start_publishing(item: ContentItem, due_at: datetime, actor: User | None = None) -> None:
-    """Make a publication due for each of the item's platforms on which it is not live."""
+def start_publishing(
+    item: ContentItem, platforms: Collection[Platform], due_at: datetime, actor: User | None = None
+) -> None:
+    """Make the item's publications on `platforms` due."""
     transition_content(item, ContentState.PUBLISHING, actor=actor)
     if not item.publications:
         item.publications = [Publication(platform=platform) for platform in item.platforms]
     for publication in item.publications:
-        if publication.state != PublicationState.PUBLISHED:
+        if publication.platform in platforms:
             restart_publication(publication, due_at)
 
 

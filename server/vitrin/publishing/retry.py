@@ -4,6 +4,8 @@ from enum import StrEnum
 
 from sqlalchemy import select
 
+from vitrin.brand_posts.exemption import has_exemption_expired
+from vitrin.content.actions import ContentAction, check_action, list_retry_platforms
 from vitrin.content.models import ContentItem, ContentState
 from vitrin.content.state_machine import transition_content
 from vitrin.core.clock import get_current_time
@@ -11,7 +13,7 @@ from vitrin.core.database import db
 from vitrin.core.errors import ConflictError
 from vitrin.core.resources import Resource
 from vitrin.notifications.sockets import emit_dealer_change
-from vitrin.organizations.models import User
+from vitrin.organizations.models import Role, User
 from vitrin.publishing.failures import FailureCode
 from vitrin.publishing.lifecycle import finish_publishing, restart_publication, start_publishing
 from vitrin.publishing.models import Publication, PublicationState, ResendPolicy
@@ -24,12 +26,9 @@ class Resolution(StrEnum):
     PUBLISH_AGAIN = "publish_again"
 
 
-def check_failed(item: ContentItem) -> None:
-    if item.state != ContentState.FAILED:
-        raise ConflictError("invalid_state", {"state": item.state})
-
-
-def check_can_publish(item: ContentItem, platforms: list[Platform]) -> None:
+def check_can_publish(item: ContentItem, platforms: list[Platform], actor: User) -> None:
+    if actor.role == Role.DEALER and item.dealer.requires_approval and has_exemption_expired(item):
+        raise ConflictError("expired_offer_needs_approval")
     if is_dealer_suspended(item.dealer_id):
         raise ConflictError("publishing_suspended")
     connected_account_id = db.session.scalar(
@@ -45,10 +44,10 @@ def check_can_publish(item: ContentItem, platforms: list[Platform]) -> None:
 
 def retry_content(item: ContentItem, actor: User) -> None:
     """Restart the failed publications. One that may be live is reconciled before any resend."""
-    check_failed(item)
-    live_platforms = {entry.platform for entry in item.publications if entry.published_at}
-    check_can_publish(item, [entry for entry in item.platforms if entry not in live_platforms])
-    start_publishing(item, get_current_time(), actor)
+    check_action(item, ContentAction.RETRY)
+    platforms = list_retry_platforms(item)
+    check_can_publish(item, platforms, actor)
+    start_publishing(item, platforms, get_current_time(), actor)
     emit_dealer_change(item.dealer, Resource.CONTENT)
 
 
@@ -66,10 +65,10 @@ def resolve_publication(
     """Apply what the user saw on the account to a publication that could not be confirmed."""
     publication = get_unconfirmed_publication(item, platform)
     # The item is already publishing while the other platform's resolution is in progress.
-    if item.state != ContentState.PUBLISHING:
-        check_failed(item)
+    if item.state not in (ContentState.FAILED, ContentState.PUBLISHING):
+        raise ConflictError("invalid_state", {"state": item.state})
     if resolution == Resolution.PUBLISH_AGAIN:
-        check_can_publish(item, [platform])
+        check_can_publish(item, [platform], actor)
         restart_publication(publication, get_current_time())
         publication.resend_policy = ResendPolicy.UNLESS_FOUND
     else:

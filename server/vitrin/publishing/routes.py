@@ -3,8 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from vitrin.auth.endpoint import endpoint, get_current_user
-from vitrin.content.actions import ContentAction
-from vitrin.content.service import lock_content, lock_for_action
+from vitrin.content.service import lock_content
 from vitrin.core.errors import check_version
 from vitrin.core.resources import Resource
 from vitrin.core.schemas import VersionRequest
@@ -24,7 +23,9 @@ class PublicationResolutionRequest(VersionRequest):
 @endpoint(Resource.CONTENT, roles=[Role.DEALER])
 def retry_content(content_id: UUID, json: VersionRequest) -> None:
     user = get_current_user()
-    retry.retry_content(lock_for_action(user, content_id, json.version, ContentAction.RETRY), user)
+    item = lock_content(user, content_id)
+    check_version(item.version, json.version)
+    retry.retry_content(item, user)
 
 
 @blueprint.post("/content/<uuid:content_id>/resolve")

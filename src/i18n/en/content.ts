@@ -56,6 +56,8 @@ export const content = {
     open: "Open",
     openOn: "Open on {{platform}}",
     reconnect: "Reconnect",
+    replaced: "A duplicate has taken its place here.",
+    openReplacement: "Open the duplicate",
   },
   failures: {
     meta_refused: "{{platform}} refused it.",
@@ -108,6 +110,8 @@ export const content = {
   errors: {
     publishing_suspended: "Nothing can be published until headquarters resumes publishing.",
     reconnect_required: "The Meta connection has ended. Reconnect the accounts, then try again.",
+    expired_offer_needs_approval:
+      "This offer has expired, so it now needs approval. Submit it as a new post.",
     media_required: "Add a photo or a video.",
     reel_requires_video: "A reel needs exactly one video.",
     story_single_media: "A story takes one photo or one video.",

@@ -61,6 +61,8 @@ export const content: typeof english = {
     open: "Aç",
     openOn: "{{platform}} üzerinde aç",
     reconnect: "Yeniden bağlan",
+    replaced: "Bu platformda yerini bir kopyası aldı.",
+    openReplacement: "Kopyayı aç",
   },
   failures: {
     meta_refused: "{{platform}} içeriği kabul etmedi.",
@@ -114,6 +116,8 @@ export const content: typeof english = {
   errors: {
     publishing_suspended: "Genel merkez yayınları yeniden başlatana kadar paylaşım yapılamaz.",
     reconnect_required: "Meta bağlantısı sona erdi. Hesapları yeniden bağlayıp tekrar deneyin.",
+    expired_offer_needs_approval:
+      "Son yayın günü geçtiği için artık onay gerekiyor. Yeni bir gönderi olarak onaya gönderin.",
     media_required: "Bir fotoğraf veya video ekleyin.",
     reel_requires_video: "Reels için tek bir video seçin.",
     story_single_media: "Hikâyeye tek bir fotoğraf veya video eklenebilir.",

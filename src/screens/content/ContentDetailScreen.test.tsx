@@ -20,6 +20,7 @@ const PUBLISHED: ContentPublication = {
   publishedTime: null,
   failureCode: null,
   failureMessage: null,
+  replacementId: null,
 };
 const REFUSED: ContentPublication = {
   ...PUBLISHED,
@@ -78,6 +79,14 @@ test("a partial failure shows Meta's message and retries that platform", async (
 
   expect(screen.getByText(/The photo could not be downloaded/)).toBeVisible();
   await waitFor(() => expect(requests[0]?.body).toEqual({ version: 6 }));
+});
+
+test("a failed platform that a duplicate has taken over offers that duplicate", async () => {
+  const publications = [{ ...REFUSED, replacementId: "copy-1" }];
+
+  renderDetail({ state: "failed", actions: ["delete"], publications });
+
+  expect(await screen.findByRole("button", { name: "Open the duplicate" })).toBeVisible();
 });
 
 test("an unconfirmed post is published again only after a warning", async () => {

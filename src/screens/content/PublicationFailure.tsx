@@ -22,19 +22,30 @@ export function PublicationFailure({ item, publication }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDealer = useProfile().dealer !== null;
-  const code = publication.failureCode;
+  const { failureCode: code, replacementId } = publication;
   return (
     <>
       <AppText isSecondary>{describePublicationFailure(t, publication)}</AppText>
       {isDealer && code === "could_not_confirm" && (
         <ResolutionButtons item={item} publication={publication} />
       )}
+      {replacementId && (
+        <>
+          <AppText isSecondary>{t("content.publication.replaced")}</AppText>
+          <Button
+            variant="text"
+            label={t("content.publication.openReplacement")}
+            onPress={() => navigation.push("ContentDetail", { contentId: replacementId })}
+            style={styles.link}
+          />
+        </>
+      )}
       {isDealer && code === "account_not_connected" && (
         <Button
           variant="text"
           label={t("content.publication.reconnect")}
           onPress={() => navigation.navigate("ConnectAccounts")}
-          style={styles.reconnect}
+          style={styles.link}
         />
       )}
     </>
@@ -82,6 +93,6 @@ function ResolutionButtons({ item, publication: { platform } }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  reconnect: { alignSelf: "flex-start", marginVertical: -spacing.sm },
+  link: { alignSelf: "flex-start", marginVertical: -spacing.sm },
   resolutions: { marginTop: spacing.xs },
 });
