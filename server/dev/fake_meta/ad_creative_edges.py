@@ -4,6 +4,7 @@ import base64
 import hashlib
 import json
 
+from dev.fake_meta.ad_delivery import get_settings
 from dev.fake_meta.ad_edges import copy_parameters, get_object, require, require_user_token
 from dev.fake_meta.downloads import download_media, measure_image, measure_video
 from dev.fake_meta.graph import (
@@ -37,9 +38,10 @@ def upload_video(call: GraphCall) -> Json:
 @register_edge("GET", "ad_video")
 def read_video(call: GraphCall) -> Json:
     """A video is processing at the first read, and ready from the second."""
-    fields = call.get_node().fields
-    fields["read_count"] += 1
-    status = "ready" if fields["read_count"] > 1 else "processing"
+    video = call.get_node()
+    if not get_settings(video.parent_id)["is_video_processing_stalled"]:
+        video.fields["read_count"] += 1
+    status = "ready" if video.fields["read_count"] > 1 else "processing"
     return select_fields(call, call.node_id, {"status": {"video_status": status}})
 
 

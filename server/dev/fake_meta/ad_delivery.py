@@ -14,6 +14,7 @@ DEFAULT_SETTINGS: Json = {
     "disapproval_reason": None,
     "has_payment_method": True,
     "has_accepted_lead_terms": True,
+    "is_video_processing_stalled": False,
     "timezone": "Europe/Istanbul",
     "minor_units_per_unit": 100,
 }

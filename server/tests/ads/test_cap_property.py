@@ -1,18 +1,16 @@
 """Random sequences of actions, across month ends and with faults at Meta."""
 
 import random
-from collections import Counter
 from datetime import UTC, date, datetime
 
 import pytest
 from sqlalchemy import select
 
-from dev.fake_meta.ad_delivery import advance_delivery
 from dev.fake_meta.faults import Fault, fault_random
+from tests.factories.ads import decide_ad
+from tests.factories.meta_ads import sum_meta_spend_by_month
 from vitrin.ads.commitments import get_commitment
-from vitrin.ads.lifecycle import lock_ads
 from vitrin.ads.models import OPEN_STATES, RUNNING_STATES, AdCampaign, AdState
-from vitrin.ads.review import apply_decision
 from vitrin.ads.summaries import can_retry
 from vitrin.approvals.models import Decision
 from vitrin.core.database import db
@@ -39,21 +37,11 @@ def choose_action(generator, ads):
     return action, generator.choice(candidates.get(action, [None]))
 
 
-def decide(ad, decision):
+def attempt_decision(ad, decision):
     try:
-        apply_decision(lock_ads(AdCampaign.id == ad.id)[0], decision, "Uygun değil.")
-        db.session.commit()
+        decide_ad(ad, decision)
     except ApiError:
         db.session.rollback()
-
-
-def sum_meta_spend_by_month(fake_meta):
-    totals = Counter()
-    for campaign in fake_meta.find_objects("campaign"):
-        advance_delivery(campaign)
-        for day, amount in campaign.fields["daily_spend"].items():
-            totals[day[:7]] += amount
-    return totals
 
 
 @pytest.mark.parametrize("seed", range(4))
@@ -81,7 +69,7 @@ def test_no_month_exceeds_an_unchanged_cap(
             body = {"version": ad.version, "dailyBudget": daily_budget}
             assert client.patch(f"/ads/{ad.id}", json=body).status_code in (200, 409, 422)
         elif action == "decide":
-            decide(ad, generator.choice([Decision.APPROVED] * 3 + [Decision.REJECTED]))
+            attempt_decision(ad, generator.choice([Decision.APPROVED] * 3 + [Decision.REJECTED]))
         elif action == "spend":
             sync_ads(hours=generator.choice([0, 1, 20, 50]))
         elif action == "fault":

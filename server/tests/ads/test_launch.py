@@ -15,6 +15,7 @@ from vitrin.ads.models import AdProblemCode, AdState
 from vitrin.content.models import ContentState
 from vitrin.core.database import db
 from vitrin.core.leases import LeaseLostError
+from vitrin.media.storage import get_media_path
 from vitrin.meta.graph import GraphClient
 from vitrin.notifications.models import Notification
 from vitrin.publishing.models import Publication, PublicationState
@@ -121,13 +122,13 @@ def test_worker_killed_after_any_call_is_resumed(
 ):
     send = GraphClient.send
 
-    def send_then_die(*arguments, **options):
+    def send_then_raise(*arguments, **options):
         reply = send(*arguments, **options)
         if len(fake_meta.calls) == call_number:
             raise WorkerKilledError
         return reply
 
-    monkeypatch.setattr(GraphClient, "send", send_then_die)
+    monkeypatch.setattr(GraphClient, "send", send_then_raise)
     ad = submit_ad(objective="leads")
 
     with pytest.raises(WorkerKilledError):
@@ -226,6 +227,48 @@ def test_lasting_outage_fails_the_ad_with_a_retry(launch_ad, sync_ads, dealer_cl
 
     reply = dealer_client.get(f"/ads/{ad.id}").json
     assert (reply["problem"]["code"], reply["canRetry"]) == ("meta_unavailable", True)
+
+
+def test_unexpected_exception_fails_the_ad_and_releases_the_budget(advertiser, submit_ad, sync_ads):
+    ad = submit_ad()
+    get_media_path(ad.media).unlink()
+
+    for _ in range(10):
+        sync_ads(minutes=15)
+
+    assert (ad.state, get_commitment(advertiser).committed) == (AdState.FAILED, 0)
+
+
+@pytest.fixture
+def processing_ad(advertiser, launch_ad, configure_ad_account):
+    configure_ad_account(is_video_processing_stalled=True)
+    return launch_ad(mediaId=str(create_video(advertiser).id))
+
+
+@pytest.mark.parametrize(
+    ("minutes", "expected"),
+    [(58, (AdState.SUBMITTING, None, 1000)), (60, (AdState.FAILED, "processing_timeout", 0))],
+)
+def test_video_processing_times_out_after_an_hour(
+    minutes, expected, advertiser, processing_ad, sync_ads
+):
+    sync_ads(minutes=minutes)
+
+    committed = get_commitment(advertiser).committed
+    assert (processing_ad.state, processing_ad.problem_code, committed) == expected
+
+
+def test_retry_after_a_processing_timeout_uploads_the_video_again(
+    processing_ad, sync_ads, dealer_client, configure_ad_account, fake_meta
+):
+    sync_ads(minutes=60)
+    configure_ad_account(is_video_processing_stalled=False)
+
+    dealer_client.post(f"/ads/{processing_ad.id}/retry")
+    sync_ads()
+    sync_ads(minutes=1)
+
+    assert (processing_ad.state, len(fake_meta.find_objects("ad_video"))) == (AdState.ACTIVE, 2)
 
 
 def test_expired_token_asks_to_reconnect(launch_ad, fake_meta):

@@ -3,8 +3,11 @@ from decimal import Decimal
 from tests.factories.media import create_image
 from tests.factories.records import save_record
 from vitrin.ads.budget import calculate_end_date
+from vitrin.ads.lifecycle import lock_ads
 from vitrin.ads.models import AdCampaign, AdMonthlySpend, AdObjective, AdState
+from vitrin.ads.review import apply_decision
 from vitrin.core.clock import get_current_time, get_local_date
+from vitrin.core.database import db
 
 
 def create_ad(dealer, **overrides):
@@ -36,3 +39,8 @@ def create_ad(dealer, **overrides):
         values = {"ad_id": ad.id, "dealer_id": dealer.id, "amount": ad.spend}
         save_record(AdMonthlySpend, values, {"month": ad.start_date.replace(day=1)})
     return ad
+
+
+def decide_ad(ad, decision):
+    apply_decision(lock_ads(AdCampaign.id == ad.id)[0], decision, "Bütçe yüksek.")
+    db.session.commit()

@@ -14,7 +14,7 @@ from tests.factories.metrics import (
     record_ad_day,
     record_post_metrics,
 )
-from tests.factories.organizations import create_dealer, create_dealer_user
+from tests.factories.organizations import create_dealer, create_dealer_user, create_region
 from vitrin.core.database import db
 from vitrin.organizations.models import Language
 from vitrin.reports.export_jobs import MAX_ATTEMPT_COUNT
@@ -162,6 +162,31 @@ def test_only_the_requester_can_download(dealer, ready_export, sign_in, admin_cl
     clients = [sign_in(create_dealer_user(dealer)), admin_client]
 
     assert [client.get(ready_export["fileUrl"]).status_code for client in clients] == [403, 403]
+
+
+@pytest.fixture
+def manager_file_url(dealer, manager_client, run_tasks):
+    export_id = request_export(manager_client).json["id"]
+    run_tasks()
+    return get_detail(manager_client, export_id)["fileUrl"]
+
+
+def test_download_is_refused_after_losing_a_region(manager_file_url, manager, manager_client):
+    manager.regions = [create_region(manager.organization, name="Ege")]
+
+    assert manager_client.get(manager_file_url).status_code == 403
+
+
+def test_download_is_refused_after_a_dealer_has_moved(manager_file_url, dealer, manager_client):
+    dealer.region = create_region(dealer.organization, name="Ege")
+
+    assert manager_client.get(manager_file_url).status_code == 403
+
+
+def test_download_is_allowed_after_gaining_a_dealer(manager_file_url, region, manager_client):
+    create_dealer(region, name="Gebze Plaza")
+
+    assert manager_client.get(manager_file_url).status_code == 200
 
 
 def test_download_without_a_token_returns_401(ready_export, anonymous_client):

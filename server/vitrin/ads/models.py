@@ -54,6 +54,7 @@ class AdProblemCode(StrEnum):
     DELIVERY_ISSUE = "delivery_issue"
     PAUSED_AT_META = "paused_at_meta"
     BUDGET_REFUSED = "budget_refused"
+    PROCESSING_TIMEOUT = "processing_timeout"
     META_REFUSED = "meta_refused"
     META_UNAVAILABLE = "meta_unavailable"
 
@@ -106,6 +107,8 @@ class AdCampaign(LeasedEntity):
     external_lead_form_id: Mapped[str | None]
     external_creative_id: Mapped[str | None]
     external_ad_id: Mapped[str | None]
+    # When Meta first reported `external_video_id` as still processing.
+    video_processing_since: Mapped[datetime | None]
     is_in_meta_review: Mapped[bool] = mapped_column(default=False)
     # What Meta has confirmed. Null from the start of a write until its confirmation.
     confirmed_active: Mapped[bool | None] = mapped_column(default=False)

@@ -129,7 +129,7 @@ def retry_ad(ad: AdCampaign) -> None:
     ad.sync_error_code = ad.sync_error_message = None
     if ad.external_creative_id is None:
         # The failure may have been the video's processing, which only a new upload repeats.
-        ad.external_video_id = None
+        ad.external_video_id = ad.video_processing_since = None
     set_problem(ad, None)
     change_state(ad, AdState.SUBMITTING)
     notify_if_near_cap(ad.dealer)

@@ -44,6 +44,7 @@ LATE_PULL_INTERVAL, LATE_PULL_PERIOD = timedelta(days=1), timedelta(days=3)
 # that month, a release would let the dealer spend the same budget twice.
 SETTLEMENT_TIMEOUT = timedelta(days=7)
 MAX_CREATION_FAILURE_COUNT = 10
+VIDEO_PROCESSING_TIMEOUT = timedelta(minutes=60)
 
 
 def sync_ad(ad_id: UUID) -> None:
@@ -59,6 +60,24 @@ def sync_ad(ad_id: UUID) -> None:
 
 def attempt_sync(lease: AdLease) -> timedelta | None:
     """Return the delay until the next pass, or None if the ad needs no other."""
+    try:
+        return run_pass(lease)
+    except CreationCancelledError:
+        return POLL_INTERVAL
+    except MetaError as error:
+        record_token_error(lease.dealer, error)
+        db.session.commit()
+        return record_failure(lease, classify_failure(error), error)
+    except LeaseLostError:
+        raise
+    except Exception:
+        # Counts as a failure, so that a missing file or a malformed reply cannot loop forever.
+        db.session.rollback()
+        logger.exception("ad_sync_crashed", ad_id=str(lease.ad.id))
+        return record_failure(lease, AdProblemCode.META_UNAVAILABLE)
+
+
+def run_pass(lease: AdLease) -> timedelta | None:
     with lease.lock_ad() as ad:
         is_suspended = is_dealer_suspended(ad.dealer_id)
         apply_calendar(ad)
@@ -72,14 +91,7 @@ def attempt_sync(lease: AdLease) -> timedelta | None:
         access = load_access(ad.dealer)
     if not isinstance(access, AdAccess):
         return record_failure(lease, AdProblemCode.RECONNECT_REQUIRED)
-    try:
-        call_meta(lease, access, is_creating=is_creating)
-    except CreationCancelledError:
-        return POLL_INTERVAL
-    except MetaError as error:
-        record_token_error(lease.dealer, error)
-        db.session.commit()
-        return record_failure(lease, classify_failure(error), error)
+    call_meta(lease, access, is_creating=is_creating)
     with lease.lock_ad() as ad:
         if ad.sync_error_code:
             emit_dealer_change(ad.dealer, Resource.ADS, Resource.SUSPENSIONS)
@@ -114,6 +126,7 @@ def call_meta(lease: AdLease, access: AdAccess, *, is_creating: bool) -> None:
     # A pause goes first, so that no other call's failure delays it.
     converge_status(lease, client, can_activate=False)
     if is_creating and not create_objects(lease, access):
+        check_processing_timeout(lease)
         return
     converge_budget(lease, client)
     converge_status(lease, client, can_activate=is_creating or lease.ad.state == AdState.ACTIVE)
@@ -121,6 +134,15 @@ def call_meta(lease: AdLease, access: AdAccess, *, is_creating: bool) -> None:
     if lease.ad.launched_at and not is_awaiting_review(lease.ad):
         pull_results(lease, client)
         pull_leads(lease, access.page_client)
+
+
+def check_processing_timeout(lease: AdLease) -> None:
+    with lease.lock_ad() as ad:
+        now = get_current_time()
+        ad.video_processing_since = ad.video_processing_since or now
+        is_overdue = now >= ad.video_processing_since + VIDEO_PROCESSING_TIMEOUT
+        if is_overdue and ad.state == AdState.SUBMITTING:
+            fail_ad(ad, AdProblemCode.PROCESSING_TIMEOUT)
 
 
 def is_awaiting_review(ad: AdCampaign) -> bool:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -40,6 +41,7 @@ class ReportDocument:
     # In the organization's timezone.
     generated_at: datetime
     is_consolidated: bool
+    dealer_ids: list[UUID]
     report: Report
     regions: list[RankingEntry]
     dealers: list[RankingEntry]
@@ -58,6 +60,7 @@ def load_document(export: ReportExport) -> ReportDocument:
         currency=user.organization.currency,
         generated_at=to_local_time(get_current_time(), user.organization.timezone),
         is_consolidated=selection.is_consolidated,
+        dealer_ids=list(db.session.scalars(select(Dealer.id).where(selection.dealer_condition))),
         report=build_report(selection, query.bucket, TOP_POST_COUNTS[export.format]),
         regions=list_full_ranking(selection, RankingGroup.REGION),
         dealers=list_full_ranking(selection, RankingGroup.DEALER),

@@ -66,7 +66,7 @@ def write_export_file(export: ReportExport, lease_number: int) -> None:
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     document = load_document(export)
     db.session.commit()
-    save_progress(export, lease_number, LOADED_PERCENTAGE)
+    save_progress(export, lease_number, LOADED_PERCENTAGE, dealer_ids=document.dealer_ids)
     path = get_export_path(export)
     path.parent.mkdir(parents=True, exist_ok=True)
     partial_path = path.with_suffix(f".{lease_number}.partial")

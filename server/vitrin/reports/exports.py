@@ -5,16 +5,16 @@ from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, exists, func, select
 
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
-from vitrin.core.errors import ConflictError, NotFoundError
+from vitrin.core.errors import ConflictError, ForbiddenError, NotFoundError
 from vitrin.core.jobs import enqueue_after_commit
 from vitrin.core.search import fold_text
 from vitrin.core.settings import get_settings
-from vitrin.organizations.models import User
-from vitrin.organizations.scope import get_in_scope
+from vitrin.organizations.models import Dealer, User
+from vitrin.organizations.scope import build_dealer_scope, get_in_scope
 from vitrin.reports.models import ExportFormat, ExportStatus, ReportExport
 from vitrin.reports.schemas import ExportDetail, ExportRequest
 from vitrin.reports.selection import Selection, resolve_selection
@@ -84,6 +84,11 @@ def get_ready_export(user: User, export_id: UUID) -> ReportExport:
     export = get_export(user, export_id)
     if export.status != ExportStatus.READY:
         raise ConflictError("invalid_state")
+    has_left_scope = exists().where(
+        Dealer.id.in_(export.dealer_ids), ~build_dealer_scope(user, include_archived=True)
+    )
+    if db.session.scalar(select(has_left_scope)):
+        raise ForbiddenError
     if not get_export_path(export).exists():
         raise NotFoundError
     return export

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ARRAY, ForeignKey, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from vitrin.core.leases import LeasedEntity
@@ -33,6 +33,8 @@ class ReportExport(LeasedEntity):
     language: Mapped[Language]
     status: Mapped[ExportStatus] = mapped_column(default=ExportStatus.QUEUED)
     progress_percentage: Mapped[int] = mapped_column(default=0)
+    # The dealers whose figures the file contains.
+    dealer_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     file_name: Mapped[str]
     expires_at: Mapped[datetime]
 

@@ -178,6 +178,10 @@ export const ads = {
       title: "Meta refused the new budget",
       message: "The previous total still applies. Try another amount.",
     },
+    processing_timeout: {
+      title: "Meta took too long to process the video",
+      message: "Nothing was spent. Retry to upload it again.",
+    },
     meta_refused: {
       title: "Meta refused a request for this ad",
       message: "Resolve what Meta reports, then try again.",

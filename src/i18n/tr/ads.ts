@@ -188,6 +188,10 @@ export const ads: typeof english = {
       title: "Meta yeni bütçeyi kabul etmedi",
       message: "Önceki toplam bütçe geçerli. Başka bir tutar deneyin.",
     },
+    processing_timeout: {
+      title: "Meta videoyu zamanında işleyemedi",
+      message: "Harcama yapılmadı. Videoyu tekrar yüklemek için yeniden deneyin.",
+    },
     meta_refused: {
       title: "Meta bu reklamla ilgili bir isteği reddetti",
       message: "Meta’nın bildirdiği sorunu giderip yeniden deneyin.",
