@@ -1,15 +1,18 @@
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import select
 
 from tests.factories.ads import create_ad
 from tests.factories.content import create_content_item
+from tests.factories.social_accounts import connect_accounts
 from vitrin.ads.models import AdState
 from vitrin.content.models import ContentState
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.jobs import celery
 from vitrin.organizations.models import Dealer, User
+from vitrin.social_accounts.status import list_tokens
 
 
 def run_removal_task():
@@ -83,6 +86,31 @@ def test_dealer_is_archived_once_its_ads_have_stopped(admin_client, dealer):
     run_removal_task()
 
     assert dealer.archived_at is not None
+
+
+def test_tokens_of_an_archived_dealer_are_deleted(admin_client, dealer, foreign_dealer):
+    connect_accounts(dealer)
+    connect_accounts(foreign_dealer)
+    admin_client.delete(f"/dealers/{dealer.id}")
+
+    run_removal_task()
+
+    assert (len(list_tokens(dealer)), len(list_tokens(foreign_dealer))) == (0, 3)
+
+
+@pytest.mark.parametrize(("is_settled", "expected_token_count"), [(False, 3), (True, 0)])
+def test_tokens_are_kept_until_the_final_spend_is_read(
+    is_settled, expected_token_count, admin_client, dealer
+):
+    connect_accounts(dealer)
+    ad = create_ad(dealer)
+    admin_client.delete(f"/dealers/{dealer.id}")
+    ad.stopped_at = get_current_time()
+    ad.settled_at = get_current_time() if is_settled else None
+
+    run_removal_task()
+
+    assert len(list_tokens(dealer)) == expected_token_count
 
 
 def test_item_scheduled_during_the_removal_is_withdrawn(admin_client, dealer):

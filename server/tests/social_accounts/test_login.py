@@ -1,4 +1,7 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from datetime import timedelta
+from threading import Barrier, BrokenBarrierError
 
 import pytest
 import time_machine
@@ -11,6 +14,7 @@ from tests.factories.organizations import create_dealer, create_dealer_user
 from tests.factories.social_accounts import connect_accounts
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
+from vitrin.social_accounts import selection
 from vitrin.social_accounts.models import AccountStatus, MetaConnection
 from vitrin.social_accounts.status import invalidate_connection
 
@@ -142,6 +146,29 @@ def test_page_of_another_dealer_is_refused(region, dealer_client, sign_in):
     response = select_accounts(dealer_client, log_in(dealer_client))
 
     assert response.json["fieldErrors"][0]["code"] == "page_already_connected"
+
+
+def test_two_dealers_selecting_one_page_at_once_give_one_connection(
+    app, region, dealer_client, sign_in, monkeypatch
+):
+    clients = [dealer_client, sign_in(create_dealer_user(create_dealer(region)))]
+    logins = [log_in(client) for client in clients]
+    barrier, store_ad_account = Barrier(2), selection.store_ad_account
+
+    def wait_and_store(*arguments):
+        # Both requests get here only if both have found the Page unused.
+        with suppress(BrokenBarrierError):
+            barrier.wait(timeout=1)
+        store_ad_account(*arguments)
+
+    def select_in_thread(client, options):
+        with app.app_context():
+            return select_accounts(client, options).status_code
+
+    monkeypatch.setattr(selection, "store_ad_account", wait_and_store)
+
+    with ThreadPoolExecutor() as executor:
+        assert sorted(executor.map(select_in_thread, clients, logins)) == [200, 422]
 
 
 def test_reconnect_restores_the_same_account_rows(dealer, dealer_client):

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from uuid import uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 
 from vitrin.ads.lifecycle import has_open_ads
+from vitrin.ads.models import AdCampaign
 from vitrin.core.database import db
 from vitrin.core.errors import ConflictError
 from vitrin.core.resources import Resource
@@ -32,6 +33,16 @@ def disconnect_dealer(dealer: Dealer) -> None:
     if has_open_ads(dealer):
         raise ConflictError("ad_account_has_open_ads")
     delete_connection(dealer)
+
+
+def delete_archived_connections() -> None:
+    """An archived dealer needs its tokens only until the final spend of its ads has been read."""
+    has_unsettled_ad = exists().where(
+        AdCampaign.dealer_id == Dealer.id, AdCampaign.settled_at.is_(None)
+    )
+    archived_dealers = select(Dealer).join(MetaConnection).where(Dealer.archived_at.is_not(None))
+    for dealer in db.session.scalars(archived_dealers.where(~has_unsettled_ad)).all():
+        delete_connection(dealer)
 
 
 def revoke_meta_user(meta_user_id: str) -> Sequence[Dealer]:

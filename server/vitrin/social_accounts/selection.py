@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 
 from vitrin.ads.lifecycle import has_open_ads
 from vitrin.core.clock import get_current_time
@@ -70,6 +70,8 @@ def get_selected_page(dealer: Dealer, grant: LoginGrant, page_id: str) -> Manage
     page = next((page for page in grant.pages if page.id == page_id), None)
     if page is None or not page.can_publish:
         raise ValidationFailedError(FieldError(field="pageId", code="page_not_publishable"))
+    # No row exists to lock, so the lock is on the id. It lasts until the commit.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(page_id, 0))))
     # Two dealers on one Page would count its reach twice and post brand posts twice.
     is_taken = exists().where(
         SocialAccount.external_id == page_id,
