@@ -1,4 +1,4 @@
-"""Background jobs. PostgreSQL holds all pending work; a Celery message is only a wake-up call."""
+"""Background jobs. PostgreSQL holds all pending work; a Celery message only wakes a worker."""
 
 from collections.abc import Callable
 from datetime import timedelta
@@ -7,12 +7,16 @@ from functools import wraps
 from typing import Any, TypeVar
 
 from celery import Celery
+from celery.signals import after_task_publish
 from flask import Flask
 
 from vitrin.core.database import db, run_after_commit
+from vitrin.core.redis_client import get_redis
 from vitrin.core.settings import Settings
 
 TaskFunction = TypeVar("TaskFunction", bound=Callable[..., None])
+
+MAX_QUEUE_LENGTH = 2000
 
 celery = Celery("vitrin")
 
@@ -55,7 +59,7 @@ def register_task(
 
         celery.task(name=name)(run_task)
         if interval is not None:
-            # Expiry drops the messages that accumulate while no worker is running.
+            # A worker discards an expired message instead of repeating the task.
             options = {"queue": queue.value, "expires": max(interval.total_seconds(), 10)}
             celery.conf.beat_schedule[name] = {
                 "task": name,
@@ -70,3 +74,13 @@ def register_task(
 def enqueue_after_commit(name: str, *args: object, queue: Queue = Queue.BACKGROUND) -> None:
     """Send the task `name` after the commit. Celery's JSON preserves UUID, date and Decimal."""
     run_after_commit(lambda: celery.send_task(name, args=args, queue=queue.value))
+
+
+@after_task_publish.connect
+def trim_queue(routing_key: str, **_: object) -> None:
+    """Drop the oldest messages of a queue that no worker drains. Redis keeps even expired ones.
+
+    A queue is a Redis list with its newest message first. A dispatcher sends dropped work again.
+    """
+    key = celery.conf.broker_transport_options["global_keyprefix"] + routing_key
+    get_redis(celery.conf.broker_url).ltrim(key, 0, MAX_QUEUE_LENGTH - 1)

@@ -1,15 +1,15 @@
 from contextlib import suppress
 
-from redis import Redis, RedisError
+from redis import RedisError
 from sqlalchemy import select
 from sqlalchemy.exc import OperationalError
 
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
+from vitrin.core.redis_client import get_redis
 from vitrin.core.schemas import Schema
 from vitrin.core.settings import get_settings
 
-REDIS_TIMEOUT_SECONDS = 2
 MAX_DISPATCH_AGE_SECONDS = 30
 
 
@@ -21,21 +21,13 @@ class Health(Schema):
     dispatch_age_seconds: float | None
 
 
-def connect_to_redis() -> Redis:
-    return Redis.from_url(
-        get_settings().redis_url,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-    )
-
-
 def get_dispatch_key() -> str:
     return f"{get_settings().redis_prefix}:last-dispatch"
 
 
 def record_dispatch() -> None:
-    with suppress(RedisError), connect_to_redis() as redis:
-        redis.set(get_dispatch_key(), get_current_time().timestamp())
+    with suppress(RedisError):
+        get_redis(get_settings().redis_url).set(get_dispatch_key(), get_current_time().timestamp())
 
 
 def is_database_reachable() -> bool:
@@ -50,8 +42,7 @@ def is_database_reachable() -> bool:
 def check_health() -> Health:
     database = is_database_reachable()
     try:
-        with connect_to_redis() as redis:
-            timestamp = redis.get(get_dispatch_key())
+        timestamp = get_redis(get_settings().redis_url).get(get_dispatch_key())
     except RedisError:
         return Health(healthy=False, database=database, redis=False, dispatch_age_seconds=None)
     age = (
