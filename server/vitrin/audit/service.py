@@ -1,9 +1,9 @@
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from vitrin.audit.models import AuditAction, AuditEntry
 from vitrin.audit.schemas import AuditCategory, AuditLogEntry, AuditLogPage, AuditLogQuery
 from vitrin.core.pagination import paginate
-from vitrin.core.search import build_search_condition
+from vitrin.core.search import build_folded_search_condition
 from vitrin.organizations.models import User
 
 ACTION_PREFIXES = {
@@ -30,9 +30,8 @@ def describe_entry(entry: AuditEntry) -> AuditLogEntry:
 def list_entries(user: User, query: AuditLogQuery) -> AuditLogPage:
     statement = select(AuditEntry).where(AuditEntry.organization_id == user.organization_id)
     if query.search:
-        columns = (AuditEntry.actor_name, AuditEntry.subject_name)
         statement = statement.where(
-            or_(*(build_search_condition(column, query.search) for column in columns))
+            build_folded_search_condition(AuditEntry.search_text, query.search)
         )
     if query.category:
         prefixes = ACTION_PREFIXES[query.category]

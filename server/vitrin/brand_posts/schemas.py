@@ -114,7 +114,8 @@ class BrandPostDetail(BrandPostSummary):
 
 
 class BrandPostQuery(ScopeQuery, PageQuery):
-    pass
+    # Each post's counts read one row per dealer.
+    limit: int = Field(default=10, ge=1, le=100)
 
 
 class BrandPostPage(Schema):

@@ -12,6 +12,7 @@ WILDCARD = "*"
 WORD_CHARACTER = r"[\p{L}\p{N}\p{Mn}]"
 # Text after "letter + apostrophe" is a Turkish suffix, not a word.
 WORD_START = rf"(?<!{WORD_CHARACTER}'?)"
+GRAPHEME = regex.compile(r"\X")
 INVISIBLE_CHARACTERS = regex.compile(r"[\p{Cf}\p{Variation_Selector}]")
 # Upper-case "I" survives folding: it is "ı" on a Turkish keyboard and "i" on an English one.
 LETTER_PATTERNS = {"I": "[Iiı]", "i": "[Ii]", "ı": "[Iı]"}
@@ -38,23 +39,25 @@ def fold_grapheme(grapheme: str) -> str:
     return composed.casefold().replace("i\N{COMBINING DOT ABOVE}", "i").replace("’", "'")
 
 
-def fold_with_spans(text: str) -> tuple[str, list[tuple[int, int]]]:
-    """Return the folded text and, for each of its characters, the UTF-16 span in `text`."""
-    folded_graphemes: list[str] = []
+def fold_graphemes(graphemes: list[str]) -> str:
+    return "".join(map(fold_grapheme, graphemes))
+
+
+def list_source_spans(graphemes: list[str]) -> list[tuple[int, int]]:
+    """For each character of the folded text, the UTF-16 span of its grapheme."""
     spans: list[tuple[int, int]] = []
     start = 0
-    for grapheme in regex.findall(r"\X", text):
+    for grapheme in graphemes:
         end = start + count_utf16_units(grapheme)
-        folded_graphemes.append(fold_grapheme(grapheme))
-        spans += [(start, end)] * len(folded_graphemes[-1])
+        spans += [(start, end)] * len(fold_grapheme(grapheme))
         start = end
-    return "".join(folded_graphemes), spans
+    return spans
 
 
 @lru_cache(maxsize=4096)
 def compile_banned_word(banned_word: str) -> regex.Pattern[str] | None:
     """Return None if `banned_word` has no visible text."""
-    folded, _ = fold_with_spans(banned_word.strip())
+    folded = fold_graphemes(GRAPHEME.findall(banned_word.strip()))
     words = [
         "".join(LETTER_PATTERNS.get(character) or regex.escape(character) for character in word)
         for word in folded.rstrip(WILDCARD).split()
@@ -69,13 +72,18 @@ def compile_banned_word(banned_word: str) -> regex.Pattern[str] | None:
 
 def find_banned_words(caption: str, banned_words: Iterable[str]) -> list[BannedWordMatch]:
     """Return every whole-word occurrence of `banned_words` in `caption`, in text order."""
-    folded, spans = fold_with_spans(caption)
-    matches = [
-        BannedWordMatch(
-            banned_word=banned_word, start=spans[match.start()][0], end=spans[match.end() - 1][1]
-        )
+    graphemes = GRAPHEME.findall(caption)
+    folded = fold_graphemes(graphemes)
+    occurrences = [
+        (banned_word, *match.span())
         for banned_word in dict.fromkeys(banned_words)
         if (pattern := compile_banned_word(banned_word))
         for match in pattern.finditer(folded)
+    ]
+    # Most captions have no match, and their spans would cost more than the search.
+    spans = list_source_spans(graphemes) if occurrences else []
+    matches = [
+        BannedWordMatch(banned_word=banned_word, start=spans[start][0], end=spans[end - 1][1])
+        for banned_word, start, end in occurrences
     ]
     return sorted(matches, key=lambda match: (match.start, match.end))

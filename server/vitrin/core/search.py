@@ -19,4 +19,10 @@ def build_folded_text(column: SQLColumnExpression[str | None]) -> ColumnElement[
 def build_search_condition(
     column: SQLColumnExpression[str | None], term: str
 ) -> ColumnElement[bool]:
-    return build_folded_text(column).contains(fold_text(term), autoescape=True)
+    return build_folded_search_condition(build_folded_text(column), term)
+
+
+def build_folded_search_condition(
+    folded_column: SQLColumnExpression[str], term: str
+) -> ColumnElement[bool]:
+    return folded_column.contains(fold_text(term), autoescape=True)
