@@ -24,8 +24,9 @@ const config: ExpoConfig = {
     package: appId,
     // Cached reports and leads stay on the phone.
     allowBackup: false,
-    // Libraries add these, and the app does not use them.
+    // Libraries add these, and the app does not use them. The camera app records the sound.
     blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
     ],

@@ -13,9 +13,13 @@ export function subscribeToDeviceState(): () => void {
     useConnectionStore.setState({ isOnline });
     onlineManager.setOnline(isOnline);
   });
-  const appStateSubscription = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state === "active"),
-  );
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    focusManager.setFocused(appState === "active");
+    if (appState === "active") {
+      // iOS sends no network events to an app in the background.
+      void NetInfo.refresh();
+    }
+  });
   return () => {
     unsubscribeFromNetwork();
     appStateSubscription.remove();

@@ -1,11 +1,16 @@
 import { EventEmitter } from "node:events";
 import { io } from "socket.io-client";
+import { emitAppState } from "../../test/appState";
 import { createSocketPushGateway } from "./pushGateway";
 
 jest.mock("socket.io-client", () => ({ io: jest.fn() }));
 
 function registerGateway() {
-  const socket = Object.assign(new EventEmitter(), { disconnect: jest.fn() });
+  const socket = Object.assign(new EventEmitter(), {
+    active: true,
+    connect: jest.fn(),
+    disconnect: jest.fn(),
+  });
   jest.mocked(io).mockReturnValue(socket);
   const gateway = createSocketPushGateway("https://api.example.com");
   const handler = jest.fn();
@@ -37,4 +42,16 @@ test("unregistering closes the socket", () => {
   unregister();
 
   expect(socket.disconnect).toHaveBeenCalled();
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])("on return to the foreground, a socket with active %s connects %i times", (active, count) => {
+  const { socket } = registerGateway();
+  socket.active = active;
+
+  emitAppState("active");
+
+  expect(socket.connect).toHaveBeenCalledTimes(count);
 });

@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { io } from "socket.io-client";
 
 export interface PushedNotification {
@@ -35,7 +36,16 @@ export function createSocketPushGateway(apiUrl: string): PushGateway {
       socket.on("change", ({ resources }: { resources: string[] }) =>
         dispatchMessage({ kind: "change", resources }),
       );
-      return () => void socket.disconnect();
+      // Socket.IO reconnects after a lost connection, but not after the server has refused one.
+      const subscription = AppState.addEventListener("change", (appState) => {
+        if (appState === "active" && !socket.active) {
+          socket.connect();
+        }
+      });
+      return () => {
+        subscription.remove();
+        socket.disconnect();
+      };
     },
     onMessage(handler) {
       handlers.add(handler);

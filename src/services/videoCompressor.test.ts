@@ -54,3 +54,9 @@ test("an encoder failure rejects", async () => {
 
   await expect(compressVideo(10)).rejects.toThrow("Compression Failed");
 });
+
+test("an input that comes back uncompressed rejects", async () => {
+  jest.mocked(Video.compress).mockImplementation(async (uri) => uri);
+
+  await expect(compressVideo(10)).rejects.toThrow("uncompressed");
+});

@@ -16,6 +16,15 @@ const MAX_BITRATE = 3_500_000;
 // Leaves room under the 100 MB upload limit for audio and for the encoder's overshoot.
 const TARGET_VIDEO_BITS = 75_000_000 * 8;
 
+function parseOutputPath(path: string, inputUri: string): string {
+  const outputUri = path.replace(/^(file:)?\/+/, "file:///");
+  // On iOS, the library resolves with its input when the encoder fails or is interrupted.
+  if (outputUri === inputUri) {
+    throw new Error(`Video.compress returned ${inputUri} uncompressed.`);
+  }
+  return outputUri;
+}
+
 export const nativeVideoCompressor: VideoCompressor = {
   compressVideo(uri, { durationSeconds, signal, onProgress }) {
     const bitrate = Math.floor(Math.min(MAX_BITRATE, TARGET_VIDEO_BITS / (durationSeconds || 1)));
@@ -37,7 +46,9 @@ export const nativeVideoCompressor: VideoCompressor = {
           getCancellationId: registerCancellation,
         },
         onProgress,
-      ).then((path) => resolve(path.replace(/^(file:)?\/+/, "file:///")), reject);
+      )
+        .then((path) => parseOutputPath(path, uri))
+        .then(resolve, reject);
     });
   },
 };
