@@ -37,15 +37,16 @@ const REACTION_ICONS = {
 
 /** An item as `platform` displays it. */
 export function PostPreview(props: Props): ReactElement {
-  return props.format === "post" ? <FeedPreview {...props} /> : <VerticalPreview {...props} />;
+  const Preview = props.format === "post" ? FeedPreview : VerticalPreview;
+  return <Preview {...props} accountName={props.accountName.replace(/^@/, "")} />;
 }
 
 function AccountRow({ platform, accountName, color }: Props & { color?: string }): ReactElement {
   return (
     <Row>
-      <Avatar name={accountName.replace(/^@/, "")} size={32} />
+      <Avatar name={accountName} size={32} />
       <AppText variant="label" color={color} numberOfLines={1} style={styles.fill}>
-        {accountName.replace(/^@/, "")}
+        {accountName}
       </AppText>
       <Icon name={`logo-${platform}`} color={color ?? colors[platform]} />
     </Row>
@@ -85,11 +86,7 @@ function FeedPreview(props: Props): ReactElement {
             <Icon name="bookmark-outline" size={24} />
           </Row>
           {caption !== "" && (
-            <CaptionText
-              author={accountName.replace(/^@/, "")}
-              text={caption}
-              highlights={highlights}
-            />
+            <CaptionText author={accountName} text={caption} highlights={highlights} />
           )}
         </Column>
       )}

@@ -14,7 +14,7 @@ interface SessionState {
   session: Session | null;
 }
 
-export const PROFILE_KEY = "vitrin.profile.v1";
+const PROFILE_KEY = "vitrin.profile.v1";
 
 export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
 
