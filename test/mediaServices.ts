@@ -22,6 +22,7 @@ export function createMediaServices() {
     RichTextInput: NativeRichTextInput,
     mediaPicker: {
       pickMedia: jest.fn().mockResolvedValue({ status: "picked", files: [buildPickedMedia()] }),
+      takePendingMedia: jest.fn().mockResolvedValue([]),
     },
     imageEditor: { scaleImage: jest.fn(editImage), cropImage: jest.fn(editImage) },
     videoCompressor: { compressVideo: jest.fn(async (uri: string) => uri) },

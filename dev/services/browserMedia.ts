@@ -28,6 +28,7 @@ export const browserMediaPicker: MediaPicker = {
       ? { status: "cancelled" }
       : { status: "picked", files: await Promise.all(files.map(describeFile)) };
   },
+  takePendingMedia: async () => [],
 };
 
 export const browserVideoCompressor: VideoCompressor = { compressVideo: async (uri) => uri };

@@ -8,12 +8,14 @@ import type { FieldError, MediaKind } from "../api/generated";
 import { spacing } from "../constants/theme";
 import type { MediaSource } from "../services/mediaPicker";
 import {
+  appendAttachments,
   applyRatio,
   getSharedRatio,
   listAllowedRatios,
   type Attachment,
   type MediaTarget,
 } from "../utils/attachments";
+import type { ImportResult } from "../utils/mediaImport";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
 import { Card } from "./Card";
@@ -34,8 +36,10 @@ const DEFAULT_POST_MEDIA_COUNT = 10;
 interface Props extends MediaTarget {
   value: Attachment[];
   onChange(attachments: Attachment[]): void;
-  /** Picked files reach `onChange` only when their import has ended. */
-  onImportingChange?(isImporting: boolean): void;
+  /** For a form that outlives the field: it adds the imported files to `value` itself. */
+  onImport?(pendingImport: Promise<ImportResult>): void;
+  /** An import that was handed to `onImport` is still running. */
+  isImporting?: boolean;
   /** The server's errors on "mediaIds" and "mediaIds.N". */
   errors?: FieldError[];
   /** Overrides the format's limit. */
@@ -65,21 +69,23 @@ export function MediaField(props: Props): ReactElement {
   const ratio = getSharedRatio(value);
   const index = Math.min(requestedIndex, value.length - 1);
   const selected = value[index];
-  const isImporting = state.status === "importing";
+  const isImporting = !!props.isImporting || state.status === "importing";
   const visibleErrors =
     errors.length > 0 || !limits ? errors : predictDurationErrors(value, format, limits);
 
   async function addMedia(source: MediaSource, requestedKinds: MediaKind[]): Promise<void> {
     setIsSheetOpen(false);
     const request = { source, kinds: requestedKinds, limit: maxCount - value.length };
-    props.onImportingChange?.(true);
-    const added = await importMedia(request, ratios[0]);
-    props.onImportingChange?.(false);
-    if (added.length > 0) {
+    const pendingImport = importMedia(request);
+    props.onImport?.(pendingImport);
+    const { attachments } = await pendingImport;
+    if (attachments.length === 0) {
+      return;
+    }
+    setRequestedIndex(value.length);
+    if (!props.onImport) {
       const latest = latestProps.current;
-      const latestRatio = getSharedRatio(latest.value) ?? listAllowedRatios(latest)[0];
-      latest.onChange([...latest.value, ...applyRatio(added, latestRatio)]);
-      setRequestedIndex(latest.value.length);
+      latest.onChange(appendAttachments(latest.value, attachments, latest));
     }
   }
 

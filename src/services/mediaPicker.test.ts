@@ -1,9 +1,11 @@
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import { nativeMediaPicker, type PickRequest } from "./mediaPicker";
 
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -35,6 +37,15 @@ test.each([
   expect(await pickMedia({ source })).toEqual({ status: "denied" });
 });
 
+test("on Android 9, a denied storage permission also denies the camera", async () => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValueOnce(28);
+  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await pickMedia({ source: "camera" })).toEqual({
+    status: Platform.OS === "android" ? "denied" : "cancelled",
+  });
+});
+
 test("limited access opens the gallery", async () => {
   picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({
     granted: false,
@@ -63,4 +74,22 @@ test("a content URI without a type is classified by its MIME type", async () => 
   expect(await pickMedia()).toMatchObject({
     files: [{ uri: "content://media/7", kind: "video", durationSeconds: 12.5 }],
   });
+});
+
+test("a photo that outlived the activity is pending", async () => {
+  picker.getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [PHOTO] });
+
+  expect(await nativeMediaPicker.takePendingMedia()).toMatchObject([{ uri: PHOTO.uri }]);
+});
+
+test("nothing is pending after an ordinary start", async () => {
+  picker.getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await nativeMediaPicker.takePendingMedia()).toEqual([]);
+});
+
+test("a pending error rejects", async () => {
+  picker.getPendingResultAsync.mockResolvedValue({ code: "ERR_FAILED_TO_READ_FILE", message: "" });
+
+  await expect(nativeMediaPicker.takePendingMedia()).rejects.toThrow("ERR_FAILED_TO_READ_FILE");
 });

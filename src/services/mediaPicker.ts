@@ -1,4 +1,5 @@
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import type { MediaKind } from "../api/generated";
 
 export type MediaSource = "gallery" | "camera";
@@ -25,11 +26,18 @@ export type PickResult =
 
 export interface MediaPicker {
   pickMedia(request: PickRequest): Promise<PickResult>;
+  /** Returns, once, the files of a pick during which Android destroyed the app's activity. */
+  takePendingMedia(): Promise<PickedMedia[]>;
 }
+
+const ANDROID_10_API_LEVEL = 29;
 
 async function requestPermission(source: MediaSource): Promise<boolean> {
   if (source === "camera") {
-    return (await ImagePicker.requestCameraPermissionsAsync()).granted;
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    // Before Android 10, launchCameraAsync also rejects without the storage permission.
+    const needsStorage = Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL;
+    return granted && (!needsStorage || requestPermission("gallery"));
   }
   const { granted, accessPrivileges } = await ImagePicker.requestMediaLibraryPermissionsAsync();
   // The system picker runs outside the app, and offers the whole library under limited access.
@@ -70,5 +78,12 @@ export const nativeMediaPicker: MediaPicker = {
     }
     // The document picker of older Android versions ignores selectionLimit.
     return { status: "picked", files: result.assets.slice(0, limit).map(convertAsset) };
+  },
+  async takePendingMedia() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && "code" in result) {
+      throw new Error(`getPendingResultAsync failed with ${result.code}: ${result.message}`);
+    }
+    return result?.assets?.map(convertAsset) ?? [];
   },
 };

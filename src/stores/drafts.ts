@@ -62,7 +62,7 @@ export function isDisposable(draft: Draft): boolean {
   const status = getDraftStatus(draft);
   const isCurrent =
     draft.remote?.state === "draft" && Date.now() - draft.updatedAt < SYNCED_RETENTION_MS;
-  return status === "empty" || (status === "synced" && !isCurrent);
+  return !draft.isImporting && (status === "empty" || (status === "synced" && !isCurrent));
 }
 
 /** Reads the drafts of `userId`, and deletes the files that none of them uses. */

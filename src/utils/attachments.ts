@@ -78,6 +78,18 @@ export function applyRatio(attachments: Attachment[], ratio: AspectRatio): Attac
   );
 }
 
+/** Added images take the ratio of `current`, or the first one that `target` allows. */
+export function appendAttachments(
+  current: Attachment[],
+  added: Attachment[],
+  target: MediaTarget,
+): Attachment[] {
+  return [
+    ...current,
+    ...applyRatio(added, getSharedRatio(current) ?? listAllowedRatios(target)[0]),
+  ];
+}
+
 /** Call after the format or the platforms change, to crop images to a ratio that they allow. */
 export function conformAttachments(attachments: Attachment[], target: MediaTarget): Attachment[] {
   const ratios = listAllowedRatios(target);

@@ -38,6 +38,8 @@ export const draftSchema = z.object({
     .nullable(),
   /** The values of a request whose response has not arrived. */
   sentFingerprint: z.string().nullable(),
+  /** Set from the opening of the picker until its files have joined `values`. */
+  isImporting: z.boolean().optional(),
   /** Milliseconds since the epoch. */
   updatedAt: z.number(),
 });

@@ -274,3 +274,19 @@ test("a deleted item cannot be opened", async () => {
 
   expect(await screen.findByText(/no longer exists/)).toBeVisible();
 });
+
+test("a draft survives a crash and the restart", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  await renderComposer();
+  await press("Next");
+  fireEvent.changeText(getCaptionInput(), "Yeni SUV");
+  const field = jest.spyOn(platformField, "PlatformField").mockImplementation(() => {
+    throw new Error("Render failed");
+  });
+  fireEvent.press(screen.getByRole("checkbox", { name: /Facebook/ }));
+  field.mockRestore();
+
+  await press("Restart");
+
+  await waitFor(() => expect(listDrafts()[0]?.values.caption).toBe("Yeni SUV"));
+});

@@ -48,7 +48,7 @@ function OpenDraft({ contentId }: { contentId?: string }): ReactElement {
       const draft = findDraft(draftId);
       if (draft && isDisposable(draft)) {
         void removeDraft(draftId, draftFileStore);
-      } else if (draft && draft.updatedAt > openedAt) {
+      } else if (draft && !draft.isImporting && draft.updatedAt > openedAt) {
         showSnackbar(i18n.t("composer.drafts.kept"));
       }
     };

@@ -24,7 +24,6 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
   const { dealer } = useProfile();
   const [step, setStep] = useState<Step>("media");
   const [isCaptionValid, setIsCaptionValid] = useState(true);
-  const [isImporting, setIsImporting] = useState(false);
   // An edit during a submission would become a second draft of a post that is going out.
   const isSubmitting = useIsSubmitting(draftId);
   const form = useDraftForm(draftId, step);
@@ -40,7 +39,7 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
   const scheduleError = form.errors.find((error) => getErrorStep(error) === "schedule");
   // Media errors do not block the first step, because a platform chosen later can resolve them.
   const canContinue = {
-    media: !isImporting,
+    media: !form.isImporting,
     caption: isCaptionValid && values.platforms.length > 0,
     schedule: !scheduleError,
     preview: form.isUploaded && form.errors.length === 0,
@@ -88,9 +87,7 @@ export function DraftEditor({ draftId, isNew }: { draftId: string; isNew: boolea
         {step === "media" && wasSubmitted && (
           <Notice tone="info" message={t("composer.editingSubmitted")} />
         )}
-        {step === "media" && (
-          <MediaStep form={form} isNew={isNew} onImportingChange={setIsImporting} />
-        )}
+        {step === "media" && <MediaStep form={form} isNew={isNew} />}
         {step === "caption" && (
           <CaptionStep
             form={form}

@@ -19,6 +19,7 @@ import { storeUploadedFiles, syncDraft } from "../../stores/draftSync";
 import { useProfile } from "../../stores/session";
 import { useUploadStore } from "../../stores/uploads";
 import { describeRemote, getDraftStatus, readValues, type Draft } from "../../utils/drafts";
+import { usePickRecovery } from "./usePickRecovery";
 
 const EDIT_DEBOUNCE_MS = 2000;
 const RETRY_INTERVAL_MS = 30_000;
@@ -40,11 +41,15 @@ export function DraftSync(): ReactElement {
   }, [userId, draftFileStore]);
   useEffect(() => useUploadStore.subscribe(storeUploadedFiles), []);
   useAutomaticSync();
+  usePickRecovery();
 
   const syncedDrafts = useDraftStore(
     useShallow(({ drafts, openDraftIds }) =>
       Object.values(drafts).filter(
-        (draft) => !openDraftIds.includes(draft.id) && getDraftStatus(draft) === "synced",
+        (draft) =>
+          !openDraftIds.includes(draft.id) &&
+          !draft.isImporting &&
+          getDraftStatus(draft) === "synced",
       ),
     ),
   );

@@ -4,17 +4,19 @@ import { FormatField } from "../../components/FormatField";
 import { MediaField } from "../../components/MediaField";
 import { MenuGroup, MenuRow } from "../../components/Menu";
 import { useAppNavigation } from "../../navigation/routes";
+import { useServices } from "../../services/AppServices";
+import { addImportToDraft } from "../../stores/draftImports";
 import { getErrorStep, type DraftForm } from "./useDraftForm";
 
 interface Props {
   form: DraftForm;
   isNew: boolean;
-  onImportingChange(isImporting: boolean): void;
 }
 
-export function MediaStep({ form, isNew, onImportingChange }: Props): ReactElement {
+export function MediaStep({ form, isNew }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { draftFileStore } = useServices();
   const { format, platforms, attachments } = form.values;
   const isEmpty = attachments.length === 0;
   return (
@@ -28,7 +30,10 @@ export function MediaStep({ form, isNew, onImportingChange }: Props): ReactEleme
         platforms={platforms}
         value={attachments}
         onChange={(newAttachments) => form.edit({ attachments: newAttachments })}
-        onImportingChange={onImportingChange}
+        isImporting={form.isImporting}
+        onImport={(pendingImport) =>
+          void addImportToDraft(form.draftId, pendingImport, draftFileStore)
+        }
         errors={isEmpty ? [] : form.errors.filter((error) => getErrorStep(error) === "media")}
       />
       {isNew && isEmpty && (

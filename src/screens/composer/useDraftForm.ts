@@ -17,6 +17,7 @@ export interface DraftForm {
   /** `caption` is empty outside the preview step, so that typing does not render the form. */
   values: DraftValues;
   errors: FieldError[];
+  isImporting: boolean;
   isUploaded: boolean;
   edit(changes: Partial<DraftValues>): void;
   /** Changes the format or the platforms, and crops the images to match. */
@@ -37,6 +38,7 @@ export function useDraftForm(draftId: string, step: Step): DraftForm {
       return { ...otherValues, caption: step === "preview" ? caption : "" };
     }),
   );
+  const isImporting = useDraftStore(({ drafts }) => !!drafts[draftId]?.isImporting);
   const isUploaded = useUploadedMedia(values.attachments) !== null;
   const fields = useMemo(
     () => buildContentFields(isUploaded ? values : { ...values, attachments: [] }),
@@ -60,6 +62,7 @@ export function useDraftForm(draftId: string, step: Step): DraftForm {
     draftId,
     values,
     errors,
+    isImporting,
     isUploaded,
     edit: (changes) => editDraft(draftId, changes),
     changeTarget,
