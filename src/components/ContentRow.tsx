@@ -47,12 +47,14 @@ export function ContentRow({
           <AppText variant="label" numberOfLines={1}>
             {item.title || t("common.untitled")}
           </AppText>
-          <Row gap="xs">
-            <PlatformIcons platforms={item.platforms} />
-            <AppText variant="caption" isSecondary style={styles.details}>
-              {/* A date and the format do not both fit beside the badge. */}
-              {showsDate ? timeLabel : `${t(`common.formats.${item.format}`)} · ${timeLabel}`}
-            </AppText>
+          <Row gap="xs" style={styles.status}>
+            <Row gap="xs" style={styles.details}>
+              <PlatformIcons platforms={item.platforms} />
+              <AppText variant="caption" isSecondary style={styles.details}>
+                {/* A date and the format do not both fit beside the badge. */}
+                {showsDate ? timeLabel : `${t(`common.formats.${item.format}`)} · ${timeLabel}`}
+              </AppText>
+            </Row>
             <StatusBadge
               label={t(`common.contentStates.${item.state}`)}
               tone={CONTENT_STATE_TONES[item.state]}
@@ -65,4 +67,7 @@ export function ContentRow({
   );
 }
 
-const styles = StyleSheet.create({ details: { flex: 1 } });
+const styles = StyleSheet.create({
+  status: { flexWrap: "wrap", justifyContent: "space-between" },
+  details: { flexShrink: 1 },
+});

@@ -84,7 +84,7 @@ export const time: typeof english.time = {
   yesterday: "Dün",
   justNow: "az önce",
   ago: "{{duration}} önce",
-  updated: "{{age}} güncellendi",
+  updated: "Güncelleme: {{age}}",
   minutes: "{{count}} dk",
   hours: "{{count}} sa",
   days_one: "{{count}} gün",
