@@ -21,7 +21,7 @@ export interface ReviewResult extends ReviewTarget {
 
 export type Review = ReturnType<typeof useReview>;
 
-type Verdict = Pick<DecisionRequest, "decision" | "comment">;
+type DecisionValues = Pick<DecisionRequest, "decision" | "comment">;
 
 // After these, the reviewer must look at the subject again instead of repeating the request.
 const OUTDATED_CODES = ["stale_version", "already_decided", "invalid_state", "not_found"];
@@ -34,39 +34,45 @@ export function useReview(onDecided: (results: ReviewResult[]) => void) {
   const [rejectionTargets, setRejectionTargets] = useState<ReviewTarget[]>([]);
   const [approvingIds, setApprovingIds] = useState<string[]>([]);
 
-  async function decideOne(target: ReviewTarget, verdict: Verdict): Promise<ReviewResult[]> {
+  async function decideOne(target: ReviewTarget, values: DecisionValues): Promise<ReviewResult[]> {
     const { content } = await singleDecision.mutateAsync({
       path: { approval_id: target.approvalId },
-      body: { version: target.version, ...verdict },
+      body: { version: target.version, ...values },
     });
-    showSnackbar(t(`approvals.done.${content?.state === "approved" ? "late" : verdict.decision}`));
+    showSnackbar(t(`approvals.done.${content?.state === "approved" ? "late" : values.decision}`));
     return [{ ...target, error: null }];
   }
 
-  async function decideMany(targets: ReviewTarget[], verdict: Verdict): Promise<ReviewResult[]> {
+  async function decideMany(
+    targets: ReviewTarget[],
+    values: DecisionValues,
+  ): Promise<ReviewResult[]> {
     const items = targets.map(({ approvalId, version }) => ({ approvalId, version }));
-    const { results } = await bulkDecision.mutateAsync({ body: { items, ...verdict } });
+    const { results } = await bulkDecision.mutateAsync({ body: { items, ...values } });
     if (results.every(({ error }) => !error)) {
-      showSnackbar(t(`approvals.doneMany.${verdict.decision}`, { count: results.length }));
+      showSnackbar(t(`approvals.doneMany.${values.decision}`, { count: results.length }));
     }
     return targets.map((target, index) => ({ ...target, error: results[index]?.error ?? null }));
   }
 
-  async function sendDecision(targets: ReviewTarget[], verdict: Verdict): Promise<void> {
+  async function sendDecision(targets: ReviewTarget[], values: DecisionValues): Promise<void> {
     const onlyTarget = targets.length === 1 ? targets[0] : undefined;
     const results = await (onlyTarget
-      ? decideOne(onlyTarget, verdict)
-      : decideMany(targets, verdict));
+      ? decideOne(onlyTarget, values)
+      : decideMany(targets, values));
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     onDecided(results);
   }
 
   async function approveTargets(targets: ReviewTarget[]): Promise<void> {
+    const count = targets.length;
+    const subjectType = targets[0]?.subjectType ?? "content";
+    // Approving an ad starts its spend, so even a single one is confirmed.
     const isConfirmed =
-      targets.length === 1 ||
+      (count === 1 && subjectType === "content") ||
       (await requestConfirmation({
-        title: t("approvals.confirmation.title", { count: targets.length }),
-        message: t(`approvals.confirmation.${targets[0]?.subjectType ?? "content"}`),
+        title: t(`approvals.confirmation.${subjectType}.title`, { count }),
+        message: t(`approvals.confirmation.${subjectType}.message`, { count }),
         confirmLabel: t("approvals.approve"),
       }));
     if (isConfirmed) {

@@ -13,10 +13,16 @@ export const approvals = {
   bannedWords: "Banned: {{words}}",
   due: { soon: "Due in {{duration}}", passed: "Time passed", onApproval: "On approval" },
   confirmation: {
-    title_one: "Approve {{count}} item?",
-    title_other: "Approve {{count}} items?",
-    content: "Each goes out at its scheduled time, or right away if it has none.",
-    ad: "These ads can start spending their budgets.",
+    content: {
+      title: "Approve {{count}} items?",
+      message: "Each goes out at its scheduled time, or right away if it has none.",
+    },
+    ad: {
+      title_one: "Approve this ad?",
+      title_other: "Approve {{count}} ads?",
+      message_one: "It can start spending its budget right away.",
+      message_other: "They can start spending their budgets right away.",
+    },
   },
   rejection: {
     title_one: "What should change?",
@@ -61,7 +67,8 @@ export const approvals = {
       message: "Content and ads sent to headquarters stay here until they are decided.",
     },
   },
-  submissions: { create: "Create a post" },
+  showDecided: "See past decisions",
+  showQueue: "Open the queue",
   errors: {
     comment_required: "Add a comment, so that the dealer knows what to change.",
     already_decided: "This has already been decided.",

@@ -55,7 +55,6 @@ export const content = {
     unconfirmed: "Could not confirm on {{platform}}",
     open: "Open",
     openOn: "Open on {{platform}}",
-    reconnect: "Reconnect",
     replaced: "A duplicate has taken its place here.",
     openReplacement: "Open the duplicate",
   },

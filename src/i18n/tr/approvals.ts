@@ -10,15 +10,21 @@ export const approvals: typeof english = {
   ad: "Reklam",
   newAd: "Yeni reklam",
   budgetIncrease: "Bütçe artışı",
-  submitted: "{{age}} gönderildi",
+  submitted: "Gönderim: {{age}}",
   noBannedWords: "Yasaklı kelime yok",
   bannedWords: "Yasaklı: {{words}}",
   due: { soon: "{{duration}} kaldı", passed: "Saati geçti", onApproval: "Onaylanınca" },
   confirmation: {
-    title_one: "{{count}} talep onaylansın mı?",
-    title_other: "{{count}} talep onaylansın mı?",
-    content: "Her içerik planlanan saatte, saati yoksa hemen yayınlanır.",
-    ad: "Bu reklamlar bütçelerini harcamaya başlayabilir.",
+    content: {
+      title: "{{count}} içerik onaylansın mı?",
+      message: "Her içerik planlanan saatte, saati yoksa hemen yayınlanır.",
+    },
+    ad: {
+      title_one: "Reklam onaylansın mı?",
+      title_other: "{{count}} reklam onaylansın mı?",
+      message_one: "Onayınızla birlikte reklam bütçesi harcanmaya başlar.",
+      message_other: "Onayınızla birlikte reklam bütçeleri harcanmaya başlar.",
+    },
   },
   rejection: {
     title_one: "Ne değişmeli?",
@@ -57,7 +63,8 @@ export const approvals: typeof english = {
   empty: {
     content: {
       title: "Bekleyen içerik yok",
-      message: "Yeni gönderi, hikâye ve Reels'ler en acil olandan başlayarak burada listelenir.",
+      message:
+        "Onaya gelen gönderi, hikâye ve Reels videoları aciliyet sırasıyla burada listelenir.",
     },
     ad: {
       title: "Bekleyen reklam yok",
@@ -68,13 +75,14 @@ export const approvals: typeof english = {
       message: "Onaylanan ve reddedilen içeriklerle reklamlar burada listelenir.",
     },
     pending: {
-      title: "Onay bekleyen yok",
+      title: "Onay bekleyen talep yok",
       message: "Genel merkeze gönderilen içerik ve reklamlar karar verilene kadar burada kalır.",
     },
   },
-  submissions: { create: "Gönderi oluştur" },
+  showDecided: "Geçmiş kararları gör",
+  showQueue: "Bekleyenleri gör",
   errors: {
     comment_required: "Bayinin neyi değiştireceğini bilmesi için yorum yazın.",
-    already_decided: "Bunun için zaten karar verilmiş.",
+    already_decided: "Bu talep daha önce sonuçlandı.",
   },
 };

@@ -60,8 +60,7 @@ export const content: typeof english = {
     unconfirmed: "{{platform}}: doğrulanamadı",
     open: "Aç",
     openOn: "{{platform}} üzerinde aç",
-    reconnect: "Yeniden bağlan",
-    replaced: "Bu platformda yerini bir kopyası aldı.",
+    replaced: "Bu platformda artık içeriğin kopyası kullanılıyor.",
     openReplacement: "Kopyayı aç",
   },
   failures: {
@@ -109,7 +108,7 @@ export const content: typeof english = {
     publishing: "Yayınlama başladı",
     retried: "Yayınlama yeniden başladı",
     published: "Yayına girdi",
-    failed: "Yayınlama başarısız oldu",
+    failed: "Yayın başarısız oldu",
     edited: "Yeniden taslağa alındı",
     withdrawn: "Geri çekildi",
   },

@@ -39,6 +39,8 @@ test.each<[string, Partial<Ad>]>([
   renderAd(ad, buildManagerProfile());
 
   fireEvent.press(await screen.findByRole("button", { name: "Approve" }));
+  await screen.findByText("Approve this ad?");
+  fireEvent.press(screen.getAllByRole("button", { name: "Approve" }).at(-1)!);
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ version: 3, decision: "approved" }));
 });

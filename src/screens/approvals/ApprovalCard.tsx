@@ -12,7 +12,7 @@ import type { Review } from "../../components/review/useReview";
 import { Touchable } from "../../components/Touchable";
 import { spacing } from "../../constants/theme";
 import { EntryHeading } from "./EntryHeading";
-import { buildReviewTarget, useOpenSubject } from "./subjects";
+import { buildReviewTarget, getSubjectPreview, useOpenSubject } from "./subjects";
 
 interface Props {
   entry: ApprovalEntry;
@@ -22,14 +22,14 @@ interface Props {
 
 export function ApprovalCard({ entry, review, onOpenRules }: Props): ReactElement {
   const openSubject = useOpenSubject();
-  const { content, ad, bannedWords } = entry;
-  const text = content?.caption ?? ad?.text;
+  const { ad, bannedWords } = entry;
+  const { text, media } = getSubjectPreview(entry);
   return (
     <Card isFlush>
       <Touchable onPress={() => openSubject(entry)} style={styles.heading}>
         <EntryHeading entry={entry} />
       </Touchable>
-      <FramedMedia media={ad ? [ad.media] : (content?.media ?? [])} />
+      <FramedMedia media={media} />
       <Column gap="sm" style={styles.body}>
         {!!text && <CaptionText text={text} highlights={bannedWords} />}
         {ad && (

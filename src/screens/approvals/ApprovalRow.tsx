@@ -5,10 +5,10 @@ import type { ApprovalEntry } from "../../api/generated";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
+import { ReviewComment } from "../../components/review/ReviewComment";
 import { StatusBadge } from "../../components/StatusBadge";
 import { Thumbnail } from "../../components/Thumbnail";
 import { CONTENT_STATE_TONES } from "../../constants/contentStates";
-import { colors, radii, spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenSubject } from "./subjects";
 
@@ -31,30 +31,30 @@ export function ApprovalRow({
     <Card onPress={() => openSubject(entry)}>
       <Row gap="md">
         <Thumbnail uri={content?.thumbnailUrl ?? ad?.media.thumbnailUrl ?? null} size={64} />
-        <Column fill>
-          <Row>
-            <AppText variant="caption" isSecondary numberOfLines={1} style={styles.origin}>
-              {showsDealer ? entry.dealer.name : kind}
+        <Column fill gap="xs">
+          <AppText variant="caption" isSecondary numberOfLines={2}>
+            {showsDealer ? `${entry.dealer.name} · ${kind}` : kind}
+          </AppText>
+          <AppText variant="label" numberOfLines={1}>
+            {(content ?? ad)?.title || t("common.untitled")}
+          </AppText>
+          <Row gap="xs" style={styles.status}>
+            <AppText variant="caption" isSecondary style={styles.activity}>
+              {activity}
             </AppText>
             <StatusBadge
               label={t(`common.contentStates.${decision}`)}
               tone={CONTENT_STATE_TONES[decision]}
             />
           </Row>
-          <AppText variant="label" numberOfLines={1}>
-            {(content ?? ad)?.title || t("common.untitled")}
-          </AppText>
-          <AppText variant="caption" isSecondary>
-            {showsDealer ? `${kind} · ${activity}` : activity}
-          </AppText>
         </Column>
       </Row>
-      {entry.comment !== null && <AppText style={styles.comment}>{entry.comment}</AppText>}
+      {entry.comment !== null && <ReviewComment text={entry.comment} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  origin: { flex: 1 },
-  comment: { padding: spacing.sm, borderRadius: radii.control, backgroundColor: colors.background },
+  status: { flexWrap: "wrap", justifyContent: "space-between" },
+  activity: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { mockBackButton } from "../../../test/backButton";
+import { buildAd } from "../../../test/factories/ads";
 import { buildContentSummary } from "../../../test/factories/content";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
@@ -93,6 +94,34 @@ test("an item that is edited after its selection is deselected", async () => {
   await act(() => queryClient.invalidateQueries());
 
   expect(await screen.findByText("0 selected")).toBeVisible();
+});
+
+test("an ad is not approved before a confirmation", async () => {
+  const requests = serveRoute("patch", "/approvals/:id");
+  const { queryClient } = await renderQueue();
+  serveQueue({
+    ...buildEntry(2, ""),
+    subjectType: "ad",
+    content: null,
+    ad: buildAd({ text: "Ad text" }),
+  });
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText("Ad text");
+
+  await pressButton("Approve");
+
+  expect(await screen.findByText("Approve this ad?")).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+test("an empty queue leads to the past decisions", async () => {
+  serveQueue();
+  serveRoute("get", "/approvals/counts", { content: 0, ad: 0 });
+  renderScreen(<ApprovalsScreen />, { profile: buildManagerProfile() });
+
+  await pressButton("See past decisions");
+
+  expect(await screen.findByText("No decisions yet")).toBeVisible();
 });
 
 test("decisions are disabled offline", async () => {

@@ -50,6 +50,11 @@ export function ApprovalsScreen(): ReactElement {
     setResults(newResults);
   });
 
+  function selectTab(value: Tab): void {
+    selection.endSelection();
+    setTab(value);
+  }
+
   function formatTabLabel(value: Tab): string {
     const label = t(`approvals.tabs.${value}`);
     const count = value === "decided" ? 0 : counts?.[value];
@@ -89,10 +94,7 @@ export function ApprovalsScreen(): ReactElement {
       <StatusTabs
         tabs={TABS.map((value) => ({ value, label: formatTabLabel(value) }))}
         value={tab}
-        onChange={(value) => {
-          selection.endSelection();
-          setTab(value);
-        }}
+        onChange={selectTab}
       />
     </>
   );
@@ -120,6 +122,11 @@ export function ApprovalsScreen(): ReactElement {
           tone: isDecidedTab ? "neutral" : "success",
           title: t(`approvals.empty.${tab}.title`),
           message: t(`approvals.empty.${tab}.message`),
+          action: {
+            variant: "secondary",
+            label: t(isDecidedTab ? "approvals.showQueue" : "approvals.showDecided"),
+            onPress: () => selectTab(isDecidedTab ? "content" : "decided"),
+          },
         }}
       />
       <RejectSheet review={review} />

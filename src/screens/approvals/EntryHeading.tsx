@@ -23,11 +23,9 @@ export function EntryHeading({ entry }: { entry: ApprovalEntry }): ReactElement 
     ? formatZonedTime(content.scheduledTime)
     : formatAge(entry.submittedAt);
   return (
-    <Row fill>
-      <Column fill gap="xs">
-        <AppText variant="label" numberOfLines={2}>
-          {entry.dealer.name}
-        </AppText>
+    <Row fill style={styles.heading}>
+      <Column gap="xs" style={styles.summary}>
+        <AppText variant="label">{entry.dealer.name}</AppText>
         <Row gap="xs">
           {content && <PlatformIcons platforms={content.platforms} />}
           <AppText variant="caption" isSecondary style={styles.details}>
@@ -62,4 +60,9 @@ function DueBadge({ content }: { content: ContentReview }): ReactElement | null 
   );
 }
 
-const styles = StyleSheet.create({ details: { flex: 1 } });
+const styles = StyleSheet.create({
+  // The badge moves to a line of its own before the dealer or the time has to wrap.
+  heading: { flexWrap: "wrap", justifyContent: "space-between" },
+  summary: { flexShrink: 1 },
+  details: { flexShrink: 1 },
+});

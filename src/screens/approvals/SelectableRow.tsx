@@ -13,6 +13,7 @@ import { Touchable } from "../../components/Touchable";
 import { colors, spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { EntryHeading } from "./EntryHeading";
+import { getSubjectPreview } from "./subjects";
 
 const THUMBNAIL_SIZE = 72;
 
@@ -26,8 +27,8 @@ interface Props {
 export function SelectableRow({ entry, isSelected, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { content, ad, bannedWords } = entry;
-  const text = content?.caption ?? ad?.text;
+  const { ad, bannedWords } = entry;
+  const { text, media } = getSubjectPreview(entry);
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
       <Card style={isSelected && styles.selected}>
@@ -40,7 +41,7 @@ export function SelectableRow({ entry, isSelected, onToggle }: Props): ReactElem
           <EntryHeading entry={entry} />
         </Row>
         <Row gap="xs" style={styles.thumbnails}>
-          {(ad ? [ad.media] : (content?.media ?? [])).map((file, index) => (
+          {media.map((file, index) => (
             <Thumbnail key={index} uri={file.thumbnailUrl} size={THUMBNAIL_SIZE} />
           ))}
           <Column fill gap="xs" style={styles.text}>

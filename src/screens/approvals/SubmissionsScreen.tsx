@@ -20,14 +20,14 @@ export function SubmissionsScreen({ route }: ScreenProps<"Submissions">): ReactE
   const [tab, setTab] = useState<Tab>("pending");
   const query = useApprovals({ dealerId: route.params?.dealerId, decided: tab === "decided" });
   const createAction = {
-    label: t("approvals.submissions.create"),
+    label: t("home.firstPost.action"),
     onPress: () => navigation.navigate("Composer"),
   };
   return (
     <Screen
       header={
         <>
-          <StackHeader title={t("tabs.Approvals")} />
+          <StackHeader title={t(isDealer ? "settings.submissions" : "tabs.Approvals")} />
           <StatusTabs<Tab>
             tabs={TABS.map((value) => ({ value, label: t(`approvals.tabs.${value}`) }))}
             value={tab}

@@ -1,4 +1,4 @@
-import type { ApprovalEntry } from "../../api/generated";
+import type { ApprovalEntry, MediaFile } from "../../api/generated";
 import type { ReviewTarget } from "../../components/review/useReview";
 import { useAppNavigation } from "../../navigation/routes";
 
@@ -6,6 +6,15 @@ export function buildReviewTarget(entry: ApprovalEntry): ReviewTarget {
   const { version, title } = (entry.content ?? entry.ad)!;
   const { id: approvalId, subjectType, dealer } = entry;
   return { approvalId, version, subjectType, dealerName: dealer.name, title };
+}
+
+export function getSubjectPreview({ content, ad }: ApprovalEntry): {
+  text: string;
+  media: MediaFile[];
+} {
+  return ad
+    ? { text: ad.text, media: [ad.media] }
+    : { text: content!.caption, media: content!.media };
 }
 
 export function useOpenSubject(): (entry: ApprovalEntry) => void {

@@ -7,6 +7,7 @@ import { IconButton } from "../../components/Button";
 import { StackHeader } from "../../components/Header";
 import { QueryView } from "../../components/QueryView";
 import { PreviewSkeleton } from "../../components/review/PreviewSkeleton";
+import { ReviewFooter } from "../../components/review/ReviewFooter";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/routes";
 import { useProfile } from "../../stores/session";
@@ -14,7 +15,6 @@ import { ContentHistory } from "./ContentHistory";
 import { ContentPreviewCard } from "./ContentPreviewCard";
 import { DealerActions } from "./DealerActions";
 import { PublicationResults } from "./PublicationResults";
-import { ReviewerActions } from "./ReviewerActions";
 import { StateNotice } from "./StateNotice";
 
 export function ContentDetailScreen({ route }: ScreenProps<"ContentDetail">): ReactElement {
@@ -24,8 +24,8 @@ export function ContentDetailScreen({ route }: ScreenProps<"ContentDetail">): Re
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const query = useContent(contentId);
   const item = isAccessLost(query.error) ? undefined : query.data;
-  const isLive = item?.publications.some(({ state }) => state === "published") ?? false;
-  const metrics = useContentMetrics(contentId, isLive);
+  const hasPublishedPost = item?.publications.some(({ state }) => state === "published") ?? false;
+  const metrics = useContentMetrics(contentId, hasPublishedPost);
   const hasActions = item !== undefined && item.actions.length > 0;
 
   function renderFooter(): ReactElement | null {
@@ -38,9 +38,16 @@ export function ContentDetailScreen({ route }: ScreenProps<"ContentDetail">): Re
         />
       );
     }
-    return !isDealer && item?.pendingApprovalId ? (
-      <ReviewerActions item={item} approvalId={item.pendingApprovalId} />
-    ) : null;
+    if (isDealer || !item?.pendingApprovalId) {
+      return null;
+    }
+    const { pendingApprovalId: approvalId, version, title, dealer } = item;
+    return (
+      <ReviewFooter
+        target={{ approvalId, version, subjectType: "content", dealerName: dealer.name, title }}
+        bannedWords={item.bannedWords}
+      />
+    );
   }
 
   return (
@@ -62,7 +69,7 @@ export function ContentDetailScreen({ route }: ScreenProps<"ContentDetail">): Re
       footer={renderFooter()}
     >
       <ScreenScrollView
-        onRefresh={() => Promise.all([query.refetch(), isLive && metrics.refetch()])}
+        onRefresh={() => Promise.all([query.refetch(), hasPublishedPost && metrics.refetch()])}
       >
         <QueryView query={query} skeleton={<PreviewSkeleton />}>
           {(detail) => {

@@ -5,8 +5,9 @@ import type { ContentDetail, ContentHistoryEntry } from "../../api/generated";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
+import { ReviewComment } from "../../components/review/ReviewComment";
 import { CONTENT_STATE_TONES } from "../../constants/contentStates";
-import { colors, radii, spacing, tones } from "../../constants/theme";
+import { radii, spacing, tones } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 
 function getLabelKey({ previousState, state }: ContentHistoryEntry) {
@@ -52,7 +53,7 @@ function HistoryRow({ label, state, time, actorName, comment }: RowProps): React
         <AppText variant="caption" isSecondary>
           {[formatZonedTime(time), actorName].filter(Boolean).join(" · ")}
         </AppText>
-        {comment !== null && <AppText style={styles.comment}>{comment}</AppText>}
+        {comment !== null && <ReviewComment text={comment} />}
       </Column>
     </Row>
   );
@@ -61,10 +62,4 @@ function HistoryRow({ label, state, time, actorName, comment }: RowProps): React
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   dot: { width: 10, height: 10, marginTop: 5, borderRadius: radii.round },
-  comment: {
-    marginTop: spacing.xs,
-    padding: spacing.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.background,
-  },
 });

@@ -26,7 +26,7 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
     item.state === "failed" && failedCount < total
       ? t("content.partlyFailed", { failed: failedCount, total })
       : t(`common.contentStates.${item.state}`);
-  const remarks = [
+  const notes = [
     item.media.length === 0 && t("content.noMedia"),
     item.caption === ""
       ? t("common.untitled")
@@ -36,19 +36,21 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
 
   return (
     <Card isFlush>
-      <Row style={styles.section}>
-        <Avatar name={item.dealer.name} size={36} />
-        <Column fill>
-          <AppText variant="label" numberOfLines={1}>
-            {account?.displayName ?? item.dealer.name}
-          </AppText>
-          <Row gap="xs">
-            {item.platforms.length > 0 && <PlatformIcons platforms={item.platforms} />}
-            <AppText variant="caption" isSecondary style={styles.time}>
-              {item.scheduledTime ? formatZonedTime(item.scheduledTime) : undatedLabel}
+      <Row style={[styles.section, styles.header]}>
+        <Row style={styles.shrinkable}>
+          <Avatar name={item.dealer.name} size={36} />
+          <Column style={styles.shrinkable}>
+            <AppText variant="label" numberOfLines={1}>
+              {account?.displayName ?? item.dealer.name}
             </AppText>
-          </Row>
-        </Column>
+            <Row gap="xs">
+              {item.platforms.length > 0 && <PlatformIcons platforms={item.platforms} />}
+              <AppText variant="caption" isSecondary style={styles.shrinkable}>
+                {item.scheduledTime ? formatZonedTime(item.scheduledTime) : undatedLabel}
+              </AppText>
+            </Row>
+          </Column>
+        </Row>
         <StatusBadge label={stateLabel} tone={CONTENT_STATE_TONES[item.state]} />
       </Row>
       <FramedMedia media={item.media} />
@@ -56,9 +58,9 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
         {item.caption !== "" && (
           <CaptionText selectable text={item.caption} highlights={item.bannedWords} />
         )}
-        {remarks.length > 0 && (
+        {notes.length > 0 && (
           <AppText variant="caption" isSecondary>
-            {remarks.join(" · ")}
+            {notes.join(" · ")}
           </AppText>
         )}
       </Column>
@@ -66,4 +68,8 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ section: { padding: spacing.md }, time: { flex: 1 } });
+const styles = StyleSheet.create({
+  section: { padding: spacing.md },
+  header: { flexWrap: "wrap", justifyContent: "space-between" },
+  shrinkable: { flexShrink: 1 },
+});

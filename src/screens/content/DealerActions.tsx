@@ -24,7 +24,7 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isRescheduling, setIsRescheduling] = useState(false);
-  const { commands, isWorking } = useContentCommands(item, () => setIsRescheduling(true));
+  const { commands, isPending } = useContentCommands(item, () => setIsRescheduling(true));
   const names = item.actions.filter((action) => action !== "submit");
   const primary = PRIMARY_COMMANDS.find((name) => names.includes(name));
   const secondary = SECONDARY_COMMANDS.find((name) => names.includes(name) && name !== primary);
@@ -41,7 +41,7 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
             variant="secondary"
             {...commands[secondary]}
             icon={undefined}
-            disabled={isDisabled(secondary) || isWorking}
+            disabled={isDisabled(secondary) || isPending}
           />
         )}
         {primary && (
@@ -50,7 +50,7 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
             {...commands[primary]}
             icon={secondary ? undefined : commands[primary].icon}
             disabled={isDisabled(primary)}
-            isLoading={isWorking}
+            isLoading={isPending}
           />
         )}
       </Row>
@@ -66,7 +66,7 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
                   ? t("content.actions.duplicateFailed")
                   : undefined
               }
-              disabled={isDisabled(name) || isWorking}
+              disabled={isDisabled(name) || isPending}
               onPress={() => {
                 onCloseMenu();
                 commands[name].onPress();

@@ -43,7 +43,7 @@ export function PublicationFailure({ item, publication }: Props): ReactElement {
       {isDealer && code === "account_not_connected" && (
         <Button
           variant="text"
-          label={t("content.publication.reconnect")}
+          label={t("accounts.reconnect")}
           onPress={() => navigation.navigate("ConnectAccounts")}
           style={styles.link}
         />
@@ -52,7 +52,7 @@ export function PublicationFailure({ item, publication }: Props): ReactElement {
   );
 }
 
-/** Only the user, by looking at the account, can tell whether an unconfirmed post is live. */
+/** Only the user, by looking at the account, can tell whether an unconfirmed post was published. */
 function ResolutionButtons({ item, publication: { platform } }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 import { showError } from "../../api/errors";
 import type {
   ContentDetail,
@@ -14,7 +15,7 @@ import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Column, Divider, Row } from "../../components/Layout";
 import type { QueryState } from "../../components/QueryView";
-import { Statistic } from "../../components/Statistic";
+import { StatisticRow } from "../../components/Statistic";
 import { colors, spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { PublicationFailure } from "./PublicationFailure";
@@ -91,6 +92,7 @@ function PublicationTitle({ publication }: { publication: ContentPublication }):
           </AppText>
         )}
       </Column>
+      {state === "publishing" && <ActivityIndicator size={18} />}
       {permalink !== null && (
         <Button
           variant="text"
@@ -117,25 +119,12 @@ function MetricsRow({
   if (metrics && !values) {
     return <AppText isSecondary>{t("content.metrics.notPulled")}</AppText>;
   }
-  return (
-    <Row gap="xs" align="flex-start">
-      <Statistic
-        isCompact
-        label={t("content.metrics.reach")}
-        value={formatNumber(values?.reach ?? null)}
-      />
-      <Statistic
-        isCompact
-        label={t("content.metrics.engagements")}
-        value={formatNumber(values?.engagements ?? null)}
-      />
-      <Statistic
-        isCompact
-        label={t("content.metrics.rate")}
-        value={formatPercent(values?.engagementRate ?? null)}
-      />
-    </Row>
-  );
+  const figures = [
+    { label: t("content.metrics.reach"), value: formatNumber(values?.reach) },
+    { label: t("content.metrics.engagements"), value: formatNumber(values?.engagements) },
+    { label: t("content.metrics.rate"), value: formatPercent(values?.engagementRate) },
+  ];
+  return <StatisticRow isCompact figures={figures} />;
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export interface Command {
 export function useContentCommands(
   item: ContentDetail,
   onReschedule: () => void,
-): { commands: Record<CommandName, Command>; isWorking: boolean } {
+): { commands: Record<CommandName, Command>; isPending: boolean } {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [duplicateId, setDuplicateId] = useState(randomUUID);
@@ -36,9 +36,9 @@ export function useContentCommands(
   const deletion = useDeleteContent();
   const path = { content_id: item.id };
   const request = { path, body: { version: item.version } };
-  const announcePublishing = () => showSnackbar(t("content.done.publishing"));
+  const showPublishingMessage = () => showSnackbar(t("content.done.publishing"));
 
-  const confirmBefore =
+  const requireConfirmation =
     (name: "withdraw" | "publish_now" | "delete", action: () => void) => async () => {
       const isConfirmed = await requestConfirmation({
         title: t(`content.confirmations.${name}.title`),
@@ -69,7 +69,7 @@ export function useContentCommands(
     navigation.navigate("Composer", { contentId: id });
   }
 
-  function leaveDeletedItem(): void {
+  function handleDeleted(): void {
     showSnackbar(t("content.done.deleted"));
     navigation.goBack();
   }
@@ -99,14 +99,14 @@ export function useContentCommands(
     publish_now: {
       label: t("content.actions.publish_now"),
       icon: "flash-outline",
-      onPress: confirmBefore("publish_now", () =>
-        publishing.mutate(request, { onSuccess: announcePublishing }),
+      onPress: requireConfirmation("publish_now", () =>
+        publishing.mutate(request, { onSuccess: showPublishingMessage }),
       ),
     },
     withdraw: {
       label: t("content.actions.withdraw"),
       icon: "arrow-undo-outline",
-      onPress: confirmBefore("withdraw", () =>
+      onPress: requireConfirmation("withdraw", () =>
         withdrawal.mutate(request, { onSuccess: () => showSnackbar(t("content.done.withdrawn")) }),
       ),
     },
@@ -119,11 +119,11 @@ export function useContentCommands(
     delete: {
       label: t("content.actions.delete"),
       icon: "trash-outline",
-      onPress: confirmBefore("delete", () =>
-        deletion.mutate({ path }, { onSuccess: leaveDeletedItem }),
+      onPress: requireConfirmation("delete", () =>
+        deletion.mutate({ path }, { onSuccess: handleDeleted }),
       ),
     },
   };
   const mutations = [withdrawal, publishing, retry, duplication, deletion];
-  return { commands, isWorking: mutations.some(({ isPending }) => isPending) };
+  return { commands, isPending: mutations.some((mutation) => mutation.isPending) };
 }
