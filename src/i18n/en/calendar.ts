@@ -8,6 +8,7 @@ export const calendar = {
     title: "Send for approval again?",
     message: "If you move it to {{time}}, headquarters must approve it again before it goes out.",
     confirm: "Move and send",
+    saving: "Moving…",
     done: "Moved to {{time}}",
     submitted: "Moved to {{time}} and sent for approval",
   },

@@ -9,7 +9,7 @@ import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { CONTENT_STATE_TONES } from "../../constants/contentStates";
-import { colors, spacing } from "../../constants/theme";
+import { colors, sizes, spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import {
   DAYS_PER_WEEK,
@@ -28,6 +28,8 @@ export interface CalendarCardProps extends DayGrid {
   /** Any date of the month or week to show. */
   anchorDate: string;
   onShiftPeriod?(periodCount: number): void;
+  /** Adds a button that returns to today. */
+  onShowToday?(): void;
   gridRef?: Ref<View>;
   /** Replaces the legend. */
   footer?: ReactNode;
@@ -44,6 +46,7 @@ export function CalendarCard({
   view,
   anchorDate,
   onShiftPeriod,
+  onShowToday,
   gridRef,
   footer,
   ...grid
@@ -56,29 +59,41 @@ export function CalendarCard({
   const title =
     view === "month"
       ? formatDate(anchorDate, "month")
-      : `${formatDate(startDate)} – ${formatDate(endDate, "medium")}`;
+      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          color={colors.secondaryText}
-          label={t(`calendar.previous.${view}`)}
-          onPress={() => onShiftPeriod?.(-1)}
-        />
+      <View style={styles.header}>
+        <View style={styles.headerButtons}>
+          <IconButton
+            icon="chevron-back"
+            color={colors.secondaryText}
+            label={t(`calendar.previous.${view}`)}
+            onPress={() => onShiftPeriod?.(-1)}
+          />
+        </View>
         <Column fill>
           <AppText role="heading" variant="subheading" isCentered>
             {title}
           </AppText>
         </Column>
-        <IconButton
-          icon="chevron-forward"
-          color={colors.secondaryText}
-          label={t(`calendar.next.${view}`)}
-          onPress={() => onShiftPeriod?.(1)}
-        />
-      </Row>
+        <View style={[styles.headerButtons, styles.trailingButtons]}>
+          {onShowToday && (
+            <IconButton
+              icon="today-outline"
+              color={colors.primary}
+              label={t("time.today")}
+              onPress={onShowToday}
+            />
+          )}
+          <IconButton
+            icon="chevron-forward"
+            color={colors.secondaryText}
+            label={t(`calendar.next.${view}`)}
+            onPress={() => onShiftPeriod?.(1)}
+          />
+        </View>
+      </View>
       <View aria-hidden style={styles.week}>
         {week.map((date) => (
           <Column key={date} fill>
@@ -117,10 +132,10 @@ export function CalendarCard({
 }
 
 /** Explains the colors that occur in `days`. */
-function Legend({ days }: { days: CalendarDay[] }): ReactElement {
+function Legend({ days }: { days: CalendarDay[] }): ReactElement | null {
   const { t } = useTranslation();
   const visibleStates = new Set(days.flatMap(({ states }) => states.map(({ state }) => state)));
-  return (
+  return visibleStates.size === 0 ? null : (
     <View style={styles.legend}>
       {CONTENT_STATES.filter((state) => visibleStates.has(state)).map((state) => (
         <Row key={state} gap="xs">
@@ -136,15 +151,18 @@ function Legend({ days }: { days: CalendarDay[] }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xs, gap: spacing.xs },
+  header: { flexDirection: "row", alignItems: "center" },
+  // Both sides have the width of two buttons, which keeps the title centered.
+  headerButtons: { flexDirection: "row", width: 2 * sizes.touchTarget },
+  trailingButtons: { justifyContent: "flex-end" },
   week: { flexDirection: "row" },
   month: { paddingLeft: 0, paddingRight: 0 },
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.sm,
   },
 });

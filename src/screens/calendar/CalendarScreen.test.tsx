@@ -52,6 +52,16 @@ test("a stored profile without a UTC offset opens on the phone's date", async ()
   expect(await screen.findByRole("heading", { name: "Thursday 14 January" })).toBeVisible();
 });
 
+test("Today returns from another month", async () => {
+  serveMonth([]);
+  renderScreen(<CalendarScreen />);
+  fireEvent.press(screen.getByRole("button", { name: "Next month" }));
+
+  fireEvent.press(screen.getByRole("button", { name: "Today" }));
+
+  expect(await screen.findByRole("heading", { name: "Monday 11 January" })).toBeVisible();
+});
+
 test("a day that was never opened is readable offline", async () => {
   await openDayOffline();
 

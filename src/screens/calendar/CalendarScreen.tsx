@@ -84,27 +84,17 @@ export function CalendarScreen(): ReactElement {
           />
         ))}
       </TabHeader>
-      <Column style={styles.toolbar}>
-        <ChipScroller>
-          {isDealer ? (
-            <Chip
-              icon="document-text-outline"
-              label={t("home.drafts")}
-              onPress={() => navigation.navigate("Drafts")}
-            />
-          ) : (
-            <>
-              <RegionSelector />
-              <DealerFilter regionId={regionId} value={dealer} onChange={setPickedDealer} />
-            </>
-          )}
-          {anchorDate !== today && (
-            <Chip label={t("time.today")} onPress={() => period.showDate(today)} />
-          )}
-        </ChipScroller>
-      </Column>
+      {!isDealer && (
+        <Column style={styles.toolbar}>
+          <ChipScroller>
+            <RegionSelector />
+            <DealerFilter regionId={regionId} value={dealer} onChange={setPickedDealer} />
+          </ChipScroller>
+        </Column>
+      )}
     </>
   );
+  const openDrafts = { label: t("home.drafts"), onPress: () => navigation.navigate("Drafts") };
   const createPost = {
     label: t("home.firstPost.action"),
     onPress: () => navigation.navigate("Composer"),
@@ -123,8 +113,14 @@ export function CalendarScreen(): ReactElement {
                 selectedDate={selectedDate}
                 onSelectDate={period.selectDate}
                 onShiftPeriod={period.shiftPeriod}
+                onShowToday={anchorDate === today ? undefined : () => period.showDate(today)}
               />
-              {selectedDate && <SectionHeader title={formatDate(selectedDate, "full")} />}
+              {selectedDate && (
+                <SectionHeader
+                  title={formatDate(selectedDate, "full")}
+                  action={isDealer ? openDrafts : undefined}
+                />
+              )}
             </>
           }
           renderItem={renderItem}

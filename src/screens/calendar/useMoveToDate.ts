@@ -31,6 +31,7 @@ export function useMoveToDate(onMoved: (date: string) => void) {
     if (!isConfirmed) {
       return;
     }
+    showSnackbar(t("calendar.move.saving"), { icon: "time-outline" });
     reschedule.mutate(
       {
         path: { content_id: item.id },
