@@ -8,7 +8,7 @@ export const home = {
   pendingApprovals: "Pending approvals",
   nothingToday: "Nothing is scheduled for today.",
   needsAction: "Needs attention",
-  moreItems: "and {{hiddenCount}} more",
+  moreItems: "{{hiddenCount}} more in the calendar",
   drafts: "Drafts",
   connectMessage: "Connect your accounts once to publish, advertise and see your results here.",
   firstPost: {
@@ -16,6 +16,6 @@ export const home = {
     message: "Add a photo from the showroom and share it on Instagram and Facebook at once.",
     action: "Create a post",
   },
-  readOnly: "Dealer's Home, read-only",
+  readOnly: "Dealer's Home · read-only",
   dealerNotConnected: "This dealer has not connected Facebook or Instagram yet.",
 };

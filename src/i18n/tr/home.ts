@@ -10,7 +10,7 @@ export const home: typeof english = {
   pendingApprovals: "Onay bekleyenler",
   nothingToday: "Bugün için planlanan içerik yok.",
   needsAction: "İşlem bekleyenler",
-  moreItems: "ve {{hiddenCount}} içerik daha",
+  moreItems: "Takvimde {{hiddenCount}} içerik daha var",
   drafts: "Taslaklar",
   connectMessage: "Hesaplarınızı bir kez bağlayın; paylaşım, reklam ve sonuçlar tek yerde olsun.",
   firstPost: {
@@ -18,6 +18,6 @@ export const home: typeof english = {
     message: "Showroomdan bir fotoğraf ekleyin, Instagram ve Facebook'ta aynı anda paylaşın.",
     action: "Gönderi oluştur",
   },
-  readOnly: "Bayi ana sayfası, yalnızca görüntüleme",
+  readOnly: "Bayi ana sayfası · salt okunur",
   dealerNotConnected: "Bu bayi henüz Facebook veya Instagram hesabı bağlamadı.",
 };

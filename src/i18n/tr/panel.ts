@@ -10,7 +10,7 @@ export const panel: typeof english = {
   spendOfCap: "{{spent}} / {{cap}}",
   nearCap: "Limite yakın: {{committed}} harcandı veya ayrıldı",
   brandPosts: "Marka gönderileri",
-  filters: { disconnected: "Bağlantısız", inactive: "Pasif", near_cap: "Limite yakın" },
+  filters: { disconnected: "Bağlı değil", inactive: "Pasif", near_cap: "Limite yakın" },
   sort: "Bayileri sırala",
   sorts: {
     name: "Ada göre",

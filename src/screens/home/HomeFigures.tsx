@@ -6,13 +6,15 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Column, Row } from "../../components/Layout";
 import { ProgressBar } from "../../components/ProgressBar";
-import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { RowSkeleton, Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { Sparkline } from "../../components/Sparkline";
 import { colors } from "../../constants/theme";
+import { useAbbreviatedFormat } from "../../hooks/useAbbreviatedFormat";
 import { useFormat } from "../../hooks/useFormat";
 
 // Longer figures take a smaller font.
 const MAX_LARGE_FIGURE_LENGTH = 9;
+const MAX_TILE_FIGURE_LENGTH = 11;
 
 interface Props {
   home: DealerHome;
@@ -23,7 +25,7 @@ interface Props {
 
 export function HomeFigures({ home, ...actions }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatMoney, formatNumber } = useAbbreviatedFormat(MAX_TILE_FIGURE_LENGTH);
   const { budget } = home;
   const cap = Number(budget.cap);
   return (
@@ -102,7 +104,7 @@ function ReachCard({ reach, onPress }: { reach: HomeReach; onPress(): void }): R
             {reach.pulledAt ? formatAge(reach.pulledAt) : t("home.noActivity")}
           </AppText>
         </Column>
-        {reach.total !== null && <Sparkline values={reach.dailyValues} width={132} />}
+        {reach.total !== null && <Sparkline values={reach.dailyValues} width={120} />}
       </Row>
     </Card>
   );
@@ -117,16 +119,17 @@ export function HomeSkeleton(): ReactElement {
     </>
   );
   return (
-    <Skeleton>
-      <Card>{figure}</Card>
-      <Row gap="md">
-        <Card style={styles.tile}>{figure}</Card>
-        <Card style={styles.tile}>{figure}</Card>
-      </Row>
-      <SkeletonBlock width={90} height={22} />
-      <SkeletonBlock height={80} />
-      <SkeletonBlock height={80} />
-    </Skeleton>
+    <>
+      <Skeleton>
+        <Card>{figure}</Card>
+        <Row gap="md">
+          <Card style={styles.tile}>{figure}</Card>
+          <Card style={styles.tile}>{figure}</Card>
+        </Row>
+        <SkeletonBlock width={90} height={22} />
+      </Skeleton>
+      <RowSkeleton rowCount={2} />
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { DealerHome, HomeItemList } from "../../api/generated";
 import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ContentRow } from "../../components/ContentRow";
 import { IconCircle } from "../../components/Icon";
@@ -32,17 +33,24 @@ export function HomeItems({ home, onOpenCalendar }: Props): ReactElement {
           </Row>
         </Card>
       )}
-      <ItemList list={home.todayItems} />
+      <ItemList list={home.todayItems} onShowMore={onOpenCalendar} />
       {home.actionItems.totalCount > 0 && <SectionHeader title={t("home.needsAction")} />}
-      <ItemList list={home.actionItems} showsDate />
+      <ItemList list={home.actionItems} showsDate onShowMore={onOpenCalendar} />
     </>
   );
 }
 
-function ItemList({ list, showsDate }: { list: HomeItemList; showsDate?: boolean }): ReactElement {
+interface ItemListProps {
+  list: HomeItemList;
+  showsDate?: boolean;
+  onShowMore?(): void;
+}
+
+function ItemList({ list, showsDate, onShowMore }: ItemListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hiddenCount = list.totalCount - list.items.length;
+  const moreLabel = t("home.moreItems", { hiddenCount });
   return (
     <>
       {list.items.map((item) => (
@@ -53,11 +61,14 @@ function ItemList({ list, showsDate }: { list: HomeItemList; showsDate?: boolean
           onPress={() => navigation.navigate("ContentDetail", { contentId: item.id })}
         />
       ))}
-      {hiddenCount > 0 && (
-        <AppText variant="caption" isSecondary isCentered>
-          {t("home.moreItems", { hiddenCount })}
-        </AppText>
-      )}
+      {hiddenCount > 0 &&
+        (onShowMore ? (
+          <Button variant="text" label={moreLabel} onPress={onShowMore} />
+        ) : (
+          <AppText variant="caption" isSecondary isCentered>
+            {moreLabel}
+          </AppText>
+        ))}
     </>
   );
 }

@@ -23,6 +23,7 @@ test.each([
   [{ accounts: buildDealerAccounts({ status: "revoked" }) }, "Reconnect", "ConnectAccounts"],
   [{ hasContent: false }, "Create a post", "Composer"],
   [{ pendingCount: 3 }, "Pending approvals", "Submissions"],
+  [{ actionItems: { items: [], totalCount: 7 } }, "7 more in the calendar", "Tabs"],
 ])("case %#: the next action opens its screen", async (overrides, label, expectedRoute) => {
   serveHome(overrides);
   const { onNavigate } = renderScreen(<HomeScreen />);

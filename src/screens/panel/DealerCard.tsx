@@ -9,7 +9,10 @@ import { Statistic } from "../../components/Statistic";
 import { StatusBadge } from "../../components/StatusBadge";
 import { CONNECTION_STATUS_TONES } from "../../constants/connectionStatuses";
 import { colors, tones } from "../../constants/theme";
+import { useAbbreviatedFormat } from "../../hooks/useAbbreviatedFormat";
 import { useFormat } from "../../hooks/useFormat";
+
+const MAX_FIGURE_LENGTH = 9;
 
 interface Props {
   dealer: PanelDealer;
@@ -18,16 +21,15 @@ interface Props {
 
 export function DealerCard({ dealer, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatMoney } = useFormat();
+  const { formatNumber } = useAbbreviatedFormat(MAX_FIGURE_LENGTH);
   const spentFraction = Number(dealer.spent) / Number(dealer.cap);
   const committedFraction = Number(dealer.committed) / Number(dealer.cap);
   return (
     <Card onPress={onPress}>
       <Row>
         <Column fill>
-          <AppText variant="subheading" numberOfLines={2}>
-            {dealer.name}
-          </AppText>
+          <AppText variant="subheading">{dealer.name}</AppText>
         </Column>
         <StatusBadge
           label={t(`accounts.statuses.${dealer.connectionStatus}`)}

@@ -21,7 +21,7 @@ const DEALER: PanelDealer = {
   isNearCap: true,
 };
 
-function renderPanel() {
+function renderPanel(totals: Partial<PanelTotals> = {}) {
   const totalRequests = serveRoute<PanelTotals>("get", "/panel/totals", {
     dealerCount: 1,
     reach: 39775,
@@ -31,6 +31,7 @@ function renderPanel() {
     inactiveCount: 0,
     nearCapCount: 1,
     pulledAt: null,
+    ...totals,
   });
   const dealerRequests = serveRoute<PanelDealerPage>("get", "/panel/dealers", ({ query }) => ({
     items: query.filter === "inactive" ? [] : [DEALER],
@@ -59,6 +60,15 @@ test("the selected region scopes the totals and the rows", async () => {
       "region-2",
     ]),
   );
+});
+
+test.each([
+  [503_797, "503,797"],
+  [128_456_789, "128M"],
+])("a total reach of %d reads %s", async (reach, expectedText) => {
+  renderPanel({ reach });
+
+  expect(await screen.findByLabelText(`Reach, 7 days: ${expectedText}`)).toBeVisible();
 });
 
 test("a filter without matches offers to show all dealers", async () => {

@@ -16,6 +16,7 @@ import { useProfile } from "../../stores/session";
 import { SuspensionBanner } from "../suspensions/SuspensionBanner";
 import { DealerCard } from "./DealerCard";
 import { FilterChips, SortButton } from "./PanelControls";
+import { DealerListSkeleton } from "./PanelSkeleton";
 import { TotalsCard } from "./TotalsCard";
 
 export function PanelScreen(): ReactElement {
@@ -68,7 +69,7 @@ export function PanelScreen(): ReactElement {
         query={{ ...dealers, refetch: () => Promise.all([totals.refetch(), dealers.refetch()]) }}
         header={
           <>
-            <TotalsCard totals={totals.data} />
+            <TotalsCard totals={totals.data} isLoading={totals.isLoading} />
             <Column gap="xs">
               <Row gap="xs">
                 <Column fill>
@@ -90,6 +91,7 @@ export function PanelScreen(): ReactElement {
             onPress={() => navigation.navigate("DealerHome", { dealerId: dealer.id })}
           />
         )}
+        skeleton={<DealerListSkeleton />}
         empty={getEmptyState()}
       />
     </Screen>

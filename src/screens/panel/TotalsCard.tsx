@@ -6,41 +6,47 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Column, Divider, Row } from "../../components/Layout";
-import { Statistic } from "../../components/Statistic";
+import { Skeleton } from "../../components/Skeleton";
+import { StatisticRow } from "../../components/Statistic";
 import { spacing } from "../../constants/theme";
+import { useAbbreviatedFormat } from "../../hooks/useAbbreviatedFormat";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppNavigation } from "../../navigation/routes";
+import { FigureSkeletons } from "./PanelSkeleton";
 
+// An exact total can be compared with the rows, so only a longer one is abbreviated.
 const MAX_EXACT_LENGTH = 8;
 
-/** An exact total can be compared with the rows, so it is shown wherever it fits. */
-function selectFittingText(exactText: string, compactText: string): string {
-  return exactText.length <= MAX_EXACT_LENGTH ? exactText : compactText;
+interface Props {
+  totals: PanelTotals | undefined;
+  isLoading: boolean;
 }
 
-export function TotalsCard({ totals }: { totals: PanelTotals | undefined }): ReactElement {
+export function TotalsCard({ totals, isLoading }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { formatAge } = useFormat();
+  const { formatMoney, formatNumber } = useAbbreviatedFormat(MAX_EXACT_LENGTH);
   const navigation = useAppNavigation();
-  const { reach, spent } = totals ?? {};
-  const reachText = selectFittingText(
-    format.formatNumber(reach),
-    format.formatCompactNumber(reach),
-  );
-  const spendText = selectFittingText(format.formatMoney(spent), format.formatCompactMoney(spent));
+  const figures = [
+    { label: t("panel.reach"), value: formatNumber(totals?.reach) },
+    { label: t("panel.spend"), value: formatMoney(totals?.spent) },
+    { label: t("panel.pending"), value: formatNumber(totals?.pendingCount) },
+  ];
   return (
     <Card>
-      <Row align="flex-end">
-        <Statistic label={t("panel.reach")} value={reachText} />
-        <Statistic label={t("panel.spend")} value={spendText} />
-        <Statistic label={t("panel.pending")} value={format.formatNumber(totals?.pendingCount)} />
-      </Row>
+      {isLoading ? (
+        <Skeleton>
+          <FigureSkeletons height={42} />
+        </Skeleton>
+      ) : (
+        <StatisticRow figures={figures} />
+      )}
       <Divider />
       <Row style={styles.footer}>
         <Column fill>
           {!!totals?.pulledAt && (
             <AppText variant="caption" isSecondary>
-              {t("time.updated", { age: format.formatAge(totals.pulledAt) })}
+              {t("time.updated", { age: formatAge(totals.pulledAt) })}
             </AppText>
           )}
         </Column>
