@@ -13,9 +13,8 @@ const CODE_EXCHANGE_TIMEOUT_MS = 90_000;
 export type MetaLoginOutcome =
   { status: "authorized"; options: LoginOptions } | { status: "cancelled" | "failed" };
 
-/** Without `dealerId`, the accounts of the signed-in dealer user. */
-export function useSocialAccounts(dealerId?: string) {
-  return useQuery(getSocialAccountsOptions({ query: { dealerId } }));
+export function useSocialAccounts() {
+  return useQuery(getSocialAccountsOptions());
 }
 
 export function useMetaLogin() {

@@ -13,7 +13,7 @@ export const accounts = {
   needsReconnect: "Reconnect to use it again",
   instagramHint: "To post on Instagram, link a professional account to this Page and reconnect.",
   adAccountHint: "To run Quick Ads, reconnect and choose an ad account.",
-  brokenMessage: "Nothing can be published until you reconnect. Scheduled posts are kept.",
+  disconnectedMessage: "Nothing can be published until you reconnect. Scheduled posts are kept.",
   expiringMessage: "Reconnect now so that your posts and ads continue without a break.",
   declinedPermissions: "Some permissions were declined, so these will not work:",
   empty: {

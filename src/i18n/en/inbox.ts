@@ -8,7 +8,7 @@ export const inbox = {
   and: " and ",
   emptyTitle: "You are all caught up",
   emptyMessage: "Approvals, publishing results and performance news appear here.",
-  chooseNotifications: "Choose notifications",
+  openSettings: "Notification settings",
   codes: {
     content_submitted: { title: "{{format}} waiting for approval", body: "{{title}}" },
     content_due_soon: {
@@ -61,7 +61,7 @@ export const inbox = {
       body: "{{committed}} of {{cap}} is spent or reserved.",
     },
     account_expiring: {
-      title: "Meta connection expires soon",
+      title: "Facebook connection expires soon",
       body: "Days left: {{dayCount}}. Reconnect to keep publishing.",
     },
     reconnect_required: {

@@ -9,16 +9,16 @@ export const accounts: typeof english = {
   logInAgain: "Yeniden giriş yap",
   reconnect: "Yeniden bağla",
   loginFailed: "Facebook girişi tamamlanamadı. Lütfen tekrar deneyin.",
-  privacy: "Girişi Facebook'un kendi sayfasında yaparsınız. Vitrin şifrenizi görmez.",
+  privacy: "Giriş, Facebook'un kendi sayfasında yapılır; şifreniz Vitrin ile paylaşılmaz.",
   validUntil: "{{date}} tarihine kadar geçerli",
   noExpiry: "Süresiz geçerli",
   needsReconnect: "Kullanmak için yeniden bağlayın",
   instagramHint:
     "Instagram'da paylaşmak için bu Sayfaya bir profesyonel hesap ekleyip yeniden bağlayın.",
   adAccountHint: "Hızlı Reklam için yeniden bağlanıp bir reklam hesabı seçin.",
-  brokenMessage: "Yeniden bağlanana kadar yayın yapılamaz. Planlanan içerikleriniz silinmez.",
+  disconnectedMessage: "Yeniden bağlanana kadar yayın yapılamaz. Planlanan içerikleriniz silinmez.",
   expiringMessage: "Paylaşım ve reklamlarınızın aksamaması için şimdi yeniden bağlayın.",
-  declinedPermissions: "Bazı izinler verilmediği için şunlar çalışmayacak:",
+  declinedPermissions: "İzin verilmediği için kullanılamayacak özellikler:",
   empty: {
     title: "Instagram ve Facebook'u bağlayın",
     message:
@@ -54,7 +54,7 @@ export const accounts: typeof english = {
     noMatch: "Bu adla eşleşen sonuç yok.",
     noInstagram: "Bağlı Instagram hesabı yok",
     includeInstagram: "Bu Instagram hesabını da bağla",
-    noAdAccount: "Şimdilik reklam hesabı yok",
+    noAdAccount: "Şimdilik bağlama",
     adAccountHint: "Hızlı Reklam için gerekir. Para birimi {{currency}} olmalı.",
     adAccountKept:
       "Açık reklamları olduğu için bağlı kalır. Değiştirmek için önce reklamları bitirin.",

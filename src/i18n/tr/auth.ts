@@ -2,11 +2,11 @@ import type { auth as english } from "../en/auth";
 
 export const auth: typeof english = {
   title: "Vitrin'e giriş yapın",
-  subtitle: "Bayinizin Instagram'ı, Facebook'u ve reklamları tek yerde.",
+  subtitle: "Bayinizin Instagram, Facebook ve reklam yönetimi tek uygulamada.",
   email: "İş e-postası",
   sendCode: "E-postama kod gönder",
   codeTitle: "E-postanızı kontrol edin",
-  codeSubtitle: "{{email}} adresine 6 haneli bir kod gönderdik. Kod 10 dakika geçerli.",
+  codeSubtitle: "10 dakika geçerli 6 haneli kodunuzu şu adrese gönderdik:",
   code: "Giriş kodu",
   codeFormat: "E-postadaki 6 haneli kodu girin.",
   signIn: "Giriş yap",
@@ -21,7 +21,7 @@ export const auth: typeof english = {
     notNow: "Şimdi değil",
     offerTitle: "Daha hızlı giriş yapın",
     explanation:
-      "Geçiş anahtarıyla kod beklemeden; yüzünüz, parmak iziniz veya ekran kilidinizle giriş yaparsınız.",
+      "Geçiş anahtarı ekleyin; kod beklemeden yüzünüz, parmak iziniz veya ekran kilidinizle giriş yapın.",
     signInFailed:
       "Bu telefonda kullanılabilir bir geçiş anahtarı yok. E-posta koduyla giriş yapın.",
     registrationFailed:

@@ -2,7 +2,7 @@ import type { inbox as english } from "../en/inbox";
 
 export const inbox: typeof english = {
   title: "Bildirimler",
-  markAllRead: "Tümünü okundu say",
+  markAllRead: "Tümünü okundu işaretle",
   unread: "Okunmadı",
   unreadCount_one: "{{count}} yeni",
   unreadCount_other: "{{count, amount}} yeni",
@@ -10,7 +10,7 @@ export const inbox: typeof english = {
   and: " ve ",
   emptyTitle: "Yeni bildirim yok",
   emptyMessage: "Onaylar, yayın sonuçları ve performans haberleri burada görünür.",
-  chooseNotifications: "Bildirimleri seç",
+  openSettings: "Bildirim ayarları",
   codes: {
     content_submitted: { title: "{{format}} onayınızı bekliyor", body: "{{title}}" },
     content_due_soon: {
@@ -25,18 +25,18 @@ export const inbox: typeof english = {
     content_rejected: { title: "{{format}} reddedildi", body: "“{{comment}}”" },
     content_published: {
       title: "{{format}} yayınlandı",
-      body: "“{{title}}” artık {{platforms}} üzerinde yayında.",
+      body: "“{{title}}” {{platforms}} hesabınızda yayında.",
     },
     content_failed: {
       title: "{{format}} yayınlanamadı",
-      body: "“{{title}}”, {{platforms}} üzerinde yayınlanamadı.",
+      body: "“{{title}}” {{platforms}} hesabında yayınlanamadı.",
     },
     content_unconfirmed: {
       title: "{{format}} yayına girmiş olabilir",
       body: "“{{title}}” içeriğini yeniden paylaşmadan önce {{platforms}} hesabına bakın.",
     },
     content_high_reach: {
-      title: "Bir gönderiniz çok ilgi görüyor",
+      title: "Gönderiniz ilgi görüyor",
       body: "“{{title}}” {{reach, amount}} kişiye ulaştı.",
     },
     ad_submitted: { title: "Reklam onayınızı bekliyor", body: "{{title}}" },
@@ -53,25 +53,25 @@ export const inbox: typeof english = {
     },
     ad_paused_by_headquarters: { title: "Genel merkez bir reklamı duraklattı", body: "{{title}}" },
     ad_half_spent: {
-      title: "Reklam bütçesinin yarısı harcandı",
-      body: "{{title}}: {{spend}} / {{totalBudget}}",
+      title: "Reklam bütçesi yarılandı",
+      body: "{{title}}: {{totalBudget}} bütçeden {{spend}} harcandı.",
     },
     ad_fully_spent: {
       title: "Reklam bütçesi tükendi",
-      body: "{{title}}: {{spend}} / {{totalBudget}}",
+      body: "{{title}}: {{totalBudget}} bütçeden {{spend}} harcandı.",
     },
     lead_received: { title: "Yeni müşteri adayı", body: "“{{title}}” reklamından geldi." },
     cap_nearly_reached: {
       title: "Aylık limit dolmak üzere",
-      body: "Harcanan ve ayrılan: {{committed}} / {{cap}}",
+      body: "{{cap}} limitten {{committed}} harcandı veya ayrıldı.",
     },
     account_expiring: {
-      title: "Meta bağlantısının süresi doluyor",
+      title: "Facebook bağlantısının süresi doluyor",
       body: "{{dayCount}} gün kaldı. Yayınların aksamaması için yeniden bağlanın.",
     },
     reconnect_required: {
       title: "Hesaplarınızı yeniden bağlayın",
-      body: "O zamana kadar {{platforms}} üzerinde yayın yapılamaz.",
+      body: "Bağlantı yenilenene kadar {{platforms}} paylaşımı yapılamaz.",
     },
     brand_post_offered: {
       title: "Genel merkezden yeni içerik",
@@ -82,7 +82,7 @@ export const inbox: typeof english = {
       body: "“{{title}}” takviminize eklendi.",
     },
     brand_post_finished: {
-      title: "Marka içeriği tamamlandı",
+      title: "Marka gönderisi tamamlandı",
       body: "“{{title}}”: {{publishedCount, amount}} bayide yayında, {{failedCount, amount}} bayide yayınlanamadı.",
     },
     publishing_suspended: { title: "Yayınlar durduruldu", body: "{{reason}}" },

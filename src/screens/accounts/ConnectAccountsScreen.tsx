@@ -56,7 +56,7 @@ export function ConnectAccountsScreen(): ReactElement {
   }
 
   const hasAccounts = query.data?.status !== "not_connected";
-  const isHealthy =
+  const isFullyConnected =
     query.data?.status === "connected" && query.data.unavailableFeatures.length === 0;
   const error = login.error ?? disconnect.error;
   const footer = query.data && (
@@ -65,7 +65,7 @@ export function ConnectAccountsScreen(): ReactElement {
       {!!error && <Notice message={describeError(error)} />}
       {login.data?.status === "failed" && <Notice message={t("accounts.loginFailed")} />}
       <Button
-        variant={isHealthy ? "secondary" : "primary"}
+        variant={isFullyConnected ? "secondary" : "primary"}
         icon="logo-facebook"
         label={hasAccounts ? t("accounts.reconnect") : t("accounts.logIn")}
         disabled={!isOnline || disconnect.isPending}

@@ -19,10 +19,10 @@ export function ConnectedAccounts({ accounts }: { accounts: DealerAccounts }): R
   const { status, adAccount, daysUntilExpiry } = accounts;
   const page = accounts.accounts.find(({ platform }) => platform === "facebook");
   const instagram = accounts.accounts.find(({ platform }) => platform === "instagram");
-  const isBroken = status === "expired" || status === "revoked";
+  const needsReconnect = status === "expired" || status === "revoked";
 
-  function describeValidity(): string {
-    if (isBroken) {
+  function describeExpiry(): string {
+    if (needsReconnect) {
       return t("accounts.needsReconnect");
     }
     return page?.tokenExpiresAt
@@ -30,11 +30,14 @@ export function ConnectedAccounts({ accounts }: { accounts: DealerAccounts }): R
       : t("accounts.noExpiry");
   }
 
-  const connection = { status, validity: describeValidity() };
+  const connection = { status, expiryText: describeExpiry() };
   return (
     <>
-      {isBroken && (
-        <Notice title={t(`accounts.problems.${status}`)} message={t("accounts.brokenMessage")} />
+      {needsReconnect && (
+        <Notice
+          title={t(`accounts.problems.${status}`)}
+          message={t("accounts.disconnectedMessage")}
+        />
       )}
       {status === "expiring" && (
         <Notice
@@ -78,7 +81,7 @@ interface CardProps {
   /** Undefined for an account that is not connected. */
   name: string | undefined;
   status: ConnectionStatus;
-  validity: string;
+  expiryText: string;
   missingHint?: string;
 }
 
@@ -103,7 +106,7 @@ function AccountCard({ icon, color, label, name, ...props }: CardProps): ReactEl
             />
           </Row>
           {!isMissing && <AppText variant="subheading">{name}</AppText>}
-          <AppText isSecondary>{isMissing ? props.missingHint : props.validity}</AppText>
+          <AppText isSecondary>{isMissing ? props.missingHint : props.expiryText}</AppText>
         </Column>
       </Row>
     </Card>

@@ -38,8 +38,9 @@ export function SignInScreen(): ReactElement {
             {isCodeSent ? t("auth.codeTitle") : t("auth.title")}
           </AppText>
           <AppText variant="bodyLarge" isSecondary>
-            {isCodeSent ? t("auth.codeSubtitle", { email }) : t("auth.subtitle")}
+            {isCodeSent ? t("auth.codeSubtitle") : t("auth.subtitle")}
           </AppText>
+          {isCodeSent && <AppText variant="label">{email}</AppText>}
         </Column>
         {isCodeSent ? (
           <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />

@@ -4,6 +4,7 @@ import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen } from "../../../test/render";
 import { serveNetworkFailure, serveRoute } from "../../../test/server";
 import type { InboxNotification, NotificationPage } from "../../api/generated";
+import { registerOpenSheet } from "../../stores/feedback";
 import { selectRegion } from "../../stores/region";
 import { InboxScreen } from "./InboxScreen";
 import { NotificationListener } from "./NotificationListener";
@@ -96,7 +97,7 @@ test("an unreachable server shows the retry banner", async () => {
   expect(await screen.findByText(/Vitrin is not responding/)).toBeVisible();
 });
 
-test("a pushed notification is announced", () => {
+test("a pushed notification shows a snackbar", () => {
   jest.useFakeTimers();
   const pushGateway = createScriptedPushGateway();
   renderScreen(<NotificationListener />, { services: { pushGateway } });
@@ -105,4 +106,16 @@ test("a pushed notification is announced", () => {
   act(() => jest.advanceTimersByTime(6000));
 
   expect(screen.getByText("Post approved")).toBeOnTheScreen();
+});
+
+test("a pushed notification does not cover an open sheet", () => {
+  jest.useFakeTimers();
+  const pushGateway = createScriptedPushGateway();
+  registerOpenSheet();
+  renderScreen(<NotificationListener />, { services: { pushGateway } });
+  pushGateway.register("token");
+
+  act(() => jest.advanceTimersByTime(6000));
+
+  expect(screen.queryByText("Post approved")).toBeNull();
 });

@@ -87,7 +87,7 @@ export function InboxScreen(): ReactElement {
           message: t("inbox.emptyMessage"),
           action: {
             variant: "secondary",
-            label: t("inbox.chooseNotifications"),
+            label: t("inbox.openSettings"),
             onPress: () => navigation.navigate("Settings"),
           },
         }}

@@ -3,22 +3,27 @@ import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../navigation/routes";
 import { useServices } from "../../services/AppServices";
 import type { PushMessage } from "../../services/pushGateway";
-import { showSnackbar, useFeedbackStore } from "../../stores/feedback";
+import { showSnackbar, useFeedbackStore, useIsScreenCovered } from "../../stores/feedback";
 import { useProfile } from "../../stores/session";
 import { isKnownCode, NOTIFICATION_KINDS, openSubject } from "./notificationKinds";
 import { useNotificationText } from "./useNotificationText";
 
-/** Announces each notification that arrives while the app is open. */
+/** Shows a snackbar for each notification that arrives while the app is open. */
 export function NotificationListener(): null {
   const { t } = useTranslation();
   const { pushGateway } = useServices();
   const navigation = useAppNavigation();
   const profile = useProfile();
+  const isScreenCovered = useIsScreenCovered();
   const getText = useNotificationText();
 
-  const announceMessage = useEffectEvent((message: PushMessage) => {
-    // The result of the user's own action stays on screen. The Inbox badge still changes.
-    if (message.kind !== "notification" || useFeedbackStore.getState().snackbar) {
+  const handleMessage = useEffectEvent((message: PushMessage) => {
+    // It must not cover a sheet, a dialog or the result of an action. The Inbox badge still changes.
+    if (
+      message.kind !== "notification" ||
+      isScreenCovered ||
+      useFeedbackStore.getState().snackbar
+    ) {
       return;
     }
     const { code, params, subjectId } = message.notification;
@@ -32,6 +37,6 @@ export function NotificationListener(): null {
       });
     }
   });
-  useEffect(() => pushGateway.onMessage((message) => announceMessage(message)), [pushGateway]);
+  useEffect(() => pushGateway.onMessage((message) => handleMessage(message)), [pushGateway]);
   return null;
 }

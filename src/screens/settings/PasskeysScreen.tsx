@@ -11,6 +11,7 @@ import { StackHeader } from "../../components/Header";
 import { IconCircle } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
+import { OfflineHint } from "../../components/OfflineHint";
 import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { useFormat } from "../../hooks/useFormat";
@@ -24,7 +25,10 @@ export function PasskeysScreen(): ReactElement {
   const { passkeyAuthenticator } = useServices();
   const passkeys = usePasskeys();
   const footer = passkeyAuthenticator.isSupported() ? (
-    <AddPasskeyButton />
+    <>
+      <OfflineHint />
+      <AddPasskeyButton />
+    </>
   ) : (
     <Notice tone="neutral" message={t("settings.passkeys.unsupported")} />
   );

@@ -8,6 +8,7 @@ import { Card } from "../../components/Card";
 import { StackHeader } from "../../components/Header";
 import { Column, Row } from "../../components/Layout";
 import { MenuGroup, MenuRow, OptionRow } from "../../components/Menu";
+import { OfflineHint } from "../../components/OfflineHint";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { LANGUAGES } from "../../constants/languages";
 import { useAppNavigation } from "../../navigation/routes";
@@ -22,7 +23,7 @@ const LINKS = [
   { route: "ConnectAccounts", label: "connectAccounts", icon: "link-outline", roles: ["dealer"] },
   { route: "Drafts", label: "drafts", icon: "document-text-outline", roles: ["dealer"] },
   { route: "Submissions", label: "submissions", icon: "checkmark-done-outline", roles: ["dealer"] },
-  { route: "BrandPosts", label: "brandPosts", icon: "albums-outline", roles: HQ_ROLES },
+  { route: "BrandPosts", label: "brandPosts", icon: "paper-plane-outline", roles: HQ_ROLES },
   {
     route: "BrandRules",
     label: "brandRules",
@@ -52,7 +53,9 @@ export function SettingsScreen(): ReactElement {
             <Avatar name={profile.name} size={56} />
             <Column fill>
               <AppText variant="heading">{profile.name}</AppText>
-              <AppText isSecondary>{profile.email}</AppText>
+              <AppText isSecondary numberOfLines={1} ellipsizeMode="middle">
+                {profile.email}
+              </AppText>
               <AppText variant="caption" isSecondary>
                 {t(`common.roles.${profile.role}`)} ·{" "}
                 {(profile.dealer ?? profile.organization).name}
@@ -84,6 +87,7 @@ export function SettingsScreen(): ReactElement {
           ))}
         </MenuGroup>
         <NotificationToggles />
+        <OfflineHint />
         <MenuGroup title={t("settings.account")}>
           <MenuRow
             icon="finger-print"
