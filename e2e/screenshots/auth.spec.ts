@@ -1,14 +1,16 @@
 import { createNetwork, test } from "../support/fixtures";
+import { captureWorkingState } from "../support/loadStates";
+import { getButton } from "../support/locators";
 
 test("sign in", async ({ openApp, capture, t }) => {
   const [{ email }] = (await createNetwork()).dealers;
   const page = await openApp();
-  const sendButton = page.getByRole("button", { name: t("auth.sendCode") });
+  const sendButton = getButton(page, t("auth.sendCode"));
 
   await page.getByLabel(t("auth.email")).fill("nobody@example.com");
   await capture(page, "auth-email");
 
-  await sendButton.click();
+  await captureWorkingState({ page, capture, t }, /\/auth\/challenge/, "auth", sendButton);
   await page.getByText(t("auth.errors.account_not_found")).waitFor();
   await capture(page, "auth-unknown-account");
 
@@ -16,4 +18,9 @@ test("sign in", async ({ openApp, capture, t }) => {
   await sendButton.click();
   await page.getByLabel(t("auth.code")).fill("123");
   await capture(page, "auth-code");
+
+  await page.context().setOffline(true);
+  await page.getByLabel(t("auth.code")).fill("123456");
+  await page.getByText(t("errors.server_unreachable")).waitFor();
+  await capture(page, "auth-offline");
 });

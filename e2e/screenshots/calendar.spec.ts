@@ -1,13 +1,15 @@
 import { shiftDate } from "../../src/utils/dates";
 import { dragOver, getDayCell, scheduleForNextMonth } from "../support/calendar";
 import { createNetwork, test } from "../support/fixtures";
-import { captureLoadStates } from "../support/loadStates";
+import { captureOfflineState } from "../support/loadStates";
+import { closeSheet, getButton, openTab } from "../support/locators";
+import { LONG_NAME } from "../support/longValues";
 
 test("moving an item", async ({ openApp, capture, t, language }) => {
   const [dealer] = (await createNetwork()).dealers;
   const { date } = await scheduleForNextMonth(dealer.id);
   const page = await openApp(dealer.email);
-  await page.getByRole("tab", { name: t("tabs.Calendar") }).click();
+  await openTab(page, t("tabs.Calendar"));
   await page.getByText(t("calendar.empty.day")).waitFor();
   await capture(page, "calendar-empty");
 
@@ -17,7 +19,7 @@ test("moving an item", async ({ openApp, capture, t, language }) => {
   await page.getByRole("dialog").waitFor();
   await capture(page, "calendar-reschedule");
 
-  await page.getByRole("button", { name: t("common.close") }).click();
+  await closeSheet(page, t("common.close"));
   const target = getDayCell(page, shiftDate(date, 4), language);
   await dragOver(page, page.getByText("Yeni SUV showroomda"), target, t("calendar.dropHint"));
   await capture(page, "calendar-drag");
@@ -25,12 +27,30 @@ test("moving an item", async ({ openApp, capture, t, language }) => {
   await page.mouse.up();
   await page.getByText(t("calendar.move.title")).waitFor();
   await capture(page, "calendar-move-warning");
+
+  await getButton(page, t("calendar.move.confirm")).click();
+  await page
+    .getByRole("button", { name: /Yeni SUV/ })
+    .getByText(t("common.contentStates.pending"))
+    .waitFor();
+  await capture(page, "calendar-done");
+  await captureOfflineState({ page, capture, t }, "calendar");
 });
 
-test("calendar while loading and after an error", async ({ openApp, capture, t }) => {
-  const page = await openApp((await createNetwork()).dealers[0].email);
+test("filtering by a dealer with a long name", async ({ openApp, capture, t, language }) => {
+  const { managerEmail, dealers } = await createNetwork([{ name: LONG_NAME }, {}]);
+  const { date } = await scheduleForNextMonth(dealers[0].id);
+  const page = await openApp(managerEmail);
+  await openTab(page, t("tabs.Calendar"));
+  await getButton(page, t("calendar.next.month")).click();
+  await getDayCell(page, date, language).click();
 
-  await captureLoadStates({ page, capture, t }, /\/calendar\?/, "calendar", () =>
-    page.getByRole("tab", { name: t("tabs.Calendar") }).click(),
-  );
+  await getButton(page, t("common.dealerPicker.all")).click();
+  const option = page.getByRole("radio", { name: LONG_NAME });
+  await option.waitFor();
+  await capture(page, "calendar-dealers");
+
+  await option.click();
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await capture(page, "calendar-long");
 });

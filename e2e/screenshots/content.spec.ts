@@ -1,8 +1,14 @@
-import type { ContentPage } from "../../src/api/generated";
+import type { ContentMetrics } from "../../src/api/generated";
 import { createContent } from "../support/content";
-import { callApi, getAddresses, runScenario } from "../support/control";
-import { createNetwork, test, type Network } from "../support/fixtures";
-import { captureLoadStates } from "../support/loadStates";
+import { createNetwork, test } from "../support/fixtures";
+import {
+  captureOfflineState,
+  captureWorkingState,
+  patchResponse,
+  reloadWithoutCache,
+} from "../support/loadStates";
+import { closeSheet, getButton } from "../support/locators";
+import { LONG_CAPTION, LONG_NAME } from "../support/longValues";
 
 const VARIANTS = {
   draft: { state: "draft", minutesAhead: null, artwork: [], caption: "Hafta sonu bedava kahve" },
@@ -22,7 +28,7 @@ const VARIANTS = {
 
 test("content detail in each state", async ({ openApp, capture, t }) => {
   test.slow();
-  const dealer = (await createNetwork()).dealers[0]!;
+  const dealer = (await createNetwork()).dealers[0];
   const page = await openApp(dealer.email);
   for (const [name, values] of Object.entries(VARIANTS)) {
     const { id } = await createContent(dealer.id, values);
@@ -32,16 +38,29 @@ test("content detail in each state", async ({ openApp, capture, t }) => {
   }
 });
 
-test("published content with its results", async ({ openApp, capture, t }) => {
-  const { email } = (await runScenario<Network>("demo-networks")).dealers[0]!;
-  const { items } = await callApi<ContentPage>(
-    email,
-    "GET",
-    "/content?states=published&format=post",
-  );
-  const page = await openApp(email, `content/${items[0]!.id}`);
+test("published content with large results", async ({ openApp, capture, t }) => {
+  const [dealer] = (await createNetwork([{ name: LONG_NAME }])).dealers;
+  const { id } = await createContent(dealer.id, { state: "published", caption: LONG_CAPTION });
+  const page = await openApp(dealer.email, `content/${id}`);
+  const pulledAt = new Date().toISOString();
+  await patchResponse<ContentMetrics>(page, /\/metrics\/content\//, ({ total }) => ({
+    total,
+    pulledAt,
+    platforms: [
+      {
+        ...total,
+        pulledAt,
+        platform: "facebook",
+        reach: 12_845_678,
+        engagements: 1_284_567,
+        engagementRate: 10,
+      },
+      { ...total, pulledAt, platform: "instagram", reach: 0, engagements: 0, engagementRate: null },
+    ],
+  }));
+  await reloadWithoutCache(page);
 
-  await page.getByText(t("content.history.title")).waitFor();
+  await page.getByText(t("time.updated", { age: "" })).waitFor();
   await capture(page, "content-published");
 
   await page.getByText(t("content.history.created")).scrollIntoViewIfNeeded();
@@ -49,38 +68,41 @@ test("published content with its results", async ({ openApp, capture, t }) => {
 });
 
 test("content actions", async ({ openApp, capture, t }) => {
-  const dealer = (await createNetwork()).dealers[0]!;
+  const [dealer] = (await createNetwork()).dealers;
   const { id } = await createContent(dealer.id, { state: "scheduled" });
   const page = await openApp(dealer.email, `content/${id}`);
+  const context = { page, capture, t };
 
-  await page.getByRole("button", { name: t("common.moreActions") }).click();
-  await capture(page, "content-menu");
-
-  await page.getByRole("dialog").getByText(t("content.actions.reschedule")).click();
+  await getButton(page, t("content.actions.reschedule")).click();
   await page.getByText(t("content.reschedule.losesApproval")).waitFor();
   await capture(page, "content-reschedule");
+  await closeSheet(page, t("common.close"));
 
-  await page
-    .getByRole("button", { name: t("common.close") })
-    .last()
-    .click();
-  await page.context().setOffline(true);
-  await page.getByText(t("common.offline.actionDisabled")).first().waitFor();
-  await capture(page, "content-offline");
+  await captureOfflineState(context, "content");
+  await page.context().setOffline(false);
+
+  await getButton(page, t("common.moreActions")).click();
+  await page.getByRole("dialog").waitFor();
+  await capture(page, "content-menu");
+
+  await page.getByRole("dialog").getByText(t("content.actions.withdraw")).click();
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await capture(page, "content-withdraw");
+
+  await captureWorkingState(
+    context,
+    /\/withdraw$/,
+    "content",
+    getButton(page, t("content.actions.withdraw")),
+  );
+  await page.getByText(t("content.history.withdrawn")).waitFor();
+  await capture(page, "content-done");
 });
 
 test("deleted content", async ({ openApp, capture, t }) => {
-  const { email } = (await createNetwork()).dealers[0]!;
+  const { email } = (await createNetwork()).dealers[0];
   const page = await openApp(email, `content/${crypto.randomUUID()}`);
 
   await page.getByText(t("errors.not_found")).waitFor();
   await capture(page, "content-deleted");
-});
-
-test("content while loading and after an error", async ({ openApp, capture, t }) => {
-  const contentId = crypto.randomUUID();
-  const page = await openApp((await createNetwork()).dealers[0].email, `content/${contentId}`);
-  const url = `${(await getAddresses()).apiUrl}/content/${contentId}`;
-
-  await captureLoadStates({ page, capture, t }, url, "content");
 });

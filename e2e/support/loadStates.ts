@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import type { Page } from "@playwright/test";
+import type { Locator, Page, Route } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 interface Context {
@@ -29,6 +29,18 @@ export async function patchResponse<Body>(
   });
 }
 
+/** Holds the requests to `url` until the returned function passes them to `handleRoute`. */
+async function holdRequests(
+  page: Page,
+  url: string | RegExp,
+  handleRoute: (route: Route) => Promise<void>,
+): Promise<() => void> {
+  const controller = new AbortController();
+  const released = once(controller.signal, "abort");
+  await page.route(url, (route) => released.then(() => handleRoute(route)));
+  return () => controller.abort();
+}
+
 /** Captures the screen while its request to `url` is pending, and again after it has failed. */
 export async function captureLoadStates(
   { page, capture, t }: Context,
@@ -36,9 +48,7 @@ export async function captureLoadStates(
   name: string,
   openScreen?: () => Promise<void>,
 ): Promise<void> {
-  const failure = new AbortController();
-  const failed = once(failure.signal, "abort");
-  await page.route(url, (route) => failed.then(() => route.abort()));
+  const failRequests = await holdRequests(page, url, (route) => route.abort());
   await reloadWithoutCache(page);
   await openScreen?.();
   await page
@@ -47,7 +57,35 @@ export async function captureLoadStates(
     .waitFor();
   await capture(page, `${name}-loading`, { isLoading: true });
 
-  failure.abort();
-  await page.getByText(t("common.loadFailed")).waitFor();
+  failRequests();
+  await page.getByText(t("common.loadFailed")).filter({ visible: true }).waitFor();
   await capture(page, `${name}-error`);
+}
+
+/** Presses `button` and captures the screen while the request to `url` that it sends is pending. */
+export async function captureWorkingState(
+  { page, capture }: Context,
+  url: string | RegExp,
+  name: string,
+  button: Locator,
+): Promise<void> {
+  const sendRequests = await holdRequests(page, url, (route) => route.fallback());
+  await button.click();
+  await page.locator("button[aria-busy=true]").waitFor();
+  await capture(page, `${name}-working`);
+  sendRequests();
+}
+
+/** Leaves the page offline. */
+export async function captureOfflineState(
+  { page, capture, t }: Context,
+  name: string,
+): Promise<void> {
+  await page.context().setOffline(true);
+  await page
+    .getByText(`${t("common.offline.title")}.`)
+    .filter({ visible: true })
+    .last()
+    .waitFor();
+  await capture(page, `${name}-offline`);
 }
