@@ -10,7 +10,7 @@ export { expect } from "@playwright/test";
 
 const LARGE_FONT_SCALE = 1.3;
 // Background jobs notify at any moment. Only a notification's snackbar has a button.
-const HIDDEN_NOTIFICATION_CSS = "[aria-live=polite]:has(button) { display: none; }";
+const HIDDEN_NOTIFICATION_CSS = "[data-testid=snackbar]:has(button) { display: none; }";
 
 export interface TestOptions {
   language: Language;

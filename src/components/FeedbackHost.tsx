@@ -62,6 +62,7 @@ export function FeedbackHost(): ReactElement {
       {snackbar && (
         <Snackbar
           key={snackbar.id}
+          testID="snackbar"
           visible
           duration={snackbar.isError ? ERROR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={hideSnackbar}
