@@ -117,6 +117,7 @@ const COMMAND_MUTATIONS = {
 
 export type AdCommand = keyof typeof COMMAND_MUTATIONS;
 
-export function useAdCommand(command: AdCommand) {
-  return useMutation({ ...COMMAND_MUTATIONS[command](), meta });
+/** `onSuccess` also runs when a live update has unmounted the caller, unlike that of `mutate`. */
+export function useAdCommand(command: AdCommand, onSuccess: () => void) {
+  return useMutation({ ...COMMAND_MUTATIONS[command](), meta, onSuccess });
 }

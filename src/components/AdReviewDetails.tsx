@@ -60,10 +60,8 @@ export function AdReviewDetails({ ad }: { ad: AdSettings }): ReactElement {
 
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row accessible gap="md" align="flex-start">
-      <AppText isSecondary style={styles.label}>
-        {label}
-      </AppText>
+    <Row accessible align="flex-start" style={styles.row}>
+      <AppText isSecondary>{label}</AppText>
       <AppText variant="label" style={styles.value}>
         {value}
       </AppText>
@@ -72,6 +70,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: "60%" },
-  value: { flex: 1, minWidth: 0, textAlign: "right" },
+  // A long link moves below its label before it breaks.
+  row: { flexWrap: "wrap", rowGap: 0 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
 });

@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useAdCommand, type AdCommand } from "../../api/ads";
 import type { Ad, Role } from "../../api/generated";
 import { Button, type ButtonProps } from "../../components/Button";
@@ -25,16 +26,17 @@ const ICONS: Record<AdAction, IconName> = {
 
 /** The actions that a row or footer offers. Ending a running ad is on the detail screen. */
 export function listActions(ad: Ad, role: Role): AdAction[] {
-  const isRunning = ad.state === "active" || ad.state === "paused";
   if (role !== "dealer") {
     if (ad.pauseReason === "headquarters") {
       return ["resume"];
     }
     return ad.state === "active" || ad.pauseReason === "suspension" ? ["pause"] : [];
   }
-  if (isRunning) {
-    const toggles: AdAction[] = ad.pauseReason === "dealer" ? ["resume"] : [];
-    return [...(ad.state === "active" ? (["pause"] as const) : toggles), "editBudget"];
+  if (ad.state === "active") {
+    return ["pause", "editBudget"];
+  }
+  if (ad.state === "paused") {
+    return ad.pauseReason === "dealer" ? ["resume", "editBudget"] : ["editBudget"];
   }
   if (ad.state === "pending" || ad.state === "submitting") {
     return ["withdraw"];
@@ -42,7 +44,7 @@ export function listActions(ad: Ad, role: Role): AdAction[] {
   return ad.canRetry ? ["retry"] : ["reuse"];
 }
 
-interface CommandButtonProps extends Pick<ButtonProps, "variant" | "fill"> {
+interface CommandButtonProps extends Pick<ButtonProps, "variant" | "style"> {
   ad: Ad;
   command: AdCommand;
 }
@@ -50,7 +52,10 @@ interface CommandButtonProps extends Pick<ButtonProps, "variant" | "fill"> {
 export function AdCommandButton({ ad, command, ...button }: CommandButtonProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const mutation = useAdCommand(command);
+  const mutation = useAdCommand(command, () => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    showSnackbar(t(`ads.done.${command}`));
+  });
   const label = t(`ads.actions.${command}`);
 
   async function runCommand(): Promise<void> {
@@ -62,15 +67,7 @@ export function AdCommandButton({ ad, command, ...button }: CommandButtonProps):
         confirmLabel: label,
       }));
     if (isConfirmed) {
-      // The button unmounts when the state changes, which would drop a `mutate` callback.
-      await mutation.mutateAsync({ path: { ad_id: ad.id } }).then(
-        () => {
-          void notificationAsync(NotificationFeedbackType.Success);
-          showSnackbar(t(`ads.done.${command}`));
-        },
-        // The query client has shown the error.
-        () => undefined,
-      );
+      mutation.mutate({ path: { ad_id: ad.id } });
     }
   }
 
@@ -99,12 +96,12 @@ export function AdActions({ ad, actions, variant, onEditBudget }: Props): ReactE
   const isOnline = useIsOnline();
   const openCopy = () => navigation.navigate("QuickAd", { sourceAdId: ad.id });
   return (
-    <Row>
+    <Row align="stretch">
       {actions.map((action) =>
         action === "editBudget" || action === "reuse" ? (
           <Button
             key={action}
-            fill
+            style={styles.button}
             variant={variant}
             label={t(`ads.actions.${action}`)}
             icon={variant === "text" ? ICONS[action] : undefined}
@@ -114,7 +111,7 @@ export function AdActions({ ad, actions, variant, onEditBudget }: Props): ReactE
         ) : (
           <AdCommandButton
             key={`${ad.id}-${action}`}
-            fill
+            style={styles.button}
             variant={variant}
             ad={ad}
             command={action}
@@ -124,3 +121,5 @@ export function AdActions({ ad, actions, variant, onEditBudget }: Props): ReactE
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

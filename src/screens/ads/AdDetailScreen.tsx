@@ -6,7 +6,6 @@ import { StackHeader } from "../../components/Header";
 import { OfflineHint } from "../../components/OfflineHint";
 import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
-import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { StatusTabs } from "../../components/StatusTabs";
 import type { ScreenProps } from "../../navigation/routes";
 import { useProfile } from "../../stores/session";
@@ -14,6 +13,7 @@ import { AdActions, listActions } from "./AdActions";
 import { hasResults } from "./AdFigures";
 import { AdOverview } from "./AdOverview";
 import { AdReviewerActions, isAwaitingDecision } from "./AdReviewerActions";
+import { AdSkeleton } from "./AdSkeleton";
 import { EditBudgetSheet } from "./EditBudgetSheet";
 import { LeadList } from "./LeadList";
 
@@ -67,15 +67,7 @@ export function AdDetailScreen({ route }: ScreenProps<"AdDetail">): ReactElement
         <LeadList adId={ad.id} />
       ) : (
         <ScreenScrollView onRefresh={query.refetch}>
-          <QueryView
-            query={query}
-            skeleton={
-              <Skeleton>
-                <SkeletonBlock height={220} />
-                <SkeletonBlock height={180} />
-              </Skeleton>
-            }
-          >
+          <QueryView query={query} skeleton={<AdSkeleton cardCount={1} />}>
             {(loadedAd) => <AdOverview ad={loadedAd} />}
           </QueryView>
         </ScreenScrollView>

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Ad } from "../../api/generated";
+import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
 import { ProgressBar } from "../../components/ProgressBar";
-import { Statistic } from "../../components/Statistic";
+import { StatisticRow } from "../../components/Statistic";
 import { useFormat } from "../../hooks/useFormat";
 
 export function hasResults(ad: Ad): boolean {
@@ -17,33 +18,31 @@ export function AdFigures({ ad }: { ad: Ad }): ReactElement {
   const total = formatMoney(ad.totalBudget);
 
   if (!hasResults(ad)) {
-    return (
-      <Row align="flex-start">
-        <Statistic
-          isCompact
-          label={t("ads.settings.dailyBudget")}
-          value={formatMoney(ad.dailyBudget)}
-        />
-        <Statistic isCompact label={t("ads.settings.total")} value={total} />
-        <Column fill />
-      </Row>
-    );
+    const budget = [
+      { label: t("ads.settings.dailyBudget"), value: formatMoney(ad.dailyBudget) },
+      { label: t("ads.settings.total"), value: total },
+    ];
+    return <StatisticRow isCompact figures={budget} />;
   }
+  const results = [
+    { label: t("ads.budget.spent"), value: formatMoney(ad.spend) },
+    { label: t("ads.results.reach"), value: formatNumber(ad.reach) },
+    { label: t("ads.results.clicks"), value: formatNumber(ad.clicks) },
+  ];
   return (
     <Column gap="sm">
-      <Row align="flex-start">
-        <Statistic
-          isCompact
-          label={t("ads.results.ofTotal", { total })}
-          value={formatMoney(ad.spend)}
-        />
-        <Statistic isCompact label={t("ads.results.reach")} value={formatNumber(ad.reach)} />
-        <Statistic isCompact label={t("ads.results.clicks")} value={formatNumber(ad.clicks)} />
+      <StatisticRow isCompact figures={results} />
+      <Row>
+        <Column fill>
+          <ProgressBar
+            label={t("ads.budget.spent")}
+            fraction={Number(ad.spend) / Number(ad.totalBudget)}
+          />
+        </Column>
+        <AppText variant="caption" isSecondary>
+          {t("ads.results.budget", { total })}
+        </AppText>
       </Row>
-      <ProgressBar
-        label={t("ads.budget.spent")}
-        fraction={Number(ad.spend) / Number(ad.totalBudget)}
-      />
     </Column>
   );
 }

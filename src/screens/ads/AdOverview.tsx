@@ -5,11 +5,12 @@ import type { Ad, AdProblemCode } from "../../api/generated";
 import { AdReviewDetails } from "../../components/AdReviewDetails";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
-import { Column, Divider, Row } from "../../components/Layout";
+import { Column, Divider } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { SectionHeader } from "../../components/SectionHeader";
-import { Statistic } from "../../components/Statistic";
+import { StatisticRow } from "../../components/Statistic";
 import { useFormat } from "../../hooks/useFormat";
+import { useUpdatedLabel } from "../../hooks/useUpdatedLabel";
 import { useAppNavigation } from "../../navigation/routes";
 import { useProfile } from "../../stores/session";
 import { AdCommandButton } from "./AdActions";
@@ -42,31 +43,20 @@ function useProblemAction({ problem }: Ad) {
 function SecondaryFigures({ ad }: { ad: Ad }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormat();
-  const figures: [label: string, value: string][] =
+  const impressions = { label: t("ads.results.impressions"), value: formatNumber(ad.impressions) };
+  const objectiveFigures =
     ad.objective === "leads"
       ? [
-          [t("ads.leads.title"), formatNumber(ad.leadCount)],
-          [t("ads.results.costPerLead"), formatMoney(ad.costPerLead)],
+          { label: t("ads.results.leads"), value: formatNumber(ad.leadCount) },
+          { label: t("ads.results.costPerLead"), value: formatMoney(ad.costPerLead) },
         ]
-      : [[t("ads.results.engagements"), formatNumber(ad.engagements)]];
-  return (
-    <Row align="flex-start">
-      <Statistic
-        isCompact
-        label={t("ads.results.impressions")}
-        value={formatNumber(ad.impressions)}
-      />
-      {figures.map(([label, value]) => (
-        <Statistic key={label} isCompact label={label} value={value} />
-      ))}
-      {figures.length === 1 && <Column fill />}
-    </Row>
-  );
+      : [{ label: t("ads.results.engagements"), value: formatNumber(ad.engagements) }];
+  return <StatisticRow isCompact figures={[impressions, ...objectiveFigures]} />;
 }
 
 export function AdOverview({ ad }: { ad: Ad }): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
+  const updatedLabel = useUpdatedLabel(ad.resultsUpdatedAt);
   const problemAction = useProblemAction(ad);
   const isRunning = ad.state === "active" || ad.state === "paused";
   const canEnd = useProfile().role === "dealer" && isRunning;
@@ -81,9 +71,7 @@ export function AdOverview({ ad }: { ad: Ad }): ReactElement {
               <SecondaryFigures ad={ad} />
               <Divider />
               <AppText variant="caption" isSecondary>
-                {ad.resultsUpdatedAt
-                  ? t("time.updated", { age: formatAge(ad.resultsUpdatedAt) })
-                  : t("ads.results.none")}
+                {updatedLabel ?? t("ads.results.none")}
               </AppText>
             </>
           )}

@@ -2,21 +2,21 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdBudget, useAds } from "../../api/ads";
 import type { AdGroup } from "../../api/generated";
-import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
-import { SettingsButton, TabHeader } from "../../components/Header";
+import { TabHeader } from "../../components/Header";
 import { OfflineHint } from "../../components/OfflineHint";
 import { PagedList } from "../../components/PagedList";
 import { RegionSelector } from "../../components/RegionSelector";
 import { Screen } from "../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { StatusTabs } from "../../components/StatusTabs";
-import { useFormat } from "../../hooks/useFormat";
+import { useUpdatedLabel } from "../../hooks/useUpdatedLabel";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
 import { useSelectedRegion } from "../../stores/region";
 import { useProfile } from "../../stores/session";
 import { AdCard } from "./AdCard";
+import { AdSkeleton } from "./AdSkeleton";
 import { BudgetCard } from "./BudgetCard";
 import { EditBudgetSheet } from "./EditBudgetSheet";
 
@@ -24,7 +24,6 @@ const GROUPS: AdGroup[] = ["running", "pending", "ended"];
 
 export function AdsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const isDealer = useProfile().role === "dealer";
@@ -37,13 +36,14 @@ export function AdsScreen(): ReactElement {
   const ads = query.data?.pages.flatMap((page) => page.items) ?? [];
   // The oldest pull, so that no figure on the screen is older than the label says.
   const [updatedAt] = ads.flatMap((ad) => ad.resultsUpdatedAt ?? []).sort();
-  const hasAge = group === "running" && updatedAt !== undefined;
+  const updatedLabel = useUpdatedLabel(group === "running" ? updatedAt : undefined);
   const quickAd = {
     label: t("ads.quickAd.title"),
     icon: "flash",
     disabled: !isOnline,
     onPress: () => navigation.navigate("QuickAd"),
   } as const;
+  const openCaps = () => navigation.navigate("BudgetCaps");
 
   function refetchWithBudget() {
     void budget.refetch();
@@ -54,12 +54,8 @@ export function AdsScreen(): ReactElement {
     <Screen
       header={
         <>
-          <TabHeader
-            title={t("ads.title")}
-            subtitle={hasAge ? t("time.updated", { age: formatAge(updatedAt) }) : undefined}
-          >
+          <TabHeader title={t("ads.title")} subtitle={updatedLabel}>
             {isDealer ? <Chip isSelected {...quickAd} /> : <RegionSelector />}
-            <SettingsButton />
           </TabHeader>
           <StatusTabs<AdGroup>
             tabs={GROUPS.map((value) => ({ value, label: t(`ads.groups.${value}`) }))}
@@ -74,23 +70,18 @@ export function AdsScreen(): ReactElement {
         query={{ ...query, refetch: refetchWithBudget }}
         header={
           <>
-            {budget.data && <BudgetCard budget={budget.data} />}
+            {budget.data && (
+              <BudgetCard budget={budget.data} onOpenCaps={isDealer ? undefined : openCaps} />
+            )}
             {budget.isLoading && (
               <Skeleton>
                 <SkeletonBlock height={104} />
               </Skeleton>
             )}
-            {!isDealer && (
-              <Button
-                variant="secondary"
-                icon="wallet-outline"
-                label={t("ads.caps.title")}
-                onPress={() => navigation.navigate("BudgetCaps")}
-              />
-            )}
             <OfflineHint />
           </>
         }
+        skeleton={<AdSkeleton cardCount={3} />}
         renderItem={(ad) => <AdCard ad={ad} onEditBudget={() => setEditedAdId(ad.id)} />}
         empty={{
           icon: "megaphone-outline",

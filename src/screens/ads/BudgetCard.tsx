@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { AdBudget } from "../../api/generated";
 import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { ProgressBar } from "../../components/ProgressBar";
-import { Statistic } from "../../components/Statistic";
+import { StatisticRow } from "../../components/Statistic";
+import { spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 import { useProfile } from "../../stores/session";
 
@@ -26,33 +29,44 @@ export function CapProgressBar({ cap, spent, reserved }: CapUse): ReactElement {
   );
 }
 
-export function BudgetCard({ budget }: { budget: AdBudget }): ReactElement {
+interface Props {
+  budget: AdBudget;
+  onOpenCaps?(): void;
+}
+
+export function BudgetCard({ budget, onOpenCaps }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatCompactMoney, formatDate, formatMoney } = useFormat();
   const isDealer = useProfile().role === "dealer";
-  const formatFigure = (amount: string) =>
-    Number(amount) < COMPACT_THRESHOLD
-      ? formatMoney(Math.floor(Number(amount)))
-      : formatCompactMoney(amount);
+  const figures = (["spent", "reserved", "left"] as const).map((name) => {
+    const amount = Number(budget[name]);
+    // Rounding up what is left would show an amount that the cap refuses.
+    const wholeAmount = name === "left" ? Math.floor(amount) : Math.round(amount);
+    const value =
+      amount < COMPACT_THRESHOLD ? formatMoney(wholeAmount) : formatCompactMoney(amount);
+    return { label: t(`ads.budget.${name}`), value };
+  });
   const count = budget.overCapDealerCount;
   return (
     <Card>
-      <Row align="flex-start">
-        {(["spent", "reserved", "left"] as const).map((name) => (
-          <Statistic
-            key={name}
-            label={t(`ads.budget.${name}`)}
-            value={formatFigure(budget[name])}
-          />
-        ))}
-      </Row>
+      <StatisticRow figures={figures} />
       <CapProgressBar {...budget} />
-      <AppText variant="caption" isSecondary>
-        {t("ads.budget.monthCap", {
-          month: formatDate(budget.month, "monthName"),
-          cap: formatMoney(budget.cap),
-        })}
-      </AppText>
+      <Row>
+        <AppText variant="caption" isSecondary style={styles.cap}>
+          {t("ads.budget.monthCap", {
+            month: formatDate(budget.month, "monthName"),
+            cap: formatMoney(budget.cap),
+          })}
+        </AppText>
+        {onOpenCaps && (
+          <Button
+            variant="text"
+            label={t("ads.caps.title")}
+            onPress={onOpenCaps}
+            style={styles.capsButton}
+          />
+        )}
+      </Row>
       {count > 0 && (
         <Notice
           tone="warning"
@@ -62,3 +76,5 @@ export function BudgetCard({ budget }: { budget: AdBudget }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ cap: { flex: 1 }, capsButton: { marginVertical: -spacing.sm } });

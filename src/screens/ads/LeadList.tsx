@@ -35,23 +35,25 @@ function LeadCard({ lead }: { lead: AdLead }): ReactElement {
 
   return (
     <Card isFlush>
-      <Row gap="md" align="flex-start" style={styles.body}>
-        <Avatar name={name} />
-        <Column fill>
-          <AppText variant="label">{name}</AppText>
+      <Column gap="sm" style={styles.body}>
+        <Row gap="md">
+          <Avatar name={name} />
+          <Column fill>
+            <AppText variant="subheading">{name}</AppText>
+            <AppText variant="caption" isSecondary>
+              {formatAge(lead.submittedAt)}
+            </AppText>
+          </Column>
+          {!isContacted && <StatusBadge label={t("ads.leads.new")} tone="brand" />}
+        </Row>
+        <Column>
           {[phone, email].filter(Boolean).map((value) => (
-            <AppText key={value} selectable isSecondary>
+            <AppText key={value} selectable>
               {value}
             </AppText>
           ))}
         </Column>
-        <Column gap="xs" align="flex-end">
-          {!isContacted && <StatusBadge label={t("ads.leads.new")} tone="brand" />}
-          <AppText variant="caption" isSecondary>
-            {formatAge(lead.submittedAt)}
-          </AppText>
-        </Column>
-      </Row>
+      </Column>
       <View style={styles.actions}>
         <Divider />
         <Row gap="xs">

@@ -9,11 +9,11 @@ import { Chip, ChipScroller } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
+import { useUpdatedLabel } from "../../hooks/useUpdatedLabel";
 import { useProfile } from "../../stores/session";
 import { CustomRangeSheet } from "./CustomRangeSheet";
 import { ExportSheet } from "./ExportSheet";
 import { ReportContent, ReportSkeleton } from "./ReportContent";
-import { useUpdatedLabel } from "./useUpdatedLabel";
 
 const PRESETS: RangePreset[] = ["7d", "30d", "12m"];
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdBudget } from "../../../api/ads";
 import { useDealerCaps } from "../../../api/budgetCaps";
-import type { DealerCap } from "../../../api/generated";
 import { Button } from "../../../components/Button";
 import { StackHeader } from "../../../components/Header";
 import { Row } from "../../../components/Layout";
@@ -14,14 +13,20 @@ import { SearchField } from "../../../components/TextField";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useIsOnline } from "../../../stores/connection";
 import { useSelectedRegion } from "../../../stores/region";
+import { toggleValue } from "../../../utils/toggleValue";
 import { BudgetCard } from "../BudgetCard";
 import { CapSheet, type CapTarget } from "./CapSheet";
 import { DealerCapRow } from "./DealerCapRow";
 
 export function BudgetCapsScreen(): ReactElement {
+  const regionId = useSelectedRegion()?.id;
+  // The key clears the selection, so that a bulk change cannot reach another region's dealers.
+  return <RegionCaps key={regionId} regionId={regionId} />;
+}
+
+function RegionCaps({ regionId }: { regionId: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const regionId = useSelectedRegion()?.id;
   const [search, setSearch] = useState("");
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [target, setTarget] = useState<CapTarget>();
@@ -29,12 +34,6 @@ export function BudgetCapsScreen(): ReactElement {
   const budget = useAdBudget(regionId).data;
   const hasSelection = selectedIds.length > 0;
   const count = hasSelection ? selectedIds.length : (budget?.dealerCount ?? 0);
-
-  function toggleDealer({ id }: DealerCap): void {
-    setSelectedIds((ids) =>
-      ids.includes(id) ? ids.filter((entry) => entry !== id) : [...ids, id],
-    );
-  }
 
   function openBulkChange(): void {
     setTarget(
@@ -92,7 +91,7 @@ export function BudgetCapsScreen(): ReactElement {
           <DealerCapRow
             dealer={dealer}
             isSelected={selectedIds.includes(dealer.id)}
-            onToggle={() => toggleDealer(dealer)}
+            onToggle={() => setSelectedIds((ids) => toggleValue(ids, dealer.id))}
             onPress={() => setTarget({ dealerIds: [dealer.id], count: 1, dealer })}
           />
         )}

@@ -32,7 +32,7 @@ export function CapSheet({ target, onClose, onSaved }: Props): ReactElement {
   return (
     <BottomSheet
       isOpen={target !== undefined}
-      title={target?.dealer?.name ?? t("ads.caps.dealerCount", { count: target?.count ?? 0 })}
+      title={target?.dealer?.name ?? t("ads.caps.bulkTitle", { count: target?.count ?? 0 })}
       onClose={onClose}
     >
       {target && <CapForm target={target} onSaved={onSaved} />}
@@ -49,6 +49,11 @@ function CapForm({ target, onSaved }: { target: CapTarget; onSaved(): void }): R
   const update = useUpdateCaps();
   const [text, setText] = useState(dealer ? formatAmount(dealer.cap, i18n.language) : "");
   const amount = parseAmount(text, i18n.language);
+
+  function changeText(newText: string): void {
+    update.reset();
+    setText(newText);
+  }
 
   async function saveCap(newCap: string): Promise<void> {
     const isConfirmed =
@@ -78,7 +83,7 @@ function CapForm({ target, onSaved }: { target: CapTarget; onSaved(): void }): R
         hint={t("ads.caps.hint")}
         error={update.error ? describeError(update.error) : undefined}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
       />
       {dealer && amount !== null && Number(amount) < Number(dealer.committed) && (
         <Notice

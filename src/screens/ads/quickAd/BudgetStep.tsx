@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
-import { Chip, ChipGroup } from "../../../components/Chip";
+import { Chip, ChipScroller } from "../../../components/Chip";
 import { DateTimeField } from "../../../components/DateTimeField";
 import { ScreenScrollView } from "../../../components/Screen";
 import { useFormat } from "../../../hooks/useFormat";
@@ -34,7 +34,7 @@ export function BudgetStep({ values, onChange, limits, quote }: StepProps): Reac
         maximumDate={limits.lastEndDate}
         onChange={(endDate) => onChange({ endDate })}
       />
-      <ChipGroup>
+      <ChipScroller>
         {PRESET_DAY_COUNTS.map((count) => {
           const endDate = shiftDate(limits.today, count - 1);
           return (
@@ -46,7 +46,7 @@ export function BudgetStep({ values, onChange, limits, quote }: StepProps): Reac
             />
           );
         })}
-      </ChipGroup>
+      </ChipScroller>
       {quote && (
         <Card>
           <QuoteSummary

@@ -24,7 +24,7 @@ export function ObjectiveField({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Field label={t("ads.settings.objective")} hint={t(`ads.objectiveHints.${value}`)}>
-      <Row role="radiogroup" align="stretch">
+      <Row role="radiogroup" align="stretch" style={styles.group}>
         {OBJECTIVES.map(({ objective, icon }) => {
           const isSelected = objective === value;
           const color = isSelected ? colors.primary : colors.text;
@@ -37,7 +37,7 @@ export function ObjectiveField({ value, onChange }: Props): ReactElement {
               style={[styles.tile, isSelected && styles.selected]}
             >
               <Icon name={icon} size={22} color={color} />
-              <AppText variant="label" color={color} isCentered maxFontSizeMultiplier={1.1}>
+              <AppText variant="label" color={color} isCentered>
                 {t(`ads.objectives.${objective}`)}
               </AppText>
             </Touchable>
@@ -49,11 +49,12 @@ export function ObjectiveField({ value, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  group: { flexWrap: "wrap" },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: "center",
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.card,
     borderColor: colors.transparent,

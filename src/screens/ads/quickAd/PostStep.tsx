@@ -22,7 +22,7 @@ import type { StepProps } from "./formValues";
 
 const FEED_TARGET: MediaTarget = { format: "post", platforms: ["facebook", "instagram"] };
 
-export function PostText({ post }: { post: Omit<PromotablePost, "id"> }): ReactElement {
+function PostSummary({ post }: { post: PromotablePost }): ReactElement {
   const { t } = useTranslation();
   const body = post.text.split("\n").slice(1).join(" ").trim();
   return (
@@ -86,7 +86,7 @@ export function PostStep({ values, onChange, quote }: StepProps): ReactElement {
       <Card isFlush>
         <Touchable role="radio" aria-checked={isSelected} onPress={() => onChange({ post })}>
           <Row gap="md" style={styles.post}>
-            <PostText post={post} />
+            <PostSummary post={post} />
             <Icon
               name={isSelected ? "checkmark-circle" : "ellipse-outline"}
               size={24}

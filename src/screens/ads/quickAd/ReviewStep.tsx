@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { AdDraft, AdQuote, MediaFile } from "../../../api/generated";
-import { AdReviewDetails, DetailRow } from "../../../components/AdReviewDetails";
+import { AdReviewDetails } from "../../../components/AdReviewDetails";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { Divider, Row } from "../../../components/Layout";
 import { Notice } from "../../../components/Notice";
 import { ScreenScrollView } from "../../../components/Screen";
+import { SectionHeader } from "../../../components/SectionHeader";
+import { StatisticRow } from "../../../components/Statistic";
 import { useFormat } from "../../../hooks/useFormat";
-import { PostText } from "./PostStep";
+import { AdCreative } from "../AdCreative";
 
 interface Props {
   draft: AdDraft;
@@ -23,22 +24,25 @@ export function ReviewStep({ draft, quote, media, text }: Props): ReactElement {
   return (
     <ScreenScrollView>
       <Card>
-        <Row gap="md">
-          <PostText post={{ media, text, title: text.trim().split("\n")[0] ?? "" }} />
-        </Row>
+        <StatisticRow
+          figures={[
+            { label: t("ads.quickAd.totalCost"), value: formatMoney(quote.totalBudget) },
+            { label: t("ads.quote.leftAfter"), value: formatMoney(quote.leftAfter) },
+          ]}
+        />
+        <AppText variant="caption" isSecondary>
+          {t("ads.quickAd.feesNote")}
+        </AppText>
       </Card>
       <Card>
         <AdReviewDetails ad={{ isFinancingOffer: false, ...draft, ...quote }} />
-        <Divider />
-        <DetailRow label={t("ads.quote.leftAfter")} value={formatMoney(quote.leftAfter)} />
       </Card>
       <Notice
         tone="info"
         message={t(quote.requiresApproval ? "ads.quickAd.approvalNote" : "ads.quickAd.reviewNote")}
       />
-      <AppText variant="caption" isSecondary>
-        {t("ads.quickAd.feesNote")}
-      </AppText>
+      <SectionHeader title={t("ads.quickAd.preview")} />
+      <AdCreative media={media} text={text} />
     </ScreenScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "./useFormat";
 
 const TICK_INTERVAL_MS = 60_000;
 
