@@ -17,7 +17,7 @@ export const reports = {
   buckets: { day: "Day", week: "Week", month: "Month" },
   chart: "{{metric}} chart",
   partialBucket: "The last point covers fewer days.",
-  comparison: "Dashed: {{period}}.",
+  comparison: "Previous: {{period}}",
   previousValue: "Previous: {{value}}",
   points: "{{value}} pt",
   increase: "Up {{size}}",
@@ -30,7 +30,7 @@ export const reports = {
   groups: { region: "Region", dealer: "Dealer" },
   groupTabs: { region: "By region", dealer: "By dealer" },
   dealerCount_one: "{{count}} dealer",
-  dealerCount_other: "{{count}} dealers",
+  dealerCount_other: "{{count, amount}} dealers",
   archived: "Archived",
   noDealers: { title: "No dealers to rank", message: "Choose another region to see its dealers." },
   empty: {

@@ -23,8 +23,8 @@ export const reports: typeof english = {
   },
   buckets: { day: "Gün", week: "Hafta", month: "Ay" },
   chart: "{{metric}} grafiği",
-  partialBucket: "Son nokta daha az günü kapsar.",
-  comparison: "Kesikli çizgi: {{period}}.",
+  partialBucket: "Son nokta daha kısa bir dönemi gösterir.",
+  comparison: "Önceki dönem: {{period}}",
   previousValue: "Önceki: {{value}}",
   points: "{{value}} puan",
   increase: "{{size}} artış",
@@ -37,7 +37,7 @@ export const reports: typeof english = {
   groups: { region: "Bölge", dealer: "Bayi" },
   groupTabs: { region: "Bölgeler", dealer: "Bayiler" },
   dealerCount_one: "{{count}} bayi",
-  dealerCount_other: "{{count}} bayi",
+  dealerCount_other: "{{count, amount}} bayi",
   archived: "Arşivlendi",
   noDealers: {
     title: "Sıralanacak bayi yok",
@@ -46,7 +46,7 @@ export const reports: typeof english = {
   empty: {
     title: "Bu dönemde hareket yok.",
     message: "Bağlı bir hesap paylaşım yaptığında veya reklam verdiğinde sonuçlar burada görünür.",
-    action: "Başka tarih seç",
+    action: "Tarih aralığını değiştir",
   },
   export: {
     action: "Dışa aktar",

@@ -7,8 +7,9 @@ import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
 import { DateTimeField } from "../../components/DateTimeField";
 import { Notice } from "../../components/Notice";
+import { OfflineHint } from "../../components/OfflineHint";
+import { useToday } from "../../hooks/useToday";
 import { useIsOnline } from "../../stores/connection";
-import { extractDate, toPhoneTime } from "../../utils/dates";
 
 interface Props {
   isOpen: boolean;
@@ -23,7 +24,7 @@ export function CustomRangeSheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const loadReport = useLoadReport();
-  const [today] = useState(() => extractDate(toPhoneTime(Date.now())));
+  const today = useToday();
   const [changes, setChanges] = useState<Partial<ReportPeriod>>({});
   const period = { startDate: today, endDate: today, ...props.period, ...changes };
   const errorMessage = loadReport.error ? describeError(loadReport.error) : undefined;
@@ -67,7 +68,7 @@ export function CustomRangeSheet(props: Props): ReactElement {
       {renderField("startDate")}
       {renderField("endDate")}
       {errorMessage && !errorField && <Notice message={errorMessage} />}
-      {!isOnline && <Notice tone="neutral" message={t("common.offline.actionDisabled")} />}
+      <OfflineHint />
     </BottomSheet>
   );
 }

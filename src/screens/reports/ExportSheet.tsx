@@ -11,6 +11,7 @@ import type { IconName } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { OptionRow } from "../../components/Menu";
 import { Notice } from "../../components/Notice";
+import { OfflineHint } from "../../components/OfflineHint";
 import { ProgressBar } from "../../components/ProgressBar";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
@@ -131,7 +132,7 @@ export function ExportSheet({ isOpen, scope, report, onClose }: Props): ReactEle
       )}
       {hasFailed && <Notice message={t("reports.export.failed")} />}
       {createExport.error && <Notice message={describeError(createExport.error)} />}
-      {!isOnline && !uri && <Notice tone="neutral" message={t("common.offline.actionDisabled")} />}
+      {!uri && <OfflineHint />}
     </BottomSheet>
   );
 }

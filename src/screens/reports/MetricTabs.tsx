@@ -1,20 +1,27 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Report, ReportMetric } from "../../api/generated";
-import { AppText, type AppTextProps } from "../../components/AppText";
+import { AppText } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { Row } from "../../components/Layout";
 import { Touchable } from "../../components/Touchable";
-import { colors, spacing } from "../../constants/theme";
+import { colors, spacing, typography } from "../../constants/theme";
 import { REPORT_METRICS, useReportFormat } from "./useReportFormat";
 
-/** The largest type in which figures of this combined length fit a 360 dp screen. */
-function chooseFigureVariant(characterCount: number): AppTextProps["variant"] {
-  if (characterCount <= 21) {
-    return "figure";
-  }
-  return characterCount <= 28 ? "subheading" : "label";
+const FIGURE_VARIANTS = ["figure", "subheading"] as const;
+// The padding of the screen and the card, and the gaps between the tabs.
+const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.md + spacing.sm);
+// The engagement rate's tab is as wide as its label.
+const RATE_LABEL_WIDTH = 98;
+const CHARACTER_WIDTH_EM = 0.58;
+
+/** The largest type in which `text` fits beside the engagement rate. */
+function useFigureVariant(text: string) {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = (width - HORIZONTAL_INSET) / fontScale - RATE_LABEL_WIDTH;
+  const maxFontSize = availableWidth / (text.length * CHARACTER_WIDTH_EM);
+  return FIGURE_VARIANTS.find((name) => typography[name].fontSize <= maxFontSize) ?? "label";
 }
 
 interface Props {
@@ -45,11 +52,11 @@ function Change({ metric, change }: { metric: ReportMetric; change: number }): R
 export function MetricTabs({ report, metric, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatMetric } = useReportFormat();
-  const figures = REPORT_METRICS.map((name) => formatMetric(name, report.totals[name]));
-  const variant = chooseFigureVariant(figures.join("").length);
+  const formatTotal = (name: ReportMetric) => formatMetric(name, report.totals[name]);
+  const variant = useFigureVariant(formatTotal("reach") + formatTotal("spend"));
   return (
-    <Row role="tablist" align="stretch">
-      {REPORT_METRICS.map((name, index) => {
+    <Row role="tablist" align="stretch" style={styles.tabs}>
+      {REPORT_METRICS.map((name) => {
         const isSelected = name === metric;
         const change = report.changes[name];
         return (
@@ -60,16 +67,11 @@ export function MetricTabs({ report, metric, onChange }: Props): ReactElement {
             onPress={() => onChange(name)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <AppText variant="caption" isSecondary numberOfLines={1}>
+            <AppText variant="caption" isSecondary>
               {t(`reports.metrics.${name}`)}
             </AppText>
-            <AppText
-              variant={variant}
-              color={isSelected ? colors.primary : colors.text}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {figures[index]}
+            <AppText variant={variant} color={isSelected ? colors.primary : colors.text}>
+              {formatTotal(name)}
             </AppText>
             {change !== null && <Change metric={name} change={change} />}
           </Touchable>
@@ -80,9 +82,9 @@ export function MetricTabs({ report, metric, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tabs: { flexWrap: "wrap" },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: 64,
     paddingBottom: spacing.sm,
     borderBottomWidth: 2,

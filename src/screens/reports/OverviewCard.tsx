@@ -6,9 +6,10 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Divider, Row } from "../../components/Layout";
 import { LineChart } from "../../components/LineChart";
-import { Statistic } from "../../components/Statistic";
+import { StatisticRow } from "../../components/Statistic";
 import { colors } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
+import { ChartLegend } from "./ChartLegend";
 import { MetricTabs } from "./MetricTabs";
 import { Toggle } from "./Toggle";
 import { useReportFormat } from "./useReportFormat";
@@ -70,10 +71,14 @@ export function OverviewCard(props: Props): ReactElement {
   const { formatNumber } = useFormat();
   const { formatPeriod } = useReportFormat();
   const hasComparison = report.previousTotals[metric] !== null;
+  const details = DETAIL_METRICS.map((name) => ({
+    label: t(`reports.metrics.${name}`),
+    value: formatNumber(report.totals[name]),
+  }));
   return (
     <Card>
       <MetricTabs report={report} metric={metric} onChange={props.onChangeMetric} />
-      <Row>
+      <Row style={styles.periodRow}>
         <AppText variant="caption" isSecondary style={styles.period}>
           {formatPeriod(report.period)}
         </AppText>
@@ -89,25 +94,19 @@ export function OverviewCard(props: Props): ReactElement {
         )}
       </Row>
       <MetricChart report={report} metric={metric} />
+      {hasComparison && (
+        <ChartLegend
+          label={t("reports.comparison", { period: formatPeriod(report.previousPeriod) })}
+        />
+      )}
       <AppText variant="caption" isSecondary>
         {t(`reports.notes.${metric}`)}
         {report.endsWithPartialBucket && ` ${t("reports.partialBucket")}`}
-        {hasComparison &&
-          ` ${t("reports.comparison", { period: formatPeriod(report.previousPeriod) })}`}
       </AppText>
       <Divider />
-      <Row align="flex-start">
-        {DETAIL_METRICS.map((name) => (
-          <Statistic
-            key={name}
-            isCompact
-            label={t(`reports.metrics.${name}`)}
-            value={formatNumber(report.totals[name])}
-          />
-        ))}
-      </Row>
+      <StatisticRow isCompact figures={details} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ period: { flex: 1 } });
+const styles = StyleSheet.create({ periodRow: { flexWrap: "wrap" }, period: { flexGrow: 1 } });

@@ -28,7 +28,7 @@ export function PdfScreen({ route }: ScreenProps<"ReportPdf">): ReactElement {
   );
   return (
     <Screen
-      header={<StackHeader title={t("reports.viewer.title")} subtitle={detail?.fileName} />}
+      header={<StackHeader title={t("reports.viewer.title")} />}
       footer={
         detail &&
         uri && (

@@ -17,6 +17,7 @@ export function RankingScreen({ route }: ScreenProps<"ReportRanking">): ReactEle
   const [sortBy, setSortBy] = useState(initialMetric);
   const order = { groupBy, sortBy };
   const ranking = useRanking(filter, order);
+  const topEntry = ranking.data?.pages[0]?.items[0];
   const report = useReport(filter).data;
   return (
     <Screen
@@ -37,7 +38,9 @@ export function RankingScreen({ route }: ScreenProps<"ReportRanking">): ReactEle
       <PagedTable
         query={ranking}
         tableHeader={<RankingHeader order={order} />}
-        renderRow={(entry) => <RankingRow entry={entry} filter={filter} order={order} />}
+        renderRow={(entry) => (
+          <RankingRow entry={entry} topEntry={topEntry} filter={filter} order={order} />
+        )}
         empty={{
           icon: "podium-outline",
           title: t("reports.noDealers.title"),

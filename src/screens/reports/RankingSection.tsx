@@ -50,7 +50,13 @@ export function RankingSection({ filter, sortBy }: Props): ReactElement {
           <Card isFlush>
             <RankingHeader order={order} />
             {pages[0]?.items.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
-              <RankingRow key={entry.id} entry={entry} filter={filter} order={order} />
+              <RankingRow
+                key={entry.id}
+                entry={entry}
+                topEntry={pages[0]?.items[0]}
+                filter={filter}
+                order={order}
+              />
             ))}
           </Card>
         )}

@@ -26,12 +26,14 @@ export function RankingHeader({ order }: { order: RankingOrder }): ReactElement 
 
 interface Props {
   entry: RankingEntry;
+  /** The first entry, whose bar has the full length. */
+  topEntry: RankingEntry | undefined;
   filter: ReportFilter;
   order: RankingOrder;
 }
 
 /** Opens the report of its region or dealer, for the same dates. */
-export function RankingRow({ entry, filter, order }: Props): ReactElement {
+export function RankingRow({ entry, topEntry, filter, order }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMetric, formatCompactMetric } = useReportFormat();
@@ -62,6 +64,7 @@ export function RankingRow({ entry, filter, order }: Props): ReactElement {
         formatCompactMetric(secondMetric, entry.totals[secondMetric]),
       ]}
       figureLabels={useFigureLabels(order.sortBy)}
+      fraction={Number(entry.totals[order.sortBy]) / Number(topEntry?.totals[order.sortBy])}
       onPress={openReport}
     />
   );

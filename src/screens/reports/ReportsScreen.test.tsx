@@ -91,3 +91,18 @@ test("a ranked dealer opens its report for the same range", async () => {
     }),
   );
 });
+
+test("a ranking bar is proportional to the first entry", async () => {
+  const entry = buildRankingEntry();
+  const items = [
+    { ...entry, totals: { ...entry.totals, reach: 2000 } },
+    { ...entry, id: "dealer-2", totals: { ...entry.totals, reach: 500 } },
+  ];
+  serveRoute("get", "/reports", buildReport());
+  serveRoute<RankingPage>("get", "/reports/ranking", { items, nextCursor: null });
+
+  renderScreen(<ReportsScreen />, { profile: buildManagerProfile() });
+
+  const bars = await screen.findAllByRole("progressbar", { name: "Reach" });
+  expect(bars[1]).toHaveAccessibilityValue({ now: 25 });
+});

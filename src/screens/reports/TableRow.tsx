@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Column, Row } from "../../components/Layout";
+import { ProgressBar } from "../../components/ProgressBar";
 import { Touchable } from "../../components/Touchable";
 import { colors, spacing } from "../../constants/theme";
 
@@ -32,11 +33,13 @@ interface Props {
   figures: Figures;
   /** The column headers, for screen readers. */
   figureLabels: Figures;
+  /** Draws a bar of this length, from 0 to 1. */
+  fraction?: number;
   onPress(): void;
 }
 
 export function TableRow(props: Props): ReactElement {
-  const { title, subtitle, figures } = props;
+  const { title, subtitle, figures, fraction } = props;
   const labeledFigures = props.figureLabels.map((label, index) => `${label}: ${figures[index]}`);
   return (
     <Touchable
@@ -44,17 +47,22 @@ export function TableRow(props: Props): ReactElement {
       onPress={() => props.onPress()}
       style={styles.row}
     >
-      {props.leading}
-      <Column fill>
-        <AppText numberOfLines={2}>{title}</AppText>
-        <AppText variant="caption" isSecondary numberOfLines={1}>
-          {subtitle}
+      <Row>
+        {props.leading}
+        <Column fill>
+          <AppText numberOfLines={2}>{title}</AppText>
+          <AppText variant="caption" isSecondary numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        </Column>
+        <AppText variant="label" style={styles.mainFigure}>
+          {figures[0]}
         </AppText>
-      </Column>
-      <AppText variant="label" style={styles.mainFigure}>
-        {figures[0]}
-      </AppText>
-      <AppText style={styles.secondFigure}>{figures[1]}</AppText>
+        <AppText style={styles.secondFigure}>{figures[1]}</AppText>
+      </Row>
+      {fraction !== undefined && (
+        <ProgressBar label={props.figureLabels[0]} fraction={fraction} color={colors.primarySoft} />
+      )}
     </Touchable>
   );
 }
@@ -66,9 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
