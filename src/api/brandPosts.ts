@@ -68,8 +68,9 @@ export function useRetryBrandPost() {
   return useMutation({ ...retryBrandPostMutation(), meta: { invalidates } });
 }
 
-export function useCancelBrandPost() {
-  return useMutation({ ...cancelBrandPostMutation(), meta: { invalidates } });
+/** `onSuccess` also runs when a live update has unmounted the caller, unlike that of `mutate`. */
+export function useCancelBrandPost(onSuccess: () => void) {
+  return useMutation({ ...cancelBrandPostMutation(), meta: { invalidates }, onSuccess });
 }
 
 export function useOffers(query: { unused?: boolean }) {

@@ -29,6 +29,7 @@ export function useSuspendPublishing() {
   });
 }
 
-export function useResumePublishing() {
-  return useMutation({ ...resumePublishingMutation(), meta: { invalidates } });
+/** `onSuccess` also runs when a live update has unmounted the caller, unlike that of `mutate`. */
+export function useResumePublishing(onSuccess: () => void) {
+  return useMutation({ ...resumePublishingMutation(), meta: { invalidates }, onSuccess });
 }

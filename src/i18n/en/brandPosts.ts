@@ -54,8 +54,8 @@ export const brandPosts = {
     scheduledAt: "{{date}} at {{time}}, in each dealer's own timezone.",
     expires: "It can be published until {{date}}.",
     neverExpires: "It stays available until you cancel it.",
-    blocked_one: "{{count}} dealer cannot take it",
-    blocked_other: "{{count, amount}} dealers cannot take it",
+    blocked_one: "{{count}} dealer cannot use this post",
+    blocked_other: "{{count, amount}} dealers cannot use this post",
     previewAs: "Preview as",
   },
   results: {
@@ -80,6 +80,7 @@ export const brandPosts = {
     cancelled: "The unpublished posts are cancelled.",
   },
   offers: {
+    unused: "Unused",
     ready: "Ready to post",
     unavailable: "Needs attention",
     emptyTitle: "No posts waiting",
@@ -100,7 +101,7 @@ export const brandPosts = {
     unknown_variable:
       "“{{text}}” is not a dealer detail. Remove the braces, or insert a detail with the buttons.",
     audience_required: "Choose at least one region or dealer.",
-    no_eligible_dealers: "None of the chosen dealers can take this post.",
+    no_eligible_dealers: "None of the chosen dealers can use this post.",
     no_connected_account: "There is no connected account for this post.",
     missing_dealer_name: "The dealer's name is missing. An admin can add it.",
     missing_dealer_city: "The dealer's city is missing. An admin can add it.",

@@ -6,7 +6,7 @@ export const suspensions: typeof english = {
   suspended: "Durduruldu",
   resumed: "Sona erdi",
   wholeNetwork: "Tüm bayi ağı",
-  adminOnly: "Tüm ağdaki durdurmayı yalnızca bir yönetici kaldırabilir.",
+  adminOnly: "Tüm ağın yayınlarını yalnızca sistem yöneticisi yeniden başlatabilir.",
   tabs: { current: "Şu an", history: "Geçmiş" },
   running: {
     title: "Yayınlar devam ediyor",
@@ -14,7 +14,7 @@ export const suspensions: typeof english = {
   },
   noHistory: {
     title: "Geçmiş kayıt yok",
-    message: "Sona eren yayın durdurmaları burada listelenir.",
+    message: "Yayınlar durdurulup yeniden başlatıldığında kaydı burada görünür.",
   },
   banner: {
     title: "Yayınlar durduruldu",
@@ -39,7 +39,8 @@ export const suspensions: typeof english = {
     progress: "{{pausedCount, amount}} / {{totalCount, amount}} duraklatıldı",
     done: "Meta, harcamanın durduğunu onayladı.",
     waiting: "Kalan reklamlar için Meta onayı bekleniyor.",
-    failed: "Bu reklamlar hâlâ harcama yapıyor olabilir. Vitrin duraklatmayı denemeyi sürdürüyor.",
+    failed:
+      "Bu reklamlar hâlâ harcama yapıyor olabilir. Vitrin duraklatmak için denemeye devam ediyor.",
     reconnect: "Bayinin hesaplarını yeniden bağlaması gerekiyor.",
     unavailable: "Meta isteği kabul etmedi.",
   },
@@ -49,7 +50,7 @@ export const suspensions: typeof english = {
     message:
       "Durdurma sırasında duraklatılan reklamlar yeniden harcamaya başlar. Bir saatten fazla geciken içerikler, yeniden denenmedikçe yayınlanmaz.",
     confirm: "Başlat",
-    done: "Yayın durdurma kaldırıldı.",
+    done: "Durdurma kararı kaldırıldı.",
   },
   errors: { already_suspended: "Yayınlar zaten durdurulmuş: {{name}}." },
 };

@@ -51,16 +51,11 @@ export function SuspensionCard({ suspension }: { suspension: SuspensionSummary }
   );
 }
 
-function ResumeButton({
-  suspensionId,
-  name,
-}: {
-  suspensionId: string;
-  name: string;
-}): ReactElement {
+function ResumeButton(props: { suspensionId: string; name: string }): ReactElement {
+  const { suspensionId, name } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const resume = useResumePublishing();
+  const resume = useResumePublishing(() => showSnackbar(t("suspensions.resume.done")));
 
   async function confirmResume(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -70,10 +65,7 @@ function ResumeButton({
     });
     if (isConfirmed) {
       void Haptics.selectionAsync();
-      resume.mutate(
-        { path: { suspension_id: suspensionId } },
-        { onSuccess: () => showSnackbar(t("suspensions.resume.done")) },
-      );
+      resume.mutate({ path: { suspension_id: suspensionId } });
     }
   }
 

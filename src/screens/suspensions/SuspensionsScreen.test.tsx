@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
+import { http, HttpResponse } from "msw";
 import { buildSuspension } from "../../../test/factories/brandPosts";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen } from "../../../test/render";
-import { serveRoute } from "../../../test/server";
+import { API_URL, server, serveRoute } from "../../../test/server";
 import type { AdPauseProgress } from "../../api/generated";
 import { SuspensionsScreen } from "./SuspensionsScreen";
 
@@ -36,4 +37,23 @@ test("an ad that could not be paused is listed with Meta's message", async () =>
 
   expect(await screen.findByText("2 of 3 paused")).toBeOnTheScreen();
   expect(screen.getByText(/Account closed/)).toBeOnTheScreen();
+});
+
+test("resuming is confirmed when a live update removes the card before the response", async () => {
+  serveRoute("get", "/suspensions/active", { items: [buildSuspension({ canResume: true })] });
+  serveRoute("get", "/suspensions/ad-progress", { totalCount: 0, pausedCount: 0, failures: [] });
+  const { queryClient } = renderScreen(<SuspensionsScreen />, { profile: buildManagerProfile() });
+  server.use(
+    http.post(`${API_URL}/suspensions/suspension-1/resume`, async () => {
+      serveRoute("get", "/suspensions/active", { items: [] });
+      await queryClient.invalidateQueries();
+      await screen.findByText("Publishing is running");
+      return new HttpResponse(null, { status: 204 });
+    }),
+  );
+
+  await userEvent.press(await screen.findByRole("button", { name: "Resume publishing" }));
+  await userEvent.press(await screen.findByRole("button", { name: "Resume" }));
+
+  expect(await screen.findByText("The suspension has been lifted.")).toBeOnTheScreen();
 });

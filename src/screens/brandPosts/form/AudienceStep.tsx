@@ -7,8 +7,9 @@ import { DealerPickerSheet } from "../../../components/DealerPickerSheet";
 import { Field } from "../../../components/Field";
 import { LocalTimeFields } from "../../../components/LocalTimeFields";
 import { MenuGroup, MenuRow, OptionRow, SwitchRow } from "../../../components/Menu";
+import { useToday } from "../../../hooks/useToday";
 import { useProfile } from "../../../stores/session";
-import { extractDate, shiftDate, toPhoneTime } from "../../../utils/dates";
+import { shiftDate } from "../../../utils/dates";
 import { toggleValue } from "../../../utils/toggleValue";
 import { describeFieldError, type StepProps } from "./formValues";
 
@@ -111,7 +112,7 @@ function AudienceField({ values, errors, onChange }: StepProps): ReactElement {
 
 function ExpiryField({ values: { expiresOn }, errors, onChange }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const [today] = useState(() => extractDate(toPhoneTime(Date.now())));
+  const today = useToday();
   return (
     <>
       <MenuGroup>

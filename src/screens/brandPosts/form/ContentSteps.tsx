@@ -5,9 +5,8 @@ import { FormatField } from "../../../components/FormatField";
 import { MediaField } from "../../../components/MediaField";
 import { PlatformField } from "../../../components/PlatformField";
 import { TextField } from "../../../components/TextField";
+import { VARIABLES } from "../variables";
 import { describeFieldError, type StepProps } from "./formValues";
-
-const VARIABLES = ["name", "city", "phone", "website"] as const;
 
 export function MediaStep({ values, errors, onChange }: StepProps): ReactElement {
   const { t } = useTranslation();

@@ -50,15 +50,15 @@ export function OfferCard({ offer, width }: { offer: OfferSummary; width?: numbe
           </AppText>
         </Column>
       ) : (
-        <Row style={styles.text}>
-          <Column fill gap="xs">
-            <AppText variant="subheading" numberOfLines={2}>
+        <Column gap="xs" style={styles.text}>
+          <Row>
+            <AppText variant="subheading" numberOfLines={2} style={styles.title}>
               {offer.title}
             </AppText>
-            <PostFacts post={offer} />
-          </Column>
-          <StatusBadge {...getStatus()} />
-        </Row>
+            <StatusBadge {...getStatus()} />
+          </Row>
+          <PostFacts post={offer} />
+        </Column>
       )}
     </Card>
   );
@@ -67,5 +67,6 @@ export function OfferCard({ offer, width }: { offer: OfferSummary; width?: numbe
 const styles = StyleSheet.create({
   image: { width: "100%", aspectRatio: 1, backgroundColor: colors.fill },
   compactText: { padding: spacing.sm },
+  title: { flex: 1 },
   text: { padding: spacing.md },
 });

@@ -8,8 +8,8 @@ import { StackHeader } from "../../../components/Header";
 import { Notice } from "../../../components/Notice";
 import { PostPreview } from "../../../components/PostPreview";
 import { QueryView } from "../../../components/QueryView";
+import { PreviewSkeleton } from "../../../components/review/PreviewSkeleton";
 import { Screen, ScreenScrollView } from "../../../components/Screen";
-import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/routes";
 import { useProfile } from "../../../stores/session";
 import { SuspensionBanner } from "../../suspensions/SuspensionBanner";
@@ -28,15 +28,7 @@ export function OfferDetailScreen({ route }: ScreenProps<"OfferDetail">): ReactE
     >
       <SuspensionBanner />
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryView
-          query={query}
-          skeleton={
-            <Skeleton>
-              <SkeletonBlock height={44} />
-              <SkeletonBlock height={420} />
-            </Skeleton>
-          }
-        >
+        <QueryView query={query} skeleton={<PreviewSkeleton />}>
           {(data) => <OfferContent offer={data} />}
         </QueryView>
       </ScreenScrollView>

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useOffers } from "../../../api/brandPosts";
 import { StackHeader } from "../../../components/Header";
 import { PagedList } from "../../../components/PagedList";
+import { PreviewSkeleton } from "../../../components/review/PreviewSkeleton";
 import { Screen } from "../../../components/Screen";
-import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { StatusTabs } from "../../../components/StatusTabs";
 import { useAppNavigation } from "../../../navigation/routes";
 import { OfferCard } from "./OfferCard";
@@ -16,7 +16,7 @@ export function OffersScreen(): ReactElement {
   const query = useOffers(tab === "unused" ? { unused: true } : {});
   const tabs = [
     { value: "all", label: t("common.all") },
-    { value: "unused", label: t("brandPosts.statuses.unused") },
+    { value: "unused", label: t("brandPosts.offers.unused") },
   ];
   return (
     <Screen
@@ -30,12 +30,7 @@ export function OffersScreen(): ReactElement {
       <PagedList
         query={query}
         renderItem={(offer) => <OfferCard offer={offer} />}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={340} />
-            <SkeletonBlock height={340} />
-          </Skeleton>
-        }
+        skeleton={<PreviewSkeleton />}
         empty={{
           icon: "gift-outline",
           title: t("brandPosts.offers.emptyTitle"),

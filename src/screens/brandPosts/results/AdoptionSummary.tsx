@@ -1,18 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { BrandPostSummary } from "../../../api/generated";
+import type { AdoptionStatus, BrandPostSummary } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
 import { Column, Row } from "../../../components/Layout";
-import { Statistic } from "../../../components/Statistic";
 import { StatusBadge } from "../../../components/StatusBadge";
 import { Thumbnail } from "../../../components/Thumbnail";
-import { colors, radii, tones, type Tone } from "../../../constants/theme";
+import { colors, radii, spacing, tones, type Tone } from "../../../constants/theme";
 import { useFormat } from "../../../hooks/useFormat";
 import { PostFacts } from "../PostFacts";
-import { STATUS_TONES } from "./statuses";
+import { listUsedStatuses, STATUS_TONES } from "./statuses";
 
-const BAR_STATUSES = ["published", "scheduled", "pending", "failed"] as const;
+function getStatusColor(status: AdoptionStatus): string {
+  const hasPost = !["unused", "skipped", "cancelled"].includes(status);
+  return hasPost ? tones[STATUS_TONES[status]].color : colors.controlBorder;
+}
 
 function getPhase({ counts, distribution, hasEnded }: BrandPostSummary) {
   const openCount = counts.scheduled + counts.pending + counts.failed + counts.unused;
@@ -33,13 +35,12 @@ const PHASE_TONES: Record<ReturnType<typeof getPhase>, Tone> = {
   finished: "success",
 };
 
-/** What a brand post is and how far its dealers have taken it. */
+/** A brand post, and the number of its dealers in each status. */
 export function AdoptionSummary({ post }: { post: BrandPostSummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const { counts } = post;
   const phase = getPhase(post);
-  const lastFigure = post.distribution === "offer" ? "unused" : "skipped";
+  const statuses = listUsedStatuses(post);
   return (
     <Column gap="md">
       <Row gap="md">
@@ -49,7 +50,7 @@ export function AdoptionSummary({ post }: { post: BrandPostSummary }): ReactElem
             {post.title}
           </AppText>
           <PostFacts post={post} />
-          <Row>
+          <Row style={styles.wrap}>
             <StatusBadge label={t(`brandPosts.phases.${phase}`)} tone={PHASE_TONES[phase]} />
             <AppText variant="caption" isSecondary>
               {t("brandPosts.dealerCount", { count: counts.total })}
@@ -58,37 +59,45 @@ export function AdoptionSummary({ post }: { post: BrandPostSummary }): ReactElem
         </Column>
       </Row>
       <View aria-hidden style={styles.bar}>
-        {BAR_STATUSES.map((status) => (
+        {statuses.map((status) => (
           <View
             key={status}
-            style={{
-              width: `${(counts[status] / (counts.total || 1)) * 100}%`,
-              backgroundColor: tones[STATUS_TONES[status]].color,
-            }}
+            style={{ flex: counts[status], backgroundColor: getStatusColor(status) }}
           />
         ))}
       </View>
-      <Row gap="xs" align="flex-start">
-        {(["published", "scheduled", "failed", lastFigure] as const).map((status) => (
-          <Statistic
-            key={status}
-            isCompact
-            label={t(`brandPosts.statuses.${status}`)}
-            value={formatNumber(counts[status])}
-            color={counts[status] > 0 ? tones[STATUS_TONES[status]].color : undefined}
-          />
+      <Row gap="md" style={styles.wrap}>
+        {statuses.map((status) => (
+          <LegendEntry key={status} status={status} count={counts[status]} />
         ))}
       </Row>
     </Column>
   );
 }
 
+function LegendEntry({ status, count }: { status: AdoptionStatus; count: number }): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`brandPosts.statuses.${status}`);
+  const value = useFormat().formatNumber(count);
+  return (
+    <Row accessible aria-label={`${label}: ${value}`} gap="xs">
+      <View style={[styles.dot, { backgroundColor: getStatusColor(status) }]} />
+      <AppText variant="caption" isSecondary>
+        {label}
+      </AppText>
+      <AppText variant="label">{value}</AppText>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
-    height: 6,
+    gap: 2,
+    height: 8,
     overflow: "hidden",
     borderRadius: radii.round,
-    backgroundColor: colors.fill,
   },
+  wrap: { flexWrap: "wrap", rowGap: spacing.xs },
+  dot: { width: 8, height: 8, borderRadius: radii.round },
 });

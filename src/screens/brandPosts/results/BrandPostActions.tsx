@@ -22,7 +22,7 @@ export function BrandPostActions({ post, scope }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const retry = useRetryBrandPost();
-  const cancel = useCancelBrandPost();
+  const cancel = useCancelBrandPost(() => showSnackbar(t("brandPosts.results.cancelled")));
   const { total, published, skipped, cancelled, failed } = post.counts;
 
   function showRetryResult({ retriedCount, skippedCount }: BrandPostRetryResult): void {
@@ -44,7 +44,7 @@ export function BrandPostActions({ post, scope }: Props): ReactElement {
     });
     if (isConfirmed) {
       void Haptics.selectionAsync();
-      cancel.mutate(scope, { onSuccess: () => showSnackbar(t("brandPosts.results.cancelled")) });
+      cancel.mutate(scope);
     }
   }
 

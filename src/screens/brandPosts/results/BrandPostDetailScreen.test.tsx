@@ -29,3 +29,14 @@ test("cancelling asks first, with the number of affected dealers", async () => {
   expect(await screen.findByText("Cancel for 3 dealers?")).toBeOnTheScreen();
   expect(requests).toEqual([]);
 });
+
+test("the summary lists only the statuses that dealers have", async () => {
+  expect(await screen.findByLabelText("Failed: 2")).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Scheduled/)).toBeNull();
+});
+
+test("the caption names its variables in the user's language", async () => {
+  await userEvent.press(await screen.findByText("Kış bakımı"));
+
+  expect(await screen.findByText("Kış bakımı için [Dealer name]")).toBeOnTheScreen();
+});

@@ -3,13 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useBrandPost, useDealerResults, type BrandPostScope } from "../../../api/brandPosts";
 import { isAccessLost } from "../../../api/errors";
 import type { AdoptionStatus, BrandPostDetail } from "../../../api/generated";
-import { AppText } from "../../../components/AppText";
-import { BottomSheet } from "../../../components/BottomSheet";
-import { CaptionText } from "../../../components/CaptionText";
 import { Card } from "../../../components/Card";
 import { Chip, ChipScroller } from "../../../components/Chip";
 import { StackHeader } from "../../../components/Header";
-import { MediaCarousel } from "../../../components/MediaCarousel";
 import { PagedList } from "../../../components/PagedList";
 import { QueryView } from "../../../components/QueryView";
 import { RegionSelector } from "../../../components/RegionSelector";
@@ -18,10 +14,10 @@ import { SectionHeader } from "../../../components/SectionHeader";
 import { useFormat } from "../../../hooks/useFormat";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useSelectedRegion } from "../../../stores/region";
-import { AdoptionSummary } from "./AdoptionSummary";
 import { BrandPostActions } from "./BrandPostActions";
 import { DealerResultRow, EngagementFigures } from "./DealerResultRow";
-import { STATUSES } from "./statuses";
+import { PostCard } from "./PostCard";
+import { listUsedStatuses } from "./statuses";
 
 export function BrandPostDetailScreen({ route }: ScreenProps<"BrandPostDetail">): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +57,7 @@ function DealerResults({ post, scope, refetchPost }: ResultsProps): ReactElement
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const [selectedStatus, setSelectedStatus] = useState<AdoptionStatus>();
-  const statuses = STATUSES.filter((entry) => post.counts[entry] > 0);
+  const statuses = listUsedStatuses(post);
   // A retry can leave the selected status without dealers.
   const status = statuses.find((entry) => entry === selectedStatus);
   const results = useDealerResults(scope, status);
@@ -104,26 +100,5 @@ function DealerResults({ post, scope, refetchPost }: ResultsProps): ReactElement
         message: t("brandPosts.results.emptyMessage"),
       }}
     />
-  );
-}
-
-function PostCard({ post }: { post: BrandPostDetail }): ReactElement {
-  const { formatInstant } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Card onPress={() => setIsOpen(true)}>
-        <AdoptionSummary post={post} />
-      </Card>
-      <BottomSheet isOpen={isOpen} title={post.title} onClose={() => setIsOpen(false)}>
-        <Card isFlush>
-          <MediaCarousel media={post.media} />
-        </Card>
-        {post.caption !== "" && <CaptionText text={post.caption} />}
-        <AppText variant="caption" isSecondary>
-          {[post.authorName, formatInstant(post.createdAt)].filter(Boolean).join(" · ")}
-        </AppText>
-      </BottomSheet>
-    </>
   );
 }

@@ -6,7 +6,7 @@ import type { DealerResult, EngagementMetrics } from "../../../api/generated";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Row } from "../../../components/Layout";
-import { Statistic } from "../../../components/Statistic";
+import { StatisticRow } from "../../../components/Statistic";
 import { StatusBadge } from "../../../components/StatusBadge";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppNavigation } from "../../../navigation/routes";
@@ -20,20 +20,13 @@ interface FiguresProps {
 
 export function EngagementFigures({ metrics, isCompact }: FiguresProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatCompactNumber, formatPercent } = useFormat();
-  const formatCount = isCompact ? formatNumber : formatCompactNumber;
+  const { formatNumber, formatPercent } = useFormat();
   const figures = [
-    { label: t("brandPosts.results.reach"), value: formatCount(metrics.reach) },
-    { label: t("brandPosts.results.engagements"), value: formatCount(metrics.engagements) },
+    { label: t("brandPosts.results.reach"), value: formatNumber(metrics.reach) },
+    { label: t("brandPosts.results.engagements"), value: formatNumber(metrics.engagements) },
     { label: t("brandPosts.results.rate"), value: formatPercent(metrics.engagementRate) },
   ];
-  return (
-    <Row align="flex-start">
-      {figures.map((figure) => (
-        <Statistic key={figure.label} isCompact={isCompact} {...figure} />
-      ))}
-    </Row>
-  );
+  return <StatisticRow isCompact={isCompact} figures={figures} />;
 }
 
 export function DealerResultRow({ result }: { result: DealerResult }): ReactElement {

@@ -1,4 +1,4 @@
-import type { AdoptionStatus } from "../../../api/generated";
+import type { AdoptionStatus, BrandPostSummary } from "../../../api/generated";
 import type { Tone } from "../../../constants/theme";
 
 /** In display order. */
@@ -12,4 +12,7 @@ export const STATUS_TONES: Record<AdoptionStatus, Tone> = {
   cancelled: "neutral",
 };
 
-export const STATUSES = Object.keys(STATUS_TONES) as AdoptionStatus[];
+/** The statuses that at least one dealer has. */
+export function listUsedStatuses({ counts }: Pick<BrandPostSummary, "counts">): AdoptionStatus[] {
+  return (Object.keys(STATUS_TONES) as AdoptionStatus[]).filter((status) => counts[status] > 0);
+}
