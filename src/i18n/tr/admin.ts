@@ -20,8 +20,8 @@ export const admin: typeof english = {
     auditDescription: "Kim, neyi, ne zaman değiştirdi",
     organizationDescription: "Kendi yöneticisi olan ayrı bir bayi ağı",
     setUpTitle: "Bayi ağınızı kurun",
-    setUpMessage: "Tüm bölgeleri, bayileri ve kullanıcıları tek bir tablodan ekleyin.",
-    setUpAction: "Tablodan aktar",
+    setUpMessage: "Tüm bölgeleri, bayileri ve kullanıcıları tek bir dosyayla ekleyin.",
+    setUpAction: "Excel'den aktar",
   },
   fields: {
     name: "Ad",
@@ -199,8 +199,7 @@ export const admin: typeof english = {
     unchangedMessage: "Bu dosyadaki tüm bilgiler Vitrin'de zaten kayıtlı.",
     doneTitle: "Aktarım tamamlandı",
     doneMessage: "Dosyadaki tüm bilgiler kaydedildi.",
-    doneWithInvitations:
-      "Davetler gönderiliyor. Yeni kullanıcılar e-posta adresleriyle hemen giriş yapabilir.",
+    doneWithInvitations: "Davetler gönderiliyor. Yeni kullanıcılar hemen giriş yapabilir.",
     viewDealers: "Bayileri gör",
   },
   audit: {
@@ -278,7 +277,7 @@ export const admin: typeof english = {
     import_cell_empty: "Bu hücreyi doldurun.",
     import_column_missing: "Bu satır için bu sütun gerekli. Dosyaya ekleyin.",
     import_ambiguous_number:
-      "Ayırıcı binlik de ondalık da olabilir. Ayırıcı olmadan {{digits}} yazın veya kuruşunu ekleyin.",
+      "Bu tutar iki şekilde okunabilir. Ayırıcı kullanmadan {{digits}} yazın veya kuruşunu ekleyin.",
     import_unknown_unit: "Tutarın tamamını {{currency}} cinsinden, yalnızca rakamla yazın.",
     import_date_cell:
       "Excel bu değeri tarihe çevirmiş. Sütunu Metin olarak biçimlendirip yeniden yazın.",
@@ -290,8 +289,7 @@ export const admin: typeof english = {
       "{{row}}. satırda aynı bayi veya kullanıcı için farklı bir değer var. İkisini eşitleyin.",
     import_headquarters_user:
       "Bu e-posta bir merkez kullanıcısına ait. Başka bir adres girin veya rolünü Kullanıcılar'dan değiştirin.",
-    import_has_errors:
-      "Hiçbir şey kaydedilmedi. Dosyadaki hataları düzeltip dosyayı yeniden seçin.",
+    import_has_errors: "Hiçbir şey kaydedilmedi. Hataları düzeltip dosyayı yeniden seçin.",
     import_outdated:
       "Önizlemeden sonra kayıtlar değiştiği için hiçbir şey kaydedilmedi. Yeni önizlemeyi kontrol edin.",
   },

@@ -8,12 +8,13 @@ import { PagedList } from "../../../components/PagedList";
 import { SelectField } from "../../../components/SelectField";
 import { SearchField } from "../../../components/TextField";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import { getTimezoneCity } from "../../../utils/dates";
 import type { FormFieldProps } from "./fields";
 
 export function TimezoneField<Values extends FieldValues, Output>(
   props: Omit<FormFieldProps<Values, Output>, "label">,
 ): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { field, fieldState } = useController(props);
   const [isOpen, setIsOpen] = useState(false);
   const label = t("admin.fields.timezone");
@@ -29,7 +30,7 @@ export function TimezoneField<Values extends FieldValues, Output>(
         label={label}
         hint={props.hint}
         error={fieldState.error?.message}
-        value={field.value}
+        value={getTimezoneCity(field.value, i18n.language)}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet hasList isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>

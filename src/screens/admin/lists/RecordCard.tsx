@@ -10,11 +10,12 @@ interface Props {
   leading: ReactNode;
   title: string;
   lines: string[];
+  email?: string;
   badge?: { label: string; tone: Tone };
   onPress(): void;
 }
 
-export function RecordCard({ leading, title, lines, badge, onPress }: Props): ReactElement {
+export function RecordCard({ leading, title, lines, email, badge, onPress }: Props): ReactElement {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -28,6 +29,11 @@ export function RecordCard({ leading, title, lines, badge, onPress }: Props): Re
               {line}
             </AppText>
           ))}
+          {email !== undefined && (
+            <AppText variant="caption" isSecondary numberOfLines={1}>
+              {email}
+            </AppText>
+          )}
           {badge && (
             <Row>
               <StatusBadge {...badge} />

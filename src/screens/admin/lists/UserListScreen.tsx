@@ -62,7 +62,8 @@ function UserCard({ user }: { user: AdminUser }): ReactElement {
     <RecordCard
       leading={<Avatar name={user.name} size={40} />}
       title={user.name}
-      lines={[[t(`common.roles.${user.role}`), scope].filter(Boolean).join(" · "), user.email]}
+      lines={[[t(`common.roles.${user.role}`), scope].filter(Boolean).join(" · ")]}
+      email={user.email}
       badge={
         status ? { label: t(`admin.users.status.${status}`), tone: BADGE_TONES[status] } : undefined
       }
