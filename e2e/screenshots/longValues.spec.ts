@@ -1,10 +1,12 @@
 import type { Page } from "@playwright/test";
-import { pressButton } from "../support/composer";
-import { getAddresses, runScenario } from "../support/control";
+import type { TFunction } from "i18next";
+import { getAddresses, getPreviewUrl, runScenario } from "../support/control";
 import { test, type Network } from "../support/fixtures";
+import { reloadWithoutCache } from "../support/loadStates";
+import { pressControl } from "../support/navigation";
 
 const NAME_SUFFIX = " Motorlu Araçlar Sanayi ve Ticaret Anonim Şirketi";
-const TEXT_FIELDS = ["name", "scopeName", "title"];
+const TEXT_FIELDS = ["name", "scopeName", "title", "fullName", "actorName", "subjectName"];
 const COUNT_FIELDS = ["reach", "impressions", "clicks", "engagements"];
 const MONEY_FIELDS = ["spend", "spent", "reserved", "left", "cap", "totalBudget", "monthlyAdCap"];
 const FACTOR = 137;
@@ -31,29 +33,58 @@ async function enlargeResponses(page: Page): Promise<void> {
   );
 }
 
-test("long names and large numbers", async ({ openApp, capture, t }) => {
-  test.slow();
-  const { adminEmail } = await runScenario<Network>("demo-networks");
-  const page = await openApp(adminEmail, "settings");
-  const longName = page.getByText(NAME_SUFFIX).filter({ visible: true }).first();
-  await enlargeResponses(page);
+interface ScreenCase {
+  name: string;
+  /** Starts from this deep link. Without one, it continues from the previous screen. */
+  path?: string;
+  /** The accessible name of the tab or button that opens the screen. */
+  getControlName?(t: TFunction): string | RegExp;
+}
 
-  async function captureScreen(name: string): Promise<void> {
-    await longName.waitFor();
-    await capture(page, `long-${name}`);
-  }
+const SCREENS: Record<"dealer" | "admin", ScreenCase[]> = {
+  dealer: [
+    { name: "offer-library", path: "offers" },
+    { name: "offer", getControlName: () => "Kış bakımı" },
+    { name: "quick-ad", path: "quick-ad" },
+    { name: "ads-dealer", path: "", getControlName: (t) => t("tabs.Ads") },
+    { name: "ads-detail", getControlName: () => /SUV.*15 km/ },
+    { name: "ads-leads", getControlName: (t) => `${t("ads.leads.title")} (` },
+  ],
+  admin: [
+    { name: "ads", path: "", getControlName: (t) => t("tabs.Ads") },
+    { name: "reports", getControlName: (t) => t("tabs.Reports") },
+    { name: "reports-region", getControlName: () => /^Marmara/ },
+    { name: "reports-top-posts", getControlName: (t) => t("common.seeAll") },
+    { name: "caps", path: "budget-caps" },
+    { name: "caps-dealer", getControlName: () => /^Bodrum.*₺/ },
+    { name: "admin-dealers", path: "admin/dealers" },
+    { name: "admin-dealer", getControlName: () => "Bodrum" },
+    { name: "admin-users", path: "admin/users" },
+    { name: "admin-audit", path: "admin/audit" },
+    { name: "brand-list", path: "brand-posts" },
+    { name: "brand-results", getControlName: () => "Yeni SUV lansmanı" },
+  ],
+};
 
-  await pressButton(page, t("common.back"));
-  await page.getByRole("tab", { name: t("tabs.Ads") }).click();
-  await captureScreen("ads");
-  await page.getByRole("tab", { name: t("tabs.Reports") }).click();
-  await captureScreen("reports");
+for (const [role, screens] of Object.entries(SCREENS)) {
+  test(`long names and large numbers for the ${role}`, async ({ openApp, capture, t }) => {
+    test.slow();
+    const { adminEmail, dealers } = await runScenario<Network>("demo-networks");
+    const page = await openApp(role === "admin" ? adminEmail : dealers[0]!.email);
+    await enlargeResponses(page);
+    await reloadWithoutCache(page);
 
-  for (const path of ["budget-caps", "admin/dealers", "admin/users", "brand-posts"]) {
-    await page.goto(new URL(`/${path}`, page.url()).href);
-    await captureScreen(path.replace("/", "-"));
-  }
-  await page.getByRole("button", { name: "Yeni SUV lansmanı" }).click();
-  await captureScreen("brand-results");
-  await page.unrouteAll({ behavior: "ignoreErrors" });
-});
+    for (const screen of screens) {
+      if (screen.path !== undefined) {
+        await page.goto(`${getPreviewUrl()}/${screen.path}`);
+      }
+      const name = screen.getControlName?.(t);
+      if (name) {
+        await pressControl(page, name);
+      }
+      await page.getByText(NAME_SUFFIX).filter({ visible: true }).last().waitFor();
+      await capture(page, `long-${screen.name}`);
+    }
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+  });
+}

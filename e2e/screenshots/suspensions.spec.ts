@@ -1,6 +1,8 @@
 import type { AdPauseProgress } from "../../src/api/generated";
 import { pressButton } from "../support/composer";
 import { createNetwork, test } from "../support/fixtures";
+import { captureWorkingState, patchResponse } from "../support/loadStates";
+import { findButton } from "../support/navigation";
 
 const REASON = "Ulusal yas nedeniyle tüm paylaşımlara yarın sabaha kadar ara verildi.";
 const PROGRESS: AdPauseProgress = {
@@ -22,15 +24,25 @@ test("suspension", async ({ openApp, capture, t }) => {
   const page = await openApp(adminEmail, "suspensions");
   await page.getByText(t("suspensions.running.title")).waitFor();
   await capture(page, "suspension-none");
+  await page.getByRole("tab", { name: t("suspensions.tabs.history") }).click();
+  await page.getByText(t("suspensions.noHistory.title")).waitFor();
+  await capture(page, "suspension-history-empty");
+  await page.getByRole("tab", { name: t("suspensions.tabs.current") }).click();
 
   await pressButton(page, t("suspensions.suspend"));
+  await pressButton(page, t("suspensions.form.confirm"));
+  await page.getByText(t("suspensions.form.noReason")).waitFor();
+  await capture(page, "suspension-form-error");
   await page.getByRole("textbox", { name: t("suspensions.form.reason") }).fill(REASON);
   await capture(page, "suspension-form");
 
-  await page.route("**/suspensions/ad-progress", async (route) =>
-    route.fulfill({ response: await route.fetch(), json: PROGRESS }),
+  await patchResponse(page, /\/ad-progress$/, () => PROGRESS);
+  await captureWorkingState(
+    { page, capture, t },
+    /\/suspensions$/,
+    "suspension-form",
+    findButton(page, t("suspensions.form.confirm")),
   );
-  await pressButton(page, t("suspensions.form.confirm"));
   await page.getByText(t("suspensions.ads.failed")).waitFor();
   await capture(page, "suspension-active");
 
