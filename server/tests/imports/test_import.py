@@ -137,6 +137,36 @@ def test_imported_cap_is_audited(admin_client, dealer):
     assert entry["values"] == {"monthlyAdCap": "7500.00"}
 
 
+def test_update_keeps_the_values_of_empty_cells(admin_client, region, dealer):
+    other_dealer = create_dealer(region, name="Gebze Plaza", city="Kocaeli")
+    rows = [[dealer.name, "Van", ""], [other_dealer.name, "", "Hayır"]]
+
+    import_file(admin_client, build_csv(["Bayi", "İl", "Onay"], *rows))
+
+    assert [(entry.city, entry.requires_approval) for entry in (dealer, other_dealer)] == [
+        ("Van", True),
+        ("Kocaeli", False),
+    ]
+
+
+def test_update_increments_the_version(admin_client, dealer):
+    import_file(admin_client, build_csv(["Bayi", "İl"], [dealer.name, "Van"]))
+
+    assert dealer.version == 2
+
+
+def test_imported_move_is_audited_with_the_region_names(admin_client, dealer):
+    import_file(admin_client, build_csv(["Bayi", "Bölge"], [dealer.name, "Ege"]))
+
+    [entry] = admin_client.get("/audit-entries?search=Kadıköy").json["items"]
+
+    assert (entry["action"], entry["previousValues"], entry["values"]) == (
+        "dealer_updated",
+        {"region": "Marmara"},
+        {"region": "Ege"},
+    )
+
+
 def test_user_moves_to_the_dealer_of_their_row(admin_client, dealer_user):
     import_file(admin_client, build_csv(HEADER, [*ROW[:5], "", dealer_user.email]))
 
@@ -227,8 +257,8 @@ def test_statement_count_does_not_grow_with_the_row_count(admin_client):
     rows = [[f"Oto {index}", *ROW[1:6], f"user{index}@example.com"] for index in range(300)]
     statements = []
 
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
+    def record_statement(_connection, _cursor, statement, parameters, _context, is_executemany):
+        statements.extend([statement] * (len(parameters) if is_executemany else 1))
 
     event.listen(db.engine, "before_cursor_execute", record_statement)
     response = import_file(admin_client, build_csv(HEADER, *rows))

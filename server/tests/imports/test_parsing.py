@@ -1,4 +1,5 @@
 import io
+import re
 import tracemalloc
 import zipfile
 from datetime import datetime
@@ -81,6 +82,7 @@ def test_error_names_excels_row_and_column():
         ("Onay gerekli", "HAYIR", False),
         ("Requires approval", True, True),
         ("Sektör", "Perakende", "retail"),
+        ("Şehir", "Van_xD800_", "Van"),
         ("Dil", "İngilizce", "en"),
         ("Saat dilimi", "Europe/İstanbul", "Europe/Istanbul"),
         ("Telefon", 2165550101, "2165550101"),
@@ -115,6 +117,43 @@ def test_invalid_cell_is_reported(title, cell, code):
     assert error.code == code
 
 
+def build_workbook_with_cell(cell_xml):
+    """The cap of the only dealer is `cell_xml`."""
+    content = build_workbook(["Bayi", "Limit"], ["Oto", 1])
+    name = "xl/worksheets/sheet1.xml"
+    xml = zipfile.ZipFile(io.BytesIO(content)).read(name).decode()
+    return replace_part(content, name, re.sub('<c r="B2".*?</c>', cell_xml, xml))
+
+
+@pytest.mark.parametrize(
+    "cell_xml",
+    [
+        '<c r="B2"><f>2*2500</f><v /></c>',
+        '<c r="B2" t="str"><f>2*2500</f></c>',
+        '<c s="0" r="B2"><f t="shared" si="0"/><v></v></c>',
+    ],
+)
+def test_formula_without_a_cached_value_is_refused_with_its_cell(cell_xml):
+    with pytest.raises(UnreadableFileError) as refusal:
+        parse_file(build_workbook_with_cell(cell_xml), "TRY")
+
+    [error] = refusal.value.response.field_errors
+    assert (error.code, error.params) == ("import_formula_not_calculated", {"cell": "B2"})
+
+
+@pytest.mark.parametrize(
+    ("cell_xml", "expected"),
+    [
+        ('<c r="B2"><f>2*2500</f><v>5000</v></c>', Decimal(5000)),
+        ('<c r="B2" t="str"><f>IF(1,"",5)</f><v></v></c>', None),
+    ],
+)
+def test_formula_is_read_as_its_cached_value(cell_xml, expected):
+    [row] = parse_file(build_workbook_with_cell(cell_xml), "TRY").rows
+
+    assert row.values.get("monthly_ad_cap") == expected
+
+
 def test_unquoted_decimal_comma_is_not_read_as_two_cells():
     [error] = parse_file(b"Dealer,Latitude,Longitude\nOto,40,99,29,03", "TRY").errors
 
@@ -147,6 +186,14 @@ def test_cap_in_another_currency_is_an_ignored_column():
 )
 def test_unreadable_file_is_refused_with_its_cause(content, code):
     assert get_refusal_code(content) == code
+
+
+def test_xml_entity_is_not_expanded():
+    name = "xl/worksheets/sheet1.xml"
+    content = build_workbook(HEADER, ROW)
+    xml = b'<!DOCTYPE a [<!ENTITY e "Ege">]>' + zipfile.ZipFile(io.BytesIO(content)).read(name)
+
+    assert get_refusal_code(replace_part(content, name, xml)) == "import_unsupported_file"
 
 
 def test_long_sheet_is_refused_before_it_is_parsed():

@@ -106,7 +106,7 @@ def create_dealer(actor: User, creation: DealerCreation) -> Dealer:
 def apply_dealer_changes(actor: User, dealer: Dealer, values: dict[str, Any]) -> None:
     """The caller holds the dealer's row lock. A cap change has an audit entry of its own."""
     other_values = dict(values)
-    cap = other_values.pop("monthly_ad_cap", dealer.monthly_ad_cap)
+    cap = other_values.pop("monthly_ad_cap")
     if cap != dealer.monthly_ad_cap:
         change_cap(actor, dealer, cap)
         dealer.version += 1

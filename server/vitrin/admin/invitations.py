@@ -1,10 +1,11 @@
 from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import and_, insert, update
+from sqlalchemy import and_, update
 
 from vitrin.admin.models import Invitation, InvitationStatus
+from vitrin.core.bulk import insert_rows
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.errors import ServiceUnavailableError
@@ -47,8 +48,8 @@ MAIL_TEXTS = {
 def queue_invitations(user_ids: Sequence[UUID]) -> None:
     if user_ids:
         now = get_current_time()
-        rows = [{"user_id": user_id, "next_attempt_at": now} for user_id in user_ids]
-        db.session.execute(insert(Invitation), rows)
+        rows = [{"id": uuid4(), "user_id": user_id, "next_attempt_at": now} for user_id in user_ids]
+        insert_rows(Invitation, rows)
         enqueue_after_commit(SEND_TASK_NAME)
 
 

@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 
 from vitrin.ads.commitments import select_commitments
 from vitrin.audit.models import AuditAction, AuditEntry
-from vitrin.audit.recording import record_audit_entry
+from vitrin.audit.recording import Changes, record_audit_entry
 from vitrin.core.clock import get_local_date
 from vitrin.core.database import db
 from vitrin.core.errors import ForbiddenError
@@ -81,10 +81,14 @@ class CapChangePage(Schema):
     next_cursor: str | None
 
 
+def describe_cap_change(previous_cap: Decimal, cap: Decimal) -> Changes:
+    return {CAP_FIELD: (f"{previous_cap:.2f}", f"{cap:.2f}")}
+
+
 def change_cap(actor: User, dealer: Dealer, amount: Decimal) -> None:
     """The caller holds the dealer's row lock, increments its version and emits `Resource.ADS`."""
     if amount != dealer.monthly_ad_cap:
-        changes = {CAP_FIELD: (f"{dealer.monthly_ad_cap:.2f}", f"{amount:.2f}")}
+        changes = describe_cap_change(dealer.monthly_ad_cap, amount)
         record_audit_entry(actor, AuditAction.CAP_CHANGED, dealer.id, dealer.name, changes)
         dealer.monthly_ad_cap = amount
 

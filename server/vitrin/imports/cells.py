@@ -18,7 +18,7 @@ from vitrin.imports.numbers import parse_amount, parse_coordinate
 from vitrin.organizations.models import Language, Sector
 
 # The zero-width joiner is part of emoji.
-INVISIBLE_CHARACTERS = regex.compile(r"[[\p{Cc}\p{Cf}]--[\s\u200d]]", regex.VERSION1)
+INVISIBLE_CHARACTERS = regex.compile(r"[[\p{Cc}\p{Cf}\p{Cs}]--[\s\u200d]]", regex.VERSION1)
 # These mean "empty", except in NUMBER_COLUMNS: Excel's accounting format shows 0 as a dash.
 PLACEHOLDERS = {"-", "–", "—", "N/A", "n/a", "NULL", "null"}
 NUMBER_COLUMNS = (ImportColumn.LATITUDE, ImportColumn.LONGITUDE, ImportColumn.MONTHLY_AD_CAP)

@@ -1,6 +1,8 @@
 """Turns a file into validated rows. It reads no database, so it can run in another thread."""
 
+from collections.abc import Callable
 from dataclasses import dataclass, field
+from functools import lru_cache, partial
 from typing import Any
 
 from openpyxl.utils import get_column_letter
@@ -13,6 +15,9 @@ from vitrin.imports.schemas import ImportCellError
 from vitrin.imports.tables import ColumnLookup, Table, TableRow, read_table
 
 MAX_QUOTED_LENGTH = 80
+CELL_CACHE_SIZE = 4096
+
+CellReader = Callable[[ImportColumn, object], tuple[str, object] | None]
 
 
 @dataclass
@@ -73,17 +78,30 @@ def has_shifted_cells(table: Table, row: TableRow) -> bool:
     return table.is_delimited and len(row.cells) > len(table.titles)
 
 
-def parse_row(parsed_file: ParsedFile, table_row: TableRow, currency: str) -> ParsedRow:
+def read_cell(currency: str, column: ImportColumn, cell: object) -> tuple[str, object] | None:
+    """Return the cell's text with its value or its InvalidCellError, or None if it is empty."""
+    text = convert_to_text(cell)
+    if is_empty(column, text):
+        return None
+    try:
+        return text, parse_cell(column, cell, text, currency)
+    except InvalidCellError as error:
+        return text, error
+
+
+def parse_row(parsed_file: ParsedFile, table_row: TableRow, cell_reader: CellReader) -> ParsedRow:
     row = ParsedRow(table_row.number)
     for column, index in parsed_file.column_indexes.items():
-        cell = table_row.cells[index] if index < len(table_row.cells) else None
-        text = convert_to_text(cell)
-        if not is_empty(column, text):
-            row.texts[column] = text
-            try:
-                row.values[column] = parse_cell(column, cell, text, currency)
-            except InvalidCellError as error:
-                parsed_file.add_error(row, column, error.code, error.params)
+        result = (
+            cell_reader(column, table_row.cells[index]) if index < len(table_row.cells) else None
+        )
+        if result is None:
+            continue
+        row.texts[column], value = result
+        if isinstance(value, InvalidCellError):
+            parsed_file.add_error(row, column, value.code, value.params)
+        else:
+            row.values[column] = value
     return row
 
 
@@ -93,9 +111,11 @@ def parse_file(content: bytes, currency: str) -> ParsedFile:
     if not table.rows:
         raise UnreadableFileError("import_no_rows")
     parsed_file = ParsedFile(table.titles, locate_columns(table.titles, lookup))
+    # Most columns repeat a few values.
+    cell_reader = lru_cache(CELL_CACHE_SIZE, typed=True)(partial(read_cell, currency))
     for table_row in table.rows:
         if has_shifted_cells(table, table_row):
             parsed_file.add_error(ParsedRow(table_row.number), None, "import_extra_cells")
-        elif (row := parse_row(parsed_file, table_row, currency)).texts:
+        elif (row := parse_row(parsed_file, table_row, cell_reader)).texts:
             parsed_file.rows.append(row)
     return parsed_file

@@ -3,36 +3,20 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from itertools import product
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, literal, select
-from sqlalchemy.orm import joinedload, selectinload
-
 from vitrin.admin.changes import select_changed_values
-from vitrin.admin.models import DealerRemoval
-from vitrin.core.database import db
 from vitrin.core.search import fold_text
 from vitrin.imports.columns import COLUMNS, REQUIRED_DEALER_COLUMNS, USER_COLUMNS, ImportColumn
 from vitrin.imports.parsing import ParsedFile, ParsedRow
-from vitrin.organizations.models import Dealer, Organization, Region, Role, Sector, User
-from vitrin.organizations.scope import build_dealer_scope
-from vitrin.organizations.service import select_current_regions
+from vitrin.imports.records import ExistingRecords, Record
+from vitrin.organizations.models import Role, Sector
 
 DEALER_COLUMNS = [column for column in ImportColumn if column not in USER_COLUMNS]
 # These name a record, so their spelling may vary.
 NAME_COLUMNS = (ImportColumn.DEALER, ImportColumn.REGION)
-
-
-@dataclass
-class ExistingRecords:
-    organization: Organization
-    # By folded name.
-    regions: dict[str, Region]
-    dealers: dict[str, Dealer]
-    removed_dealer_ids: set[UUID]
-    # By email, from every organization.
-    users: dict[str, User]
 
 
 @dataclass
@@ -43,42 +27,25 @@ class PlannedChange:
 
 
 @dataclass
+class PlannedUpdate(PlannedChange):
+    record_id: UUID
+    name: str
+    previous_values: dict[str, Any]
+
+
+@dataclass
 class ImportPlan:
+    # By folded name.
     new_regions: dict[str, PlannedChange] = field(default_factory=dict)
     new_dealers: dict[str, PlannedChange] = field(default_factory=dict)
     new_users: list[PlannedChange] = field(default_factory=list)
-    dealer_updates: dict[Dealer, PlannedChange] = field(default_factory=dict)
-    user_updates: dict[User, PlannedChange] = field(default_factory=dict)
+    dealer_updates: list[PlannedUpdate] = field(default_factory=list)
+    user_updates: list[PlannedUpdate] = field(default_factory=list)
 
 
-def load_dealers_by_name(actor: User, *, lock: bool = False) -> dict[str, Dealer]:
-    statement = (
-        select(Dealer)
-        .where(build_dealer_scope(actor))
-        .options(selectinload(Dealer.region))
-        .order_by(Dealer.id)
-    )
-    if lock:
-        statement = statement.with_for_update(key_share=True)
-    return {fold_text(dealer.name): dealer for dealer in db.session.scalars(statement)}
-
-
-def load_existing_records(actor: User, parsed_file: ParsedFile, *, lock: bool) -> ExistingRecords:
-    emails = [row.values.get(ImportColumn.EMAIL) for row in parsed_file.rows]
-    users = (
-        select(User)
-        .where(User.email == any_(literal(emails, ARRAY(Text))))
-        .options(joinedload(User.dealer))
-    )
-    regions = db.session.scalars(select_current_regions(actor))
-    # Every relationship that planning reads is loaded here, because planning runs in a thread.
-    return ExistingRecords(
-        organization=actor.organization,
-        regions={fold_text(region.name): region for region in regions},
-        dealers=load_dealers_by_name(actor, lock=lock),
-        removed_dealer_ids=set(db.session.scalars(select(DealerRemoval.dealer_id))),
-        users={user.email: user for user in db.session.scalars(users)},
-    )
+def build_update(row: ParsedRow, record: Record, values: dict[str, Any]) -> PlannedUpdate:
+    previous_values = {name: getattr(record, name) for name in values}
+    return PlannedUpdate(row.number, values, record.id, record.name, previous_values)
 
 
 def group_rows(rows: list[ParsedRow], column: ImportColumn) -> dict[str, list[ParsedRow]]:
@@ -125,19 +92,18 @@ class ImportPlanner:
         self, rows: list[ParsedRow], columns: Iterable[ImportColumn]
     ) -> dict[ImportColumn, Any]:
         """Combine the rows of one record. A row that contradicts an earlier one is an error."""
-        values = {}
-        for column in columns:
-            filled_rows = [row for row in rows if column in row.values]
-            if not filled_rows:
+        first_rows: dict[ImportColumn, ParsedRow] = {}
+        for row, column in product(rows, columns):
+            if column not in row.values:
                 continue
-            first_row, *later_rows = filled_rows
-            values[column] = first_row.values[column]
-            for row in later_rows:
-                if get_comparable_value(row, column) != get_comparable_value(first_row, column):
-                    self.parsed_file.add_error(
-                        row, column, "import_conflicting_rows", {"row": first_row.number}
-                    )
-        return values
+            first_row = first_rows.setdefault(column, row)
+            if row is not first_row and (
+                get_comparable_value(row, column) != get_comparable_value(first_row, column)
+            ):
+                self.parsed_file.add_error(
+                    row, column, "import_conflicting_rows", {"row": first_row.number}
+                )
+        return {column: row.values[column] for column, row in first_rows.items()}
 
     def plan_region(self, name: str, row: ParsedRow) -> str:
         """Return the name with which the region exists or will be created."""
@@ -168,10 +134,10 @@ class ImportPlanner:
             self.parsed_file.add_error(rows[0], ImportColumn.DEALER, "dealer_removed")
         else:
             changes = select_changed_values(dealer, values)
-            if region_name and fold_text(region_name) != fold_text(dealer.region.name):
+            if region_name and fold_text(region_name) != fold_text(dealer.region):
                 changes["region"] = self.plan_region(region_name, rows[0])
             if changes:
-                self.plan.dealer_updates[dealer] = PlannedChange(rows[0].number, changes)
+                self.plan.dealer_updates.append(build_update(rows[0], dealer, changes))
 
     def plan_user(self, email: str, rows: list[ParsedRow]) -> None:
         cells = self.merge_rows(rows, [ImportColumn.DEALER, *USER_COLUMNS])
@@ -199,4 +165,4 @@ class ImportPlanner:
             if dealer is None or dealer.id != user.dealer_id:
                 changes["dealer"] = self.dealer_names[dealer_key]
             if changes:
-                self.plan.user_updates[user] = PlannedChange(rows[0].number, changes)
+                self.plan.user_updates.append(build_update(rows[0], user, changes))

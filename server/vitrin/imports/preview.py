@@ -5,11 +5,9 @@ from typing import Any
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 
-from vitrin.admin.changes import describe_value
 from vitrin.imports.parsing import ParsedFile
-from vitrin.imports.planning import ImportPlan, PlannedChange
+from vitrin.imports.planning import ImportPlan, PlannedChange, PlannedUpdate
 from vitrin.imports.schemas import ImportCounts, ImportEntry, ImportPreview, ImportSubject
-from vitrin.organizations.models import Dealer, User
 
 MAX_LISTED_ERROR_COUNT = 1000
 
@@ -25,14 +23,27 @@ def describe_creation(subject: ImportSubject, change: PlannedChange) -> ImportEn
     return ImportEntry(row=change.row, subject=subject, name=values.pop("name"), values=values)
 
 
-def describe_update(record: Dealer | User, change: PlannedChange) -> ImportEntry:
-    previous_values = {name: describe_value(getattr(record, name)) for name in change.values}
+def describe_update(subject: ImportSubject, update: PlannedUpdate) -> ImportEntry:
     return ImportEntry(
-        row=change.row,
-        subject=ImportSubject.DEALER if isinstance(record, Dealer) else ImportSubject.USER,
-        name=record.name,
-        values=convert_keys(change.values),
-        previous_values=convert_keys(previous_values),
+        row=update.row,
+        subject=subject,
+        name=update.name,
+        values=convert_keys(update.values),
+        previous_values=convert_keys(update.previous_values),
+    )
+
+
+def compute_digest(plan: ImportPlan) -> str:
+    return hashlib.sha256(to_json(plan)).hexdigest()
+
+
+def count_changes(plan: ImportPlan) -> ImportCounts:
+    return ImportCounts(
+        created_region_count=len(plan.new_regions),
+        created_dealer_count=len(plan.new_dealers),
+        updated_dealer_count=len(plan.dealer_updates),
+        created_user_count=len(plan.new_users),
+        updated_user_count=len(plan.user_updates),
     )
 
 
@@ -43,19 +54,13 @@ def build_preview(parsed_file: ParsedFile, plan: ImportPlan) -> ImportPreview:
         *(describe_creation(ImportSubject.USER, change) for change in plan.new_users),
     ]
     updates = [
-        *(describe_update(dealer, change) for dealer, change in plan.dealer_updates.items()),
-        *(describe_update(user, change) for user, change in plan.user_updates.items()),
+        *(describe_update(ImportSubject.DEALER, update) for update in plan.dealer_updates),
+        *(describe_update(ImportSubject.USER, update) for update in plan.user_updates),
     ]
     errors = sorted(parsed_file.errors, key=lambda error: error.row)
     return ImportPreview(
-        digest=hashlib.sha256(to_json([creations, updates])).hexdigest(),
-        counts=ImportCounts(
-            created_region_count=len(plan.new_regions),
-            created_dealer_count=len(plan.new_dealers),
-            updated_dealer_count=len(plan.dealer_updates),
-            created_user_count=len(plan.new_users),
-            updated_user_count=len(plan.user_updates),
-        ),
+        digest=compute_digest(plan),
+        counts=count_changes(plan),
         creations=sorted(creations, key=lambda entry: entry.row),
         updates=sorted(updates, key=lambda entry: entry.row),
         error_count=len(errors),

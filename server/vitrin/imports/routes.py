@@ -5,8 +5,8 @@ from vitrin.auth.endpoint import authenticate_request, endpoint, get_current_use
 from vitrin.core.resources import Resource
 from vitrin.core.schemas import Schema, UploadedFile
 from vitrin.imports import service
+from vitrin.imports.limits import MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 from vitrin.imports.schemas import ImportCounts, ImportLimits, ImportPreview
-from vitrin.imports.tables import MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 from vitrin.imports.template import build_template
 from vitrin.organizations.models import Role
 

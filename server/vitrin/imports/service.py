@@ -9,16 +9,12 @@ from vitrin.audit.recording import record_audit_entry
 from vitrin.core.database import db
 from vitrin.core.errors import ConflictError, PayloadTooLargeError
 from vitrin.core.threads import run_in_thread
+from vitrin.imports.limits import MAX_FILE_MEGABYTES
 from vitrin.imports.parsing import ParsedFile, parse_file
-from vitrin.imports.planning import (
-    ExistingRecords,
-    ImportPlan,
-    ImportPlanner,
-    load_existing_records,
-)
-from vitrin.imports.preview import build_preview
+from vitrin.imports.planning import ImportPlan, ImportPlanner
+from vitrin.imports.preview import build_preview, compute_digest, count_changes
+from vitrin.imports.records import ExistingRecords, load_existing_records
 from vitrin.imports.schemas import ImportCounts, ImportPreview
-from vitrin.imports.tables import MAX_FILE_MEGABYTES
 from vitrin.imports.writing import write_plan
 from vitrin.organizations.models import User
 
@@ -36,17 +32,14 @@ def parse_upload(actor: User, upload: FileStorage) -> ParsedFile:
     return run_in_thread(parse_file, content, currency)
 
 
-def plan_import(
-    parsed_file: ParsedFile, records: ExistingRecords
-) -> tuple[ImportPlan, ImportPreview]:
-    plan = ImportPlanner(parsed_file, records).build_plan()
-    return plan, build_preview(parsed_file, plan)
+def plan_import(parsed_file: ParsedFile, records: ExistingRecords) -> ImportPlan:
+    return run_in_thread(ImportPlanner(parsed_file, records).build_plan)
 
 
 def preview_import(actor: User, upload: FileStorage) -> ImportPreview:
     parsed_file = parse_upload(actor, upload)
-    records = load_existing_records(actor, parsed_file, lock=False)
-    return run_in_thread(plan_import, parsed_file, records)[1]
+    plan = plan_import(parsed_file, load_existing_records(actor, parsed_file, lock=False))
+    return run_in_thread(build_preview, parsed_file, plan)
 
 
 def confirm_import(actor: User, upload: FileStorage, digest: str) -> ImportCounts:
@@ -54,18 +47,20 @@ def confirm_import(actor: User, upload: FileStorage, digest: str) -> ImportCount
     parsed_file = parse_upload(actor, upload)
     lock_organization(actor)
     records = load_existing_records(actor, parsed_file, lock=True)
-    plan, preview = run_in_thread(plan_import, parsed_file, records)
-    if not (preview.creations or preview.updates or preview.errors):
+    plan = plan_import(parsed_file, records)
+    counts = count_changes(plan)
+    if plan == ImportPlan() and not parsed_file.errors:
         # Also answers the repetition of a request whose response was lost.
-        return preview.counts
+        return counts
+
     outdated_error = ConflictError("import_outdated")
-    if preview.digest != digest:
+    if compute_digest(plan) != digest:
         raise outdated_error
-    if preview.errors:
+    if parsed_file.errors:
         raise ConflictError("import_has_errors")
     with raise_on_duplicate(outdated_error):
         write_plan(actor, plan, records)
-    changes = {name: (None, count) for name, count in preview.counts.model_dump().items() if count}
+    changes = {name: (None, count) for name, count in counts.model_dump().items() if count}
     file_name = (upload.filename or "")[:MAX_FILE_NAME_LENGTH]
     record_audit_entry(actor, AuditAction.IMPORT_APPLIED, uuid4(), file_name, changes)
-    return preview.counts
+    return counts

@@ -2,8 +2,6 @@
 
 import csv
 import io
-import re
-import zipfile
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from contextlib import closing
 from dataclasses import dataclass
@@ -16,18 +14,8 @@ from openpyxl.xml.constants import MAX_ROW
 from vitrin.imports.cells import convert_to_text
 from vitrin.imports.columns import ImportColumn, normalize_title
 from vitrin.imports.errors import UnreadableFileError
-
-MAX_FILE_MEGABYTES = 5
-MAX_ROW_COUNT = 10_000
-MAX_COLUMN_COUNT = 200
-HEADER_SEARCH_ROW_COUNT = 20
-# 10,000 rows of every column are about 8 MB and 400,000 elements of XML.
-MAX_EXPANDED_BYTES = 40 * 1024 * 1024
-MAX_ELEMENT_COUNT = 1_000_000
-# openpyxl builds an object for each element of a part other than a sheet or the shared strings.
-MAX_METADATA_ELEMENT_COUNT = 250_000
-
-CELL_VALUE_PATTERN = re.compile(rb"<[vt]>[^<]")
+from vitrin.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from vitrin.imports.workbook_checks import check_workbook
 
 CSV_DELIMITERS = ";,\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -113,38 +101,6 @@ def read_csv(content: bytes, lookup: ColumnLookup) -> Table:
     raise UnreadableFileError("import_header_missing")
 
 
-def check_row_count(xml: bytes) -> None:
-    """Refuse a long sheet in milliseconds. Parsing its first 10,000 rows would take seconds."""
-    rows = xml.split(b"</row>", maxsplit=2 * MAX_ROW_COUNT)
-    filled_row_count = sum(1 for row in rows if CELL_VALUE_PATTERN.search(row))
-    if filled_row_count > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
-        raise UnreadableFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
-
-
-def check_expanded_size(content: bytes) -> None:
-    """Refuse a workbook whose XML is too large to parse, without parsing it."""
-    error = UnreadableFileError("import_workbook_too_large", {"limit": MAX_ROW_COUNT})
-    element_count = metadata_element_count = 0
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        if sum(part.file_size for part in archive.infolist()) > MAX_EXPANDED_BYTES:
-            raise error
-        for part in archive.infolist():
-            # Only deflate expands in bounded steps, and Excel uses nothing else.
-            if part.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
-                raise UnreadableFileError("import_unsupported_file")
-            with archive.open(part) as stream:
-                xml = stream.read(part.file_size)
-                # Reading past the declared size verifies the checksum.
-                stream.read(1)
-            check_row_count(xml)
-            count = xml.count(b"<") - xml.count(b"</")
-            element_count += count
-            if not part.filename.startswith(("xl/worksheets/", "xl/sharedStrings")):
-                metadata_element_count += count
-    if element_count > MAX_ELEMENT_COUNT or metadata_element_count > MAX_METADATA_ELEMENT_COUNT:
-        raise error
-
-
 def unescape_cells(cells: Sequence[object]) -> list[object]:
     """Excel stores a carriage return as _x000D_."""
     return [unescape(cell) if isinstance(cell, str) else cell for cell in cells]
@@ -168,7 +124,7 @@ def read_sheets(content: bytes, lookup: ColumnLookup) -> Iterator[tuple[str, Tab
 
 def read_workbook(content: bytes, lookup: ColumnLookup) -> Table:
     try:
-        check_expanded_size(content)
+        check_workbook(content)
         tables = dict(islice(read_sheets(content, lookup), 2))
     except UnreadableFileError:
         raise

@@ -9,7 +9,7 @@ from openpyxl.worksheet.datavalidation import DataValidation
 from openpyxl.worksheet.worksheet import Worksheet
 
 from vitrin.imports.columns import COLUMNS, REQUIRED_DEALER_COLUMNS, ImportColumn
-from vitrin.imports.tables import MAX_ROW_COUNT
+from vitrin.imports.limits import MAX_ROW_COUNT
 from vitrin.organizations.models import Language
 
 # Each pair is English, then Turkish.

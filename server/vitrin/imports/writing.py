@@ -1,77 +1,110 @@
-"""Writes a plan. New records are inserted in bulk, and updates follow the forms' code."""
+"""Writes a plan in a fixed number of statements."""
 
+from collections.abc import Iterator
+from dataclasses import dataclass
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlalchemy import insert
-
-from vitrin.admin.changes import apply_changes, emit_access_change, emit_admin_change
-from vitrin.admin.dealers import apply_dealer_changes
+from vitrin.admin.changes import emit_access_change, emit_admin_change
 from vitrin.admin.invitations import queue_invitations
+from vitrin.ads.caps import describe_cap_change
 from vitrin.ads.suspension import sync_suspended_ads
-from vitrin.audit.models import AuditAction
-from vitrin.core.database import db
+from vitrin.audit.models import AuditAction, AuditEntry
+from vitrin.audit.recording import build_audit_row
+from vitrin.core.bulk import Rows, insert_rows, update_rows
 from vitrin.core.search import fold_text
-from vitrin.imports.planning import ExistingRecords, ImportPlan, load_dealers_by_name
-from vitrin.organizations.models import Dealer, Region, Role, User
-
-# Rows with equal keys are inserted in one batch.
-EMPTY_CONTACT_DETAILS = dict.fromkeys(("city", "phone", "website"))
-
-
-def insert_rows(model: type[Dealer | User], rows: list[dict[str, Any]]) -> None:
-    if rows:
-        db.session.execute(insert(model).execution_options(render_nulls=True), rows)
+from vitrin.core.threads import run_in_thread
+from vitrin.imports.planning import ImportPlan, PlannedChange, PlannedUpdate
+from vitrin.imports.preview import convert_keys
+from vitrin.imports.records import ExistingRecords
+from vitrin.metrics.region_rollups import invalidate_region_rollups
+from vitrin.organizations.models import Dealer, Region, Role, User, generate_auth_subject
 
 
-def insert_records(actor: User, plan: ImportPlan, records: ExistingRecords) -> None:
-    ownership: dict[str, Any] = {"organization_id": actor.organization_id}
-    for key, change in plan.new_regions.items():
-        records.regions[key] = Region(**ownership, **change.values)
-        db.session.add(records.regions[key])
-    db.session.flush()
+@dataclass(frozen=True)
+class ImportRows:
+    # By folded name, including the new regions.
+    region_ids: dict[str, UUID]
+    new_regions: Rows
+    new_dealers: Rows
+    new_users: Rows
+    dealer_updates: Rows
+    user_updates: Rows
+    audit_entries: Rows
 
+
+def iterate_audit_rows(
+    actor: User, action: AuditAction, updates: list[PlannedUpdate]
+) -> Iterator[dict[str, Any]]:
+    """As in the dealer form, a cap change has an audit entry of its own."""
+    for update in updates:
+        subject = (update.record_id, update.name)
+        changes = {name: (update.previous_values[name], new) for name, new in update.values.items()}
+        if caps := changes.pop("monthly_ad_cap", None):
+            cap_changes = describe_cap_change(*caps)
+            yield build_audit_row(actor, AuditAction.CAP_CHANGED, *subject, cap_changes)
+        if changes:
+            yield build_audit_row(actor, action, *subject, convert_keys(changes))
+
+
+def build_rows(actor: User, plan: ImportPlan, records: ExistingRecords) -> ImportRows:
+    region_ids = {key: region.id for key, region in records.regions.items()}
+    region_ids |= {key: uuid4() for key in plan.new_regions}
     dealer_ids = {key: dealer.id for key, dealer in records.dealers.items()}
-    dealer_rows = []
-    for key, change in plan.new_dealers.items():
-        row: dict[str, Any] = EMPTY_CONTACT_DETAILS | ownership | change.values
-        row["id"] = dealer_ids[key] = uuid4()
-        row["region_id"] = records.regions[fold_text(row.pop("region"))].id
-        dealer_rows.append(row)
-    insert_rows(Dealer, dealer_rows)
+    dealer_ids |= {key: uuid4() for key in plan.new_dealers}
+    ownership = {"organization_id": actor.organization_id}
 
-    user_rows: list[dict[str, Any]] = []
-    for change in plan.new_users:
-        row = {"id": uuid4(), "role": Role.DEALER, **ownership, **change.values}
-        row["dealer_id"] = dealer_ids[fold_text(row.pop("dealer"))]
-        user_rows.append(row)
-    insert_rows(User, user_rows)
-    queue_invitations([row["id"] for row in user_rows])
+    def build_row(change: PlannedChange, **values: Any) -> dict[str, Any]:
+        row = change.values | values
+        for name, ids in (("region", region_ids), ("dealer", dealer_ids)):
+            if name in row:
+                row[f"{name}_id"] = ids[fold_text(row.pop(name))]
+        return row
 
-
-def update_dealers(actor: User, plan: ImportPlan, records: ExistingRecords) -> None:
-    for dealer, change in plan.dealer_updates.items():
-        values = dict(change.values)
-        if "region" in values:
-            values["region"] = records.regions[fold_text(values["region"])]
-        apply_dealer_changes(actor, dealer, values)
-    if any("region" in change.values for change in plan.dealer_updates.values()):
-        sync_suspended_ads(actor.organization_id)
-
-
-def update_users(actor: User, plan: ImportPlan) -> None:
-    dealers = load_dealers_by_name(actor) if plan.user_updates else {}
-    for user, change in plan.user_updates.items():
-        values = dict(change.values)
-        if "dealer" in values:
-            values["dealer"] = dealers[fold_text(values["dealer"])]
-        apply_changes(actor, AuditAction.USER_UPDATED, user, values)
+    return ImportRows(
+        region_ids=region_ids,
+        new_regions=[
+            build_row(change, id=region_ids[key], **ownership)
+            for key, change in plan.new_regions.items()
+        ],
+        new_dealers=[
+            build_row(change, id=dealer_ids[key], **ownership)
+            for key, change in plan.new_dealers.items()
+        ],
+        new_users=[
+            build_row(
+                change,
+                id=uuid4(),
+                auth_subject=generate_auth_subject(),
+                role=Role.DEALER,
+                **ownership,
+            )
+            for change in plan.new_users
+        ],
+        dealer_updates=[build_row(update, id=update.record_id) for update in plan.dealer_updates],
+        user_updates=[build_row(update, id=update.record_id) for update in plan.user_updates],
+        audit_entries=[
+            *iterate_audit_rows(actor, AuditAction.DEALER_UPDATED, plan.dealer_updates),
+            *iterate_audit_rows(actor, AuditAction.USER_UPDATED, plan.user_updates),
+        ],
+    )
 
 
 def write_plan(actor: User, plan: ImportPlan, records: ExistingRecords) -> None:
-    insert_records(actor, plan, records)
-    update_dealers(actor, plan, records)
-    update_users(actor, plan)
+    rows = run_in_thread(build_rows, actor, plan, records)
+    insert_rows(Region, rows.new_regions)
+    insert_rows(Dealer, rows.new_dealers)
+    insert_rows(User, rows.new_users)
+    queue_invitations([row["id"] for row in rows.new_users])
+    update_rows(Dealer, rows.dealer_updates)
+    update_rows(User, rows.user_updates)
+    insert_rows(AuditEntry, rows.audit_entries)
+    moves = [update for update in plan.dealer_updates if "region" in update.values]
+    for update in moves:
+        for values in (update.previous_values, update.values):
+            invalidate_region_rollups(rows.region_ids[fold_text(values["region"])])
+    if moves:
+        sync_suspended_ads(actor.organization_id)
     if plan.dealer_updates or plan.user_updates:
         emit_access_change(User.organization_id == actor.organization_id)
     emit_admin_change(actor)

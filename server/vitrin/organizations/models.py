@@ -81,6 +81,10 @@ user_regions = Table(
 )
 
 
+def generate_auth_subject() -> str:
+    return uuid4().hex
+
+
 class User(Entity):
     __tablename__ = "users"
     __table_args__ = (
@@ -89,7 +93,7 @@ class User(Entity):
 
     organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
     # Subject of bearer tokens and user handle of passkeys.
-    auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: uuid4().hex)
+    auth_subject: Mapped[str] = mapped_column(unique=True, default=generate_auth_subject)
     # Trimmed and in lower case.
     email: Mapped[str] = mapped_column(unique=True)
     name: Mapped[str] = mapped_column(TurkishText)

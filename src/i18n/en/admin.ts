@@ -275,6 +275,8 @@ export const admin = {
       "The separator could mean thousands or decimals. Write {{digits}} without it, or add two decimals.",
     import_unknown_unit: "Enter the full amount in {{currency}}, in digits only.",
     import_date_cell: "Excel turned this into a date. Format the column as Text and type it again.",
+    import_formula_not_calculated:
+      "The formula in cell {{cell}} has no saved result. Open the file in Excel and save it again.",
     import_formula_error: "The formula in this cell failed. Replace it with the value.",
     import_invalid_approval: "Enter Yes or No.",
     import_invalid_sector: "Enter Automotive or Retail.",

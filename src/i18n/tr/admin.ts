@@ -281,6 +281,8 @@ export const admin: typeof english = {
     import_unknown_unit: "Tutarın tamamını {{currency}} cinsinden, yalnızca rakamla yazın.",
     import_date_cell:
       "Excel bu değeri tarihe çevirmiş. Sütunu Metin olarak biçimlendirip yeniden yazın.",
+    import_formula_not_calculated:
+      "{{cell}} hücresindeki formülün sonucu dosyada yok. Dosyayı Excel’de açıp yeniden kaydedin.",
     import_formula_error: "Bu hücredeki formül hata veriyor. Yerine değeri yazın.",
     import_invalid_approval: "Evet veya Hayır yazın.",
     import_invalid_sector: "Otomotiv veya Perakende yazın.",
