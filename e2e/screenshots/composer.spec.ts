@@ -135,7 +135,7 @@ test("composer: permission and accounts", async ({ openApp, capture, t }) => {
   await page
     .getByRole("button", { name: t("composer.platforms.connect") })
     .last()
-    .waitFor();
+    .scrollIntoViewIfNeeded();
   await capture(page, "composer-6-not-connected");
 });
 
@@ -172,6 +172,7 @@ test("composer: drafts", async ({ openApp, capture, t }) => {
   await capture(page, "composer-7-drafts-delete");
   await pressButton(page, t("common.delete"));
   await page.getByText(t("composer.drafts.deleted")).waitFor();
+  await page.getByText(draftCaption).waitFor({ state: "hidden" });
   await capture(page, "composer-7-drafts-deleted");
   await page.context().setOffline(true);
   await page.getByText(t("common.offline.banner")).last().waitFor();

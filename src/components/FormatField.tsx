@@ -19,7 +19,7 @@ interface Props {
 export function FormatField({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column role="group" aria-label={t("composer.format.label")}>
+    <Column gap="xs" role="group" aria-label={t("composer.format.label")}>
       <ChipGroup>
         {FORMATS.map(({ format, icon }) => (
           <Chip

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useContentLimits } from "../api/content";
 import { useToday } from "../hooks/useToday";
 import { extractDate, extractTime, shiftDate } from "../utils/dates";
@@ -24,7 +25,7 @@ export function LocalTimeFields({ value, onChange, maximumDate }: Props): ReactE
   const windowEnd = limits && shiftDate(today, limits.maxScheduleDays);
   return (
     <Row gap="md" align="flex-start">
-      <Column fill>
+      <Column fill style={styles.date}>
         <DateTimeField
           mode="date"
           label={t("composer.schedule.date")}
@@ -45,3 +46,5 @@ export function LocalTimeFields({ value, onChange, maximumDate }: Props): ReactE
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ date: { flex: 1.5 } });

@@ -30,7 +30,7 @@ export const common = {
     notCached: "This opens once you are back online.",
     actionDisabled: "Connect to the internet to continue.",
   },
-  serverUnreachable: "Vitrin is not responding, so screens cannot update.",
+  serverUnreachable: "Vitrin is not responding.",
   discard: {
     title: "Discard your changes?",
     message: "What you entered here has not been saved.",

@@ -32,7 +32,7 @@ export const common: typeof english.common = {
     notCached: "İnternete bağlandığınızda açılacak.",
     actionDisabled: "Devam etmek için internete bağlanın.",
   },
-  serverUnreachable: "Vitrin yanıt vermiyor, ekranlar güncellenemiyor.",
+  serverUnreachable: "Vitrin yanıt vermiyor.",
   discard: {
     title: "Değişiklikler silinsin mi?",
     message: "Buraya girdikleriniz henüz kaydedilmedi.",

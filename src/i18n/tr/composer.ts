@@ -87,8 +87,8 @@ export const composer: typeof english = {
   },
   schedule: {
     label: "Ne zaman yayınlansın?",
-    afterApproval: "Genel merkez onaylar onaylamaz",
-    immediately: "Siz onaylar onaylamaz",
+    afterApproval: "Genel merkez onayladığı anda",
+    immediately: "Siz onayladığınız anda",
     later: "Tarih ve saat seç",
     range: "En erken {{minutes}} dakika, en geç {{days}} gün sonra",
     date: "Tarih",

@@ -101,6 +101,15 @@ test("the counter counts an emoji as two characters", async () => {
   expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
 });
 
+test("the footer says why an invalid caption disables Next", async () => {
+  await renderComposer();
+  await press("Next");
+
+  fireEvent.changeText(getCaptionInput(), "a".repeat(2201));
+
+  expect(screen.getByText("Fix what is marked above to continue.")).toBeVisible();
+});
+
 test("a denied permission is explained with a link to the system settings", async () => {
   const { services } = await renderComposer();
   services.mediaPicker.pickMedia.mockResolvedValue({ status: "denied" });

@@ -6,10 +6,11 @@ import type { ContentDetail, Platform } from "../../api/generated";
 import { useSocialAccounts } from "../../api/socialAccounts";
 import { EmptyState } from "../../components/EmptyState";
 import { StackHeader } from "../../components/Header";
+import { Row } from "../../components/Layout";
 import { PLATFORMS } from "../../components/PlatformField";
 import { QueryView } from "../../components/QueryView";
 import { Screen, ScreenScrollView } from "../../components/Screen";
-import { RowSkeleton } from "../../components/Skeleton";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
 import { i18n } from "../../i18n";
 import { useAppNavigation, type ScreenProps } from "../../navigation/routes";
 import { useServices } from "../../services/AppServices";
@@ -114,11 +115,11 @@ function ItemImport({ draftId, contentId }: { draftId: string; contentId: string
   }, [draftId, item]);
 
   return (
-    <LoadingScreen>
-      <QueryView query={query}>
+    <LoadingScreen isEditing>
+      <QueryView query={query} skeleton={<MediaStepSkeleton />}>
         {({ actions }) =>
           actions.includes("edit") ? (
-            <RowSkeleton />
+            <MediaStepSkeleton />
           ) : (
             <EmptyState
               icon="lock-closed-outline"
@@ -137,10 +138,32 @@ function ItemImport({ draftId, contentId }: { draftId: string; contentId: string
   );
 }
 
-function LoadingScreen({ children = <RowSkeleton /> }: { children?: ReactNode }): ReactElement {
+function MediaStepSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Row>
+        <SkeletonBlock width={96} height={34} />
+        <SkeletonBlock width={88} height={34} />
+        <SkeletonBlock width={80} height={34} />
+      </Row>
+      <SkeletonBlock width="80%" />
+      <SkeletonBlock height={284} />
+    </Skeleton>
+  );
+}
+
+interface LoadingScreenProps {
+  isEditing?: boolean;
+  children?: ReactNode;
+}
+
+function LoadingScreen({
+  isEditing,
+  children = <MediaStepSkeleton />,
+}: LoadingScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={<StackHeader isModal title={t("tabs.Create")} />}>
+    <Screen header={<StackHeader isModal title={t(isEditing ? "common.edit" : "tabs.Create")} />}>
       <ScreenScrollView>{children}</ScreenScrollView>
     </Screen>
   );

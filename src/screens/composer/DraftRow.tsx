@@ -59,7 +59,7 @@ export function DraftRow({ entry }: { entry: DraftEntry }): ReactElement {
               <Thumbnail uri={item?.thumbnailUrl ?? null} />
             )}
             <Column fill gap="xs">
-              <AppText variant="label" numberOfLines={1}>
+              <AppText variant="label" numberOfLines={2}>
                 {title}
               </AppText>
               <Row gap="xs">

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Layout";
 import { useIsStepSettled } from "../../hooks/useIsStepSettled";
@@ -30,17 +31,28 @@ export function StepFooter({ step, canContinue, onOpenStep, ...props }: Props): 
     />
   );
 
-  return step === "preview" ? (
-    <SubmitFooter {...props} disabled={!canContinue || !isSettled} backButton={backButton} />
-  ) : (
-    <Row gap="md">
-      {stepIndex > 0 && backButton}
-      <Button
-        fill
-        label={t("common.next")}
-        disabled={!canContinue}
-        onPress={() => onOpenStep(stepIndex + 1)}
-      />
-    </Row>
+  if (step === "preview") {
+    return (
+      <SubmitFooter {...props} disabled={!canContinue || !isSettled} backButton={backButton} />
+    );
+  }
+  return (
+    <>
+      {/* The keyboard can cover the error itself. */}
+      {step === "caption" && !canContinue && (
+        <AppText variant="caption" isSecondary isCentered>
+          {t("composer.submit.blocked")}
+        </AppText>
+      )}
+      <Row gap="md">
+        {stepIndex > 0 && backButton}
+        <Button
+          fill
+          label={t("common.next")}
+          disabled={!canContinue}
+          onPress={() => onOpenStep(stepIndex + 1)}
+        />
+      </Row>
+    </>
   );
 }
