@@ -5,21 +5,13 @@ import type { PickedDocument } from "../services/documentPicker";
 import { confirmImport, previewImport } from "./generated";
 import { getImportLimitsOptions } from "./generated/@tanstack/react-query.gen";
 import { buildAuthorizedRequest } from "./httpClient";
+import { buildMultipartOptions } from "./multipart";
 
 // Covers the upload of 5 MB on a mobile connection.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** The generated serializer would turn React Native's file descriptor into JSON. */
 function buildUploadOptions<Body extends Record<string, string | Blob>>(body: Body) {
-  const formData = new FormData();
-  Object.entries(body).forEach(([name, value]) => formData.append(name, value));
-  return {
-    body,
-    bodySerializer: () => formData,
-    headers: { "Content-Type": "multipart/form-data" },
-    timeout: UPLOAD_TIMEOUT_MS,
-    throwOnError: true as const,
-  };
+  return { ...buildMultipartOptions(body), timeout: UPLOAD_TIMEOUT_MS };
 }
 
 export function useImportLimits() {

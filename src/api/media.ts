@@ -1,22 +1,12 @@
 import { AxiosError } from "axios";
 import { uploadMedia, type MediaFile, type MediaUploadForm } from "./generated";
+import { buildMultipartOptions } from "./multipart";
 
 /** An upload may take any time, as long as it makes progress. */
 export const STALL_TIMEOUT_MS = 90_000;
 
-// The generated serializer would turn React Native's file descriptor into JSON.
-function buildFormData({ id, file, padToRatio }: MediaUploadForm): FormData {
-  const data = new FormData();
-  data.append("id", id);
-  if (padToRatio) {
-    data.append("padToRatio", padToRatio);
-  }
-  data.append("file", file);
-  return data;
-}
-
 export async function uploadMediaFile(
-  body: MediaUploadForm,
+  { id, padToRatio = null, file }: MediaUploadForm,
   signal: AbortSignal,
   onProgress: (fraction: number) => void,
 ): Promise<MediaFile> {
@@ -27,10 +17,7 @@ export async function uploadMediaFile(
   let isSettled = false;
   try {
     const response = await uploadMedia({
-      body,
-      bodySerializer: () => buildFormData(body),
-      // Without this header, axios declares a URL-encoded body, which Android refuses to send.
-      headers: { "Content-Type": "multipart/form-data" },
+      ...buildMultipartOptions({ id, padToRatio, file }),
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: ({ progress = 0 }) => {
@@ -42,7 +29,6 @@ export async function uploadMediaFile(
         stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
         onProgress(progress);
       },
-      throwOnError: true,
     });
     return response.data;
   } catch (error) {

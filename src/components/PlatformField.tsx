@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Platform, SocialAccountSummary } from "../api/generated";
 import { colors } from "../constants/theme";
+import { toggleValue } from "../utils/toggleValue";
 import { Field } from "./Field";
 import { MenuGroup, OptionRow } from "./Menu";
 
@@ -22,7 +23,6 @@ export function PlatformField({ value, onChange, accounts, error }: Props): Reac
       <MenuGroup>
         {PLATFORMS.map((platform) => {
           const account = accounts?.find((candidate) => candidate.platform === platform);
-          const isSelected = value.includes(platform);
           const description =
             account?.status === "connected"
               ? account.displayName
@@ -35,12 +35,8 @@ export function PlatformField({ value, onChange, accounts, error }: Props): Reac
               iconColor={colors[platform]}
               label={t(`common.platforms.${platform}`)}
               description={accounts && description}
-              isSelected={isSelected}
-              onPress={() =>
-                onChange(
-                  isSelected ? value.filter((entry) => entry !== platform) : [...value, platform],
-                )
-              }
+              isSelected={value.includes(platform)}
+              onPress={() => onChange(toggleValue(value, platform))}
             />
           );
         })}

@@ -1,18 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { Platform } from "../api/generated";
 import { colors } from "../constants/theme";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
+import { PLATFORMS } from "./PlatformField";
 
-const DISPLAY_ORDER = ["instagram", "facebook"] as const;
-
-export function PlatformIcons({
-  platforms,
-}: {
-  platforms: (typeof DISPLAY_ORDER)[number][];
-}): ReactElement {
+export function PlatformIcons({ platforms }: { platforms: Platform[] }): ReactElement {
   const { t } = useTranslation();
-  const ordered = DISPLAY_ORDER.filter((platform) => platforms.includes(platform));
+  const ordered = PLATFORMS.filter((platform) => platforms.includes(platform));
   return (
     <Row
       gap="xs"
