@@ -46,5 +46,5 @@ export function Notice({ message, title, tone = "error", action }: Props): React
 
 const styles = StyleSheet.create({
   box: { padding: spacing.md, borderRadius: radii.control },
-  action: { alignSelf: "flex-start", marginBottom: -spacing.md },
+  action: { alignSelf: "flex-start", justifyContent: "flex-start", marginBottom: -spacing.md },
 });
