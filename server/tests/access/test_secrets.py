@@ -6,7 +6,13 @@ from dev.fake_meta.faults import Fault
 from dev.settings import META_APP_SECRET
 from tests.access.operations import OPERATIONS
 from tests.access.tenants import create_tenant
+from tests.factories.ads import create_ad
+from tests.factories.brand_posts import create_connected_dealer
+from tests.factories.content import create_content_item
 from tests.factories.meta_login import authorize, log_in, select_accounts
+from vitrin.ads.models import AdState
+from vitrin.content.models import ContentState
+from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 
 META_SECRET_PATTERN = re.compile(f"page-token-|user-token-|{META_APP_SECRET}")
@@ -47,6 +53,20 @@ def test_failed_meta_login_reveals_no_secret(dealer_client, fake_meta, capsys):
     output = capsys.readouterr().out + response.text
     assert "/social-accounts/login/code" in output
     assert (META_SECRET_PATTERN.findall(output), redirect["code"] in output) == ([], False)
+
+
+def test_failed_worker_calls_reveal_no_secret(region, run_tasks, fake_meta, capsys):
+    dealer = create_connected_dealer(region)
+    now = get_current_time()
+    create_content_item(dealer, state=ContentState.SCHEDULED, scheduled_at=now)
+    create_ad(dealer, state=AdState.SUBMITTING, next_attempt_at=now)
+    fake_meta.faults.append(Fault(remaining_count=None))
+
+    run_tasks("publishing.dispatch", "ads.dispatch_due_ads")
+
+    log = capsys.readouterr().out
+    assert ("meta_call_failed" in log, "ad_sync_failed" in log) == (True, True)
+    assert META_SECRET_PATTERN.findall(log) == []
 
 
 def test_sign_in_logs_neither_code_nor_token(anonymous_client, dealer_user, mailbox, capsys):

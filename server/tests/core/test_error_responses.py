@@ -21,6 +21,14 @@ def test_oversized_body_returns_413(anonymous_client):
     assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
 
 
+def test_deeply_nested_body_returns_422(anonymous_client):
+    body = "[" * 100_000
+
+    response = anonymous_client.post("/auth/verify", data=body, content_type="application/json")
+
+    assert response.status_code == 422
+
+
 def test_unknown_route_returns_the_error_shape(anonymous_client):
     response = anonymous_client.get("/unknown")
 

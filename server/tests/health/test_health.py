@@ -1,9 +1,11 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import create_engine
 
 from dev.ports import find_free_port
 from vitrin.core.clock import get_current_time
+from vitrin.core.database import db
 from vitrin.core.settings import get_settings
 
 
@@ -33,3 +35,14 @@ def test_unreachable_redis_is_reported(anonymous_client, monkeypatch):
         "redis": False,
         "dispatchAgeSeconds": None,
     }
+
+
+def test_unreachable_database_is_reported(anonymous_client, run_tasks, monkeypatch):
+    run_tasks("publishing.dispatch")
+    engine = create_engine(f"postgresql+psycopg://127.0.0.1:{find_free_port()}/vitrin")
+
+    with monkeypatch.context() as patch:
+        patch.setitem(db.engines, None, engine)
+        health = anonymous_client.get("/health").json
+
+    assert (health["healthy"], health["database"], health["redis"]) == (False, False, True)

@@ -45,3 +45,10 @@ def test_rate_limit_carries_the_delay_from_usage_headers(fake_meta):
     fake_meta.faults.append(Fault(error={"code": 80001}, headers=headers))
 
     assert read_error().retry_after_seconds == 420
+
+
+def test_error_message_does_not_repeat_the_token(fake_meta):
+    error = {"code": 190, "message": "Malformed access token page-token-101"}
+    fake_meta.faults.append(Fault(error=error))
+
+    assert read_error().message == "Malformed access token [redacted]"

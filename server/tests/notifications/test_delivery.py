@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import select
 
 from vitrin.auth.models import AuthSession
@@ -7,6 +8,7 @@ from vitrin.core.database import db
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.delivery import notify_users
 from vitrin.notifications.models import Notification
+from vitrin.notifications.sockets import accept_connection
 from vitrin.organizations.models import User
 
 
@@ -35,6 +37,11 @@ def test_no_event_is_sent_after_sign_out(dealer_client, dealer_user, read_socket
     send_notification(dealer_user)
 
     assert read_socket_events() == []
+
+
+@pytest.mark.parametrize("auth", [None, "token", {}, {"token": "not-a-token"}])
+def test_socket_without_a_valid_token_is_refused(app, auth):
+    assert accept_connection(auth) is False
 
 
 def test_muted_type_creates_no_notification(dealer_user):

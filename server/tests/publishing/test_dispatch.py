@@ -2,7 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
+from cryptography.fernet import InvalidToken
+from sqlalchemy import select, text
 
 from dev.temporary_settings import delete_redis_keys
 from tests.factories.records import save_record
@@ -138,6 +139,20 @@ def test_lost_message_is_replaced_by_the_next_dispatch(schedule_item, run_dispat
     item = schedule_item()
     dispatch_due_content()
     queued_tasks.clear()
+
+    run_dispatch()
+
+    assert item.state == ContentState.PUBLISHED
+
+
+def test_unreadable_token_does_not_block_other_publications(schedule_item, run_dispatch):
+    schedule_item(platforms=[Platform.INSTAGRAM])
+    db.session.execute(
+        text("UPDATE social_accounts SET access_token = 'damaged' WHERE platform = 'instagram'")
+    )
+    with pytest.raises(InvalidToken):
+        run_dispatch()
+    item = schedule_item(platforms=[Platform.FACEBOOK])
 
     run_dispatch()
 

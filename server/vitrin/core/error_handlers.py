@@ -13,8 +13,9 @@ CODE_BY_HTTP_STATUS = {404: "not_found", 413: "payload_too_large", 429: "rate_li
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
-    app.register_error_handler(DataError, handle_unstorable_value)
-    app.register_error_handler(UnicodeEncodeError, handle_unstorable_value)
+    app.register_error_handler(DataError, handle_unusable_value)
+    app.register_error_handler(UnicodeEncodeError, handle_unusable_value)
+    app.register_error_handler(RecursionError, handle_unusable_value)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(Exception, handle_unexpected_error)
 
@@ -37,9 +38,9 @@ def handle_http_error(error: HTTPException) -> Response:
     return response
 
 
-def handle_unstorable_value(error: Exception) -> Response:
-    """PostgreSQL refuses NUL characters, lone surrogates and out-of-range numbers."""
-    logger.warning("unstorable_value", error_type=type(error).__name__)
+def handle_unusable_value(error: Exception) -> Response:
+    """NUL characters, lone surrogates, out-of-range numbers and JSON that nests too deeply."""
+    logger.warning("unusable_value", error_type=type(error).__name__)
     return build_response(ErrorResponse(code="invalid_request"), 422)
 
 

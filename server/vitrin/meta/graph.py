@@ -100,7 +100,11 @@ class GraphClient:
             raise MetaError(MetaErrorKind.UNCERTAIN, message) from None
         self.backoff_seconds = calculate_backoff_seconds(response.headers)
         if not response.ok:
-            refusal = parse_error(body.get("error", {}), response.status_code, self.backoff_seconds)
+            details = body.get("error", {})
+            # Meta quotes a token that it cannot read, and the message is logged and stored.
+            if self.access_token and details.get("message"):
+                details["message"] = details["message"].replace(self.access_token, "[redacted]")
+            refusal = parse_error(details, response.status_code, self.backoff_seconds)
             refusal.access_token = self.access_token
             raise refusal
         return body

@@ -24,8 +24,11 @@ def dispatch_content() -> None:
 def publish_due_publications() -> None:
     """The message names no row, so a lost, late or duplicate message does no harm."""
     while publications := claim_due_records(Publication, get_lease_duration()):
-        attempt = PublicationAttempt(publications[0])
-        db.session.commit()
+        try:
+            attempt = PublicationAttempt(publications[0])
+        finally:
+            # Without its lease, a row that cannot be loaded would be claimed first every time.
+            db.session.commit()
         with structlog.contextvars.bound_contextvars(publication_id=str(publications[0].id)):
             try:
                 attempt.run()
