@@ -6,7 +6,7 @@ from sqlalchemy import create_engine
 
 from vitrin.core.database import Base
 from vitrin.core.encryption import EncryptedText
-from vitrin.core.modules import import_feature_modules
+from vitrin.core.modules import import_modules
 from vitrin.core.settings import Settings
 
 
@@ -15,7 +15,7 @@ def render_item(kind: str, item: Any, _context: Any) -> str | Literal[False]:
     return "sa.LargeBinary()" if kind == "type" and isinstance(item, EncryptedText) else False
 
 
-import_feature_modules("models")
+import_modules("vitrin", "*models")
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
 engine = create_engine(Settings.select_psycopg_driver(database_url))
 with engine.connect() as connection:

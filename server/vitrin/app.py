@@ -9,7 +9,7 @@ from vitrin.core.error_handlers import register_error_handlers
 from vitrin.core.jobs import configure_celery
 from vitrin.core.logs import configure_logging
 from vitrin.core.mail import configure_mail
-from vitrin.core.modules import import_feature_modules
+from vitrin.core.modules import import_modules
 from vitrin.core.rate_limits import configure_rate_limits
 from vitrin.core.settings import Settings
 from vitrin.notifications.sockets import configure_sockets
@@ -65,7 +65,7 @@ def create_app(settings: Settings | None = None) -> Flask:
 
 
 def register_features(app: Flask) -> None:
-    import_feature_modules("models")
-    import_feature_modules("tasks")
-    for module in import_feature_modules("routes") + import_feature_modules("commands"):
+    import_modules("vitrin", "*models")
+    import_modules("vitrin", "*tasks")
+    for module in import_modules("vitrin", "*routes") + import_modules("vitrin", "*commands"):
         app.register_blueprint(module.blueprint)

@@ -24,6 +24,10 @@ class FakeMetaClient:
         response = self.send_request("GET", "objects", params={"kind": kind})
         return [GraphObject(**values) for values in response.json()]
 
+    def add_objects(self, objects: list[dict[str, Any]]) -> None:
+        """Each object holds the keyword arguments of `FakeMetaState.add_object`."""
+        self.send_request("POST", "objects", json=objects)
+
     def list_calls(self) -> list[RecordedCall]:
         return [RecordedCall(**values) for values in self.send_request("GET", "calls").json()]
 

@@ -40,10 +40,3 @@ def clear_faults() -> Response:
 def set_latency() -> Response:
     state.latency_seconds = request.get_json()["seconds"]
     return Response(status=204)
-
-
-@blueprint.post("/invalid-tokens")
-def invalidate_token() -> Response:
-    body = request.get_json()
-    state.invalid_tokens[body["token"]] = body["subcode"]
-    return Response(status=204)

@@ -5,7 +5,7 @@ import sys
 from flask import Blueprint, Response, jsonify
 
 from dev.processes import build_environment
-from dev.scenarios.network_routes import generate_email_domain
+from dev.seed.network import generate_email_domain
 from dev.settings import SERVER_DIRECTORY
 from vitrin.core.settings import get_settings
 

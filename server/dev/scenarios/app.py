@@ -1,15 +1,13 @@
 """Serves the exported preview, and the routes with which end-to-end tests arrange data."""
 
-import importlib
 import json
 import logging
-import pkgutil
 
 from flask import Flask, Response, send_from_directory
 
-import dev.scenarios
 from dev.settings import SERVER_DIRECTORY
 from vitrin.app import create_app
+from vitrin.core.modules import import_modules
 from vitrin.core.settings import Settings
 
 PREVIEW_DIRECTORY = SERVER_DIRECTORY.parent / "dev" / "dist"
@@ -18,10 +16,8 @@ PREVIEW_DIRECTORY = SERVER_DIRECTORY.parent / "dev" / "dist"
 def create_scenario_app(settings: Settings) -> Flask:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     scenario_app = create_app(settings)
-    for module in pkgutil.iter_modules(dev.scenarios.__path__, "dev.scenarios."):
-        if module.name.endswith("_routes"):
-            blueprint = importlib.import_module(module.name).blueprint
-            scenario_app.register_blueprint(blueprint, url_prefix="/scenarios")
+    for module in import_modules("dev.scenarios", "*_routes"):
+        scenario_app.register_blueprint(module.blueprint, url_prefix="/scenarios")
 
     app = Flask(__name__, static_folder=None)
 

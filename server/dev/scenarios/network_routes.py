@@ -1,11 +1,16 @@
-from uuid import uuid4
-
 from flask import Blueprint, Response, jsonify, request
 from sqlalchemy import select
 
 from dev.fake_meta.state import build_instagram_id
 from dev.seed.demo import seed_demo
-from dev.seed.network import DealerSeed, SeededNetwork, get_ad_account_id, get_page_id, seed_network
+from dev.seed.network import (
+    DealerSeed,
+    SeededNetwork,
+    generate_email_domain,
+    get_ad_account_id,
+    get_page_id,
+    seed_network,
+)
 from vitrin.auth.schemas import SignInResult
 from vitrin.auth.sessions import start_session
 from vitrin.core.database import db
@@ -14,10 +19,6 @@ from vitrin.organizations.models import Language, User
 from vitrin.organizations.service import build_profile
 
 blueprint = Blueprint("network_scenarios", __name__)
-
-
-def generate_email_domain() -> str:
-    return f"n{uuid4().hex[:6]}.example.com"
 
 
 def describe_network(network: SeededNetwork) -> Response:

@@ -3,14 +3,13 @@ from datetime import timedelta
 from flask import Blueprint, Response, jsonify, request
 from sqlalchemy import select, update
 
-from vitrin.content.models import ContentItem, ContentState
+from vitrin.content.actions import SUBMITTED_STATES
+from vitrin.content.models import ContentItem
 from vitrin.core.database import db
 from vitrin.organizations.models import Dealer
 from vitrin.publishing.models import Publication, PublicationState
 
 blueprint = Blueprint("publishing_scenarios", __name__)
-
-WAITING_STATES = (ContentState.PENDING, ContentState.APPROVED, ContentState.SCHEDULED)
 
 
 @blueprint.post("/content/advance")
@@ -25,7 +24,7 @@ def advance_content() -> Response:
         is_selected = ContentItem.dealer_id.in_(dealer_ids)
     db.session.execute(
         update(ContentItem)
-        .where(is_selected, ContentItem.state.in_(WAITING_STATES))
+        .where(is_selected, ContentItem.state.in_(SUBMITTED_STATES))
         .values(scheduled_at=ContentItem.scheduled_at - offset)
     )
     db.session.execute(

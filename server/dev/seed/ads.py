@@ -4,14 +4,13 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
-import requests
-
 from dev.fake_meta.ad_delivery import (
     MINOR_UNITS_PER_LEAD,
     UNIQUE_REACH_FRACTION,
     build_insight_row,
     build_lead_fields,
 )
+from dev.fake_meta.client import FakeMetaClient
 from dev.fake_meta.graph import Json
 from dev.seed.artwork import seed_image
 from dev.seed.network import get_ad_account_id, get_page_id
@@ -171,6 +170,5 @@ def seed_ads(plans: list[tuple[Dealer, AdSeed]]) -> list[AdCampaign]:
             ad.next_attempt_at = get_current_time() + PULL_INTERVAL
             if ad.state == AdState.PENDING:
                 request_review(ad)
-    url = f"{get_settings().meta_graph_url}/control/objects"
-    requests.post(url, json=meta_objects, timeout=10).raise_for_status()
+    FakeMetaClient(get_settings().meta_graph_url).add_objects(meta_objects)
     return ads

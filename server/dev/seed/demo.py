@@ -1,12 +1,10 @@
 """The sample network of `npm run dev` and of the screenshots."""
 
-import importlib
-import pkgutil
 from decimal import Decimal
 
-import dev.seed
 from dev.seed.network import DealerSeed, SeededNetwork, seed_network
 from vitrin.core.database import db
+from vitrin.core.modules import import_modules
 from vitrin.organizations.models import Language
 from vitrin.social_accounts.models import AccountStatus
 
@@ -45,9 +43,8 @@ def seed_demo(email_domain: str = "example.com") -> SeededNetwork:
     ]
     network = seed_network(seeds, email_domain, Language.TURKISH)
     # Modules named step_<number>_<feature> run in that order, each on the previous ones' data.
-    for module in pkgutil.iter_modules(dev.seed.__path__):
-        if module.name.startswith("step_"):
-            importlib.import_module(f"dev.seed.{module.name}").seed_step(network)
-            db.session.flush()
+    for module in import_modules("dev.seed", "*.step_*"):
+        module.seed_step(network)
+        db.session.flush()
     db.session.commit()
     return network

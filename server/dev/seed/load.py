@@ -5,7 +5,13 @@ from uuid import uuid4
 
 from sqlalchemy import func, select
 
-from dev.seed.network import REGION_NAMES, DealerSeed, SeededNetwork, seed_network
+from dev.seed.network import (
+    REGION_NAMES,
+    DealerSeed,
+    SeededNetwork,
+    generate_email_domain,
+    seed_network,
+)
 from vitrin.content.models import ContentFormat, ContentItem, ContentMedia, ContentState
 from vitrin.core.database import db
 from vitrin.media.models import Media
@@ -23,7 +29,7 @@ def seed_connected_dealers(dealer_count: int) -> SeededNetwork:
         )
         for index in range(dealer_count)
     ]
-    return seed_network(seeds, f"n{uuid4().hex[:6]}.example.com", Language.TURKISH)
+    return seed_network(seeds, generate_email_domain(), Language.TURKISH)
 
 
 def seed_scheduled_item(

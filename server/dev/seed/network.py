@@ -128,6 +128,10 @@ def seed_dealer(seed: DealerSeed, region: Region) -> Dealer:
     return dealer
 
 
+def generate_email_domain() -> str:
+    return f"n{uuid4().hex[:6]}.example.com"
+
+
 def seed_network(seeds: list[DealerSeed], email_domain: str, language: Language) -> SeededNetwork:
     """A dealer user's email is the first word of the dealer's name, so those must differ."""
     organization = Organization(

@@ -1,5 +1,4 @@
-import requests
-
+from dev.fake_meta.client import FakeMetaClient
 from dev.seed.network import SeededNetwork, get_account_number
 from vitrin.core.settings import get_settings
 
@@ -14,5 +13,4 @@ def seed_step(network: SeededNetwork) -> None:
         }
         for dealer in network.dealers
     ]
-    url = f"{get_settings().meta_graph_url}/control/objects"
-    requests.post(url, json=businesses, timeout=10).raise_for_status()
+    FakeMetaClient(get_settings().meta_graph_url).add_objects(businesses)

@@ -5,6 +5,7 @@ from datetime import datetime, time, timedelta
 from dev.seed.artwork import seed_image
 from dev.seed.content import ContentSeed, seed_content_items
 from dev.seed.network import SeededNetwork
+from dev.seed.step_10_content import UNCONNECTED_DEALER
 from vitrin.brand_posts.eligibility import (
     DealerVersion,
     build_dealer_version,
@@ -61,7 +62,7 @@ def seed_post(
         created_at=get_current_time() - age,
         **values,
     )
-    dealers = [dealer for dealer in network.dealers if dealer.name != "Ilgaz Oto"]
+    dealers = [dealer for dealer in network.dealers if dealer.name != UNCONNECTED_DEALER]
     platforms = load_usable_platforms(dealers)
     versions = [build_dealer_version(post, dealer, platforms[dealer.id], []) for dealer in dealers]
     recipients = [Recipient(brand_post=post, dealer=dealer) for dealer in dealers]
@@ -71,12 +72,16 @@ def seed_post(
 
 
 def seed_item(
-    network: SeededNetwork, recipient: Recipient, caption: str, state: ContentState, at: datetime
+    network: SeededNetwork,
+    recipient: Recipient,
+    caption: str,
+    state: ContentState,
+    scheduled_at: datetime,
 ) -> None:
     post = recipient.brand_post
     is_offer = post.distribution == Distribution.OFFER
     author = network.dealer_users[recipient.dealer_id] if is_offer else network.admin
-    seed = ContentSeed(state=state, caption=caption, scheduled_at=at, is_preapproved=True)
+    seed = ContentSeed(state=state, caption=caption, scheduled_at=scheduled_at, is_preapproved=True)
     [item] = seed_content_items(recipient.dealer, author, network.admin, [(seed, post.media)])
     item.brand_post_id = post.id
     recipient.content_item, recipient.original_caption = item, caption

@@ -8,7 +8,7 @@ from decimal import Decimal
 import pytest
 
 from tests.factories.imports import HEADER, ROW, build_csv, build_workbook
-from vitrin.imports.errors import UnreadableFileError
+from vitrin.core.errors import InvalidFileError
 from vitrin.imports.parsing import parse_file
 
 EXPECTED_VALUES = {
@@ -28,7 +28,7 @@ TURKISH_CSV = (
 
 
 def get_refusal_code(content):
-    with pytest.raises(UnreadableFileError) as refusal:
+    with pytest.raises(InvalidFileError) as refusal:
         parse_file(content, "TRY")
     return refusal.value.response.field_errors[0].code
 
@@ -134,7 +134,7 @@ def build_workbook_with_cell(cell_xml):
     ],
 )
 def test_formula_without_a_cached_value_is_refused_with_its_cell(cell_xml):
-    with pytest.raises(UnreadableFileError) as refusal:
+    with pytest.raises(InvalidFileError) as refusal:
         parse_file(build_workbook_with_cell(cell_xml), "TRY")
 
     [error] = refusal.value.response.field_errors

@@ -11,7 +11,7 @@ from vitrin.audit.models import AuditAction
 from vitrin.audit.recording import record_audit_entry
 from vitrin.content.service import withdraw_dealer_content
 from vitrin.core.clock import get_current_time
-from vitrin.core.database import Base, db
+from vitrin.core.database import db, list_referencing_columns
 from vitrin.organizations.models import Dealer, User
 from vitrin.organizations.scope import build_overseer_condition
 
@@ -19,11 +19,9 @@ from vitrin.organizations.scope import build_overseer_condition
 def has_history(dealer: Dealer) -> bool:
     """Whether any record other than a user refers to `dealer`."""
     return any(
-        has_rows(foreign_key.parent == dealer.id)
-        for table in Base.metadata.tables.values()
-        if table.name != User.__tablename__
-        for foreign_key in table.foreign_keys
-        if foreign_key.column.table.name == Dealer.__tablename__
+        has_rows(column == dealer.id)
+        for column in list_referencing_columns(Dealer)
+        if column.table is not User.__table__
     )
 
 

@@ -7,10 +7,11 @@ from typing import Annotated
 from zoneinfo import available_timezones
 
 from babel.numbers import is_currency
-from pydantic import AfterValidator, Field, HttpUrl, StringConstraints, ValidationError
+from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from vitrin.core.schemas import Email, MoneyInput, Name, Schema
+from vitrin.core.urls import add_default_scheme, normalize_url
 from vitrin.organizations.models import Language, Sector
 
 PHONE_PATTERN = re.compile(r"\(?\+?([ ()./-]*[0-9]){7,15}")
@@ -51,16 +52,9 @@ def validate_phone(phone: str) -> str:
 
 
 def validate_website(address: str) -> str:
-    """Return `address`, prefixed with https:// if it has no scheme."""
-    error = PydanticCustomError("invalid_website", "website must be an HTTP or HTTPS URL")
-    address = address if "://" in address else f"https://{address}"
-    try:
-        url = HttpUrl(address)
-    except ValidationError:
-        raise error from None
-    if "." not in (url.host or "") or url.username or re.search(r"\s", address):
-        raise error
-    return address
+    if normalize_url(address) is None or re.search(r"\s", address):
+        raise PydanticCustomError("invalid_website", "website must be an HTTP or HTTPS URL")
+    return add_default_scheme(address)
 
 
 RecordName = Annotated[Name, AfterValidator(validate_name)]

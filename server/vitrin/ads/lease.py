@@ -10,11 +10,7 @@ from vitrin.ads.models import AdCampaign
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.leases import claim_due_records, update_leased_record
-from vitrin.core.settings import get_settings
-
-
-def get_meta_timeout() -> timedelta:
-    return timedelta(seconds=get_settings().meta_timeout_seconds)
+from vitrin.meta.graph import get_meta_timeout
 
 
 def get_lease_duration() -> timedelta:

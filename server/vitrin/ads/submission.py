@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from pydantic import HttpUrl
-
 from vitrin.ads.access import get_country, load_access
 from vitrin.ads.commitments import notify_if_near_cap
 from vitrin.ads.lifecycle import record_change
@@ -15,6 +13,7 @@ from vitrin.content.models import ContentItem, ContentState
 from vitrin.content.validation import raise_field_errors
 from vitrin.core.database import db
 from vitrin.core.errors import ConflictError, FieldError, ValidationFailedError
+from vitrin.core.urls import normalize_url
 from vitrin.media.models import Media
 from vitrin.media.service import get_usable_media
 from vitrin.organizations.models import Dealer, User
@@ -43,15 +42,6 @@ def get_promotable_post(user: User, content_item_id: UUID) -> ContentItem:
 
 def get_min_financing_radius(dealer: Dealer) -> int:
     return 25 if get_country(dealer) in ("US", "CA") else 15
-
-
-def normalize_url(text: str) -> str | None:
-    """People type "example.com". Returns None if `text` is not a web address."""
-    try:
-        url = HttpUrl(text if "://" in text else f"https://{text}")
-    except ValueError:
-        return None
-    return str(url) if "." in (url.host or "") and not url.username else None
 
 
 def list_url_errors(field: str, text: str) -> list[FieldError]:

@@ -9,7 +9,7 @@ from vitrin.ads.access import AdAccess, load_access
 from vitrin.ads.budget import calculate_end_time
 from vitrin.ads.convergence import converge_budget, converge_status, record_status
 from vitrin.ads.creation import CreationCancelledError, create_objects
-from vitrin.ads.lease import AdLease, claim_ad, get_meta_timeout
+from vitrin.ads.lease import AdLease, claim_ad
 from vitrin.ads.lifecycle import close_ad, drop_elapsed_days, fail_ad, notify_dealer
 from vitrin.ads.models import (
     CLOSED_STATES,
@@ -28,6 +28,7 @@ from vitrin.core.leases import LeaseLostError
 from vitrin.core.resources import Resource
 from vitrin.meta.ad_campaigns import NO_PAYMENT_METHOD_SUBCODE
 from vitrin.meta.errors import TOKEN_ERROR_KINDS, MetaError, MetaErrorKind
+from vitrin.meta.graph import get_meta_timeout
 from vitrin.meta.lead_forms import LEAD_TERMS_SUBCODE
 from vitrin.notifications.codes import NotificationCode
 from vitrin.notifications.sockets import emit_dealer_change

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 import structlog
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, event
+from sqlalchemy import Column, DateTime, Enum, MetaData, Numeric, Text, event
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, SessionTransaction, mapped_column
 
@@ -58,6 +58,16 @@ class Entity(Base):
 # With expire_on_commit, reading an attribute after a commit would open a transaction and hold
 # its connection during the next Meta call.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def list_referencing_columns(model: type[Entity]) -> list[Column[Any]]:
+    """The foreign keys to `model` in all tables, so that a caller also covers a new table."""
+    return [
+        foreign_key.parent
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table is model.__table__
+    ]
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

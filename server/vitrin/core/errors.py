@@ -61,6 +61,11 @@ class ValidationFailedError(ApiError):
         self.response.field_errors = list(field_errors)
 
 
+class InvalidFileError(ValidationFailedError):
+    def __init__(self, code: str, params: Params | None = None) -> None:
+        super().__init__(FieldError(field="file", code=code, params=params or {}))
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     default_code = "service_unavailable"

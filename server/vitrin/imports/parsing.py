@@ -7,10 +7,11 @@ from typing import Any
 
 from openpyxl.utils import get_column_letter
 
+from vitrin.core.errors import InvalidFileError
 from vitrin.core.schemas import Params
 from vitrin.imports.cells import convert_to_text, is_empty, parse_cell
 from vitrin.imports.columns import ImportColumn, build_column_lookup, normalize_title
-from vitrin.imports.errors import InvalidCellError, UnreadableFileError
+from vitrin.imports.errors import InvalidCellError
 from vitrin.imports.schemas import ImportCellError
 from vitrin.imports.tables import ColumnLookup, Table, TableRow, read_table
 
@@ -67,7 +68,7 @@ def locate_columns(titles: list[str], lookup: ColumnLookup) -> dict[ImportColumn
         column = lookup.get(normalize_title(title))
         if column in indexes:
             params: Params = {"first": titles[indexes[column]], "second": title}
-            raise UnreadableFileError("import_duplicate_column", params)
+            raise InvalidFileError("import_duplicate_column", params)
         if column:
             indexes[column] = index
     return indexes
@@ -109,7 +110,7 @@ def parse_file(content: bytes, currency: str) -> ParsedFile:
     lookup = build_column_lookup(currency)
     table = read_table(content, lookup)
     if not table.rows:
-        raise UnreadableFileError("import_no_rows")
+        raise InvalidFileError("import_no_rows")
     parsed_file = ParsedFile(table.titles, locate_columns(table.titles, lookup))
     # Most columns repeat a few values.
     cell_reader = lru_cache(CELL_CACHE_SIZE, typed=True)(partial(read_cell, currency))

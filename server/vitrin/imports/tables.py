@@ -11,9 +11,9 @@ import openpyxl
 from openpyxl.utils.escape import unescape
 from openpyxl.xml.constants import MAX_ROW
 
+from vitrin.core.errors import InvalidFileError
 from vitrin.imports.cells import convert_to_text
 from vitrin.imports.columns import ImportColumn, normalize_title
-from vitrin.imports.errors import UnreadableFileError
 from vitrin.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from vitrin.imports.workbook_checks import check_workbook
 
@@ -41,7 +41,7 @@ class Table:
 
 def read_table(content: bytes, lookup: ColumnLookup) -> Table:
     if content.startswith(UNSUPPORTED_SIGNATURES):
-        raise UnreadableFileError("import_unsupported_file")
+        raise InvalidFileError("import_unsupported_file")
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook(content, lookup)
     return read_csv(content, lookup)
@@ -70,7 +70,7 @@ def extract_table(
     remaining_rows = chain(first_rows[first_rows.index(header) + 1 :], rows)
     data_rows = list(islice(remaining_rows, MAX_ROW_COUNT + 1))
     if len(data_rows) > MAX_ROW_COUNT:
-        raise UnreadableFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
+        raise InvalidFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
     return Table([convert_to_text(cell) for cell in header.cells], data_rows, is_delimited)
 
 
@@ -79,7 +79,7 @@ def split_csv(text: str, delimiter: str) -> Iterator[list[str]]:
     for number, cells in enumerate(reader, start=1):
         # An unclosed quotation mark would silently absorb the rows that follow it.
         if any("\n" in cell and cell.count(delimiter) >= len(cells) for cell in cells):
-            raise UnreadableFileError("import_unclosed_quote", {"row": number})
+            raise InvalidFileError("import_unclosed_quote", {"row": number})
         yield cells[:MAX_COLUMN_COUNT]
 
 
@@ -87,18 +87,18 @@ def read_csv(content: bytes, lookup: ColumnLookup) -> Table:
     try:
         text = content.decode("utf-8-sig")
     except UnicodeDecodeError:
-        raise UnreadableFileError("import_not_utf8") from None
+        raise InvalidFileError("import_not_utf8") from None
     # UTF-16 without a byte order mark can be valid UTF-8.
     if "\0" in text:
-        raise UnreadableFileError("import_not_utf8")
+        raise InvalidFileError("import_not_utf8")
     for delimiter in sorted(CSV_DELIMITERS, key=text.count, reverse=True):
         try:
             table = extract_table(split_csv(text, delimiter), lookup, is_delimited=True)
         except csv.Error:
-            raise UnreadableFileError("import_unsupported_file") from None
+            raise InvalidFileError("import_unsupported_file") from None
         if table:
             return table
-    raise UnreadableFileError("import_header_missing")
+    raise InvalidFileError("import_header_missing")
 
 
 def unescape_cells(cells: Sequence[object]) -> list[object]:
@@ -126,13 +126,13 @@ def read_workbook(content: bytes, lookup: ColumnLookup) -> Table:
     try:
         check_workbook(content)
         tables = dict(islice(read_sheets(content, lookup), 2))
-    except UnreadableFileError:
+    except InvalidFileError:
         raise
     except Exception as error:
         # zipfile, zlib and openpyxl raise many unrelated exception types for a damaged file.
-        raise UnreadableFileError("import_unsupported_file") from error
+        raise InvalidFileError("import_unsupported_file") from error
     if len(tables) > 1:
-        raise UnreadableFileError("import_multiple_sheets", {"names": ", ".join(tables)})
+        raise InvalidFileError("import_multiple_sheets", {"names": ", ".join(tables)})
     if not tables:
-        raise UnreadableFileError("import_header_missing")
+        raise InvalidFileError("import_header_missing")
     return next(iter(tables.values()))

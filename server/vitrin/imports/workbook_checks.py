@@ -4,8 +4,8 @@ import io
 import re
 import zipfile
 
+from vitrin.core.errors import InvalidFileError
 from vitrin.core.schemas import Params
-from vitrin.imports.errors import UnreadableFileError
 from vitrin.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT
 
 # 10,000 rows of every column are about 8 MB and 400,000 elements of XML.
@@ -34,7 +34,7 @@ def check_row_count(xml: bytes) -> None:
     rows = xml.split(b"</row>", maxsplit=2 * MAX_ROW_COUNT)
     filled_row_count = sum(1 for row in rows if CELL_VALUE_PATTERN.search(row))
     if filled_row_count > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
-        raise UnreadableFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
+        raise InvalidFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
 
 
 def check_formulas(xml: bytes) -> None:
@@ -44,12 +44,12 @@ def check_formulas(xml: bytes) -> None:
         if not is_empty_text:
             reference = CELL_REFERENCE_PATTERN.search(cell["attributes"])
             params: Params = {"cell": reference[1].decode() if reference else "?"}
-            raise UnreadableFileError("import_formula_not_calculated", params)
+            raise InvalidFileError("import_formula_not_calculated", params)
 
 
 def check_workbook(content: bytes) -> None:
-    """Raise UnreadableFileError for a workbook that is too large or lacks formula results."""
-    error = UnreadableFileError("import_workbook_too_large", {"limit": MAX_ROW_COUNT})
+    """Raise InvalidFileError for a workbook that is too large or lacks formula results."""
+    error = InvalidFileError("import_workbook_too_large", {"limit": MAX_ROW_COUNT})
     element_count = metadata_element_count = 0
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
         if sum(part.file_size for part in archive.infolist()) > MAX_EXPANDED_BYTES:
@@ -57,7 +57,7 @@ def check_workbook(content: bytes) -> None:
         for part in archive.infolist():
             # Only deflate expands in bounded steps, and Excel uses nothing else.
             if part.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
-                raise UnreadableFileError("import_unsupported_file")
+                raise InvalidFileError("import_unsupported_file")
             with archive.open(part) as stream:
                 xml = stream.read(part.file_size)
                 # Reading past the declared size verifies the checksum.

@@ -9,7 +9,8 @@ from typing import IO
 from PIL import Image, ImageCms, ImageOps
 from pillow_heif import register_heif_opener
 
-from vitrin.media.measurements import InvalidFileError, Measurements
+from vitrin.core.errors import InvalidFileError
+from vitrin.media.measurements import Measurements
 from vitrin.media.models import MediaKind
 from vitrin.media.storage import IMAGE_FILE_NAME, THUMBNAIL_FILE_NAME
 

@@ -1,10 +1,10 @@
 import shutil
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import delete, exists, select
 
 from vitrin.core.clock import get_current_time
-from vitrin.core.database import Base, db
+from vitrin.core.database import db, list_referencing_columns
 from vitrin.core.jobs import register_task
 from vitrin.media.models import Media
 from vitrin.media.storage import get_media_directory, get_staging_directory
@@ -13,21 +13,12 @@ RETENTION = timedelta(days=7)
 BATCH_SIZE = 500
 
 
-def build_unreferenced_conditions() -> list[ColumnElement[bool]]:
-    """One condition per foreign key to `media`, so that a new table is covered automatically."""
-    return [
-        ~exists().where(foreign_key.parent == Media.id)
-        for table in Base.metadata.tables.values()
-        for foreign_key in table.foreign_keys
-        if foreign_key.column.table is Media.__table__
-    ]
-
-
 @register_task("media.delete_unreferenced_media", interval=timedelta(hours=6))
 def delete_unreferenced_media() -> None:
+    is_unreferenced = [~exists().where(key == Media.id) for key in list_referencing_columns(Media)]
     batch = (
         select(Media.id)
-        .where(Media.created_at < get_current_time() - RETENTION, *build_unreferenced_conditions())
+        .where(Media.created_at < get_current_time() - RETENTION, *is_unreferenced)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )

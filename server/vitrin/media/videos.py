@@ -8,8 +8,9 @@ import av
 from av.container import InputContainer
 from av.stream import Stream
 
+from vitrin.core.errors import InvalidFileError
 from vitrin.media.images import THUMBNAIL_SIZE, save_thumbnail
-from vitrin.media.measurements import InvalidFileError, Measurements
+from vitrin.media.measurements import Measurements
 from vitrin.media.models import MediaKind
 from vitrin.media.storage import VIDEO_FILE_NAME
 

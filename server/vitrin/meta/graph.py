@@ -3,6 +3,7 @@
 import hmac
 import json
 from collections.abc import Iterator, Mapping
+from datetime import timedelta
 from functools import cache
 from http.cookiejar import DefaultCookiePolicy
 from typing import Any
@@ -32,6 +33,10 @@ http_session.trust_env = False
 def get_environment_options(origin: str) -> Mapping[str, Any]:
     """The proxy and certificate options that environment variables set for `origin`."""
     return requests.Session().merge_environment_settings(origin, {}, None, None, None)
+
+
+def get_meta_timeout() -> timedelta:
+    return timedelta(seconds=get_settings().meta_timeout_seconds)
 
 
 def encode_parameters(parameters: Mapping[str, object]) -> dict[str, str]:

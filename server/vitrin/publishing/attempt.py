@@ -10,7 +10,7 @@ from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.leases import LeaseLostError
 from vitrin.meta.errors import TOKEN_ERROR_KINDS, MetaError, MetaErrorKind
-from vitrin.meta.graph import GraphClient
+from vitrin.meta.graph import GraphClient, get_meta_timeout
 from vitrin.meta.publishing import (
     Publisher,
     UploadFailedError,
@@ -21,7 +21,7 @@ from vitrin.meta.publishing import (
 from vitrin.publishing.dispatch import MAX_DELAY
 from vitrin.publishing.failures import FailureCode
 from vitrin.publishing.models import Publication, ResendPolicy
-from vitrin.publishing.progress import Progress, get_lease_duration, get_request_timeout
+from vitrin.publishing.progress import Progress, get_lease_duration
 from vitrin.publishing.publishers import build_post, select_publisher_class
 from vitrin.publishing.queries import load_publishing_context
 from vitrin.publishing.reconciliation import reconcile_publication
@@ -181,7 +181,7 @@ class PublicationAttempt:
         delay = MIN_WAIT * 2 ** (error_count - 1)
         if self.progress.sent_at is not None:
             # Meta can still be working on a request that has timed out here.
-            delay = max(delay, get_request_timeout())
+            delay = max(delay, get_meta_timeout())
         self.progress.postpone_attempt(delay, error_count=error_count, last_error_message=message)
 
     def wait_or_fail(self, reason: FailureCode, delay: timedelta | None = None) -> None:

@@ -5,7 +5,7 @@ from datetime import timedelta
 from vitrin.core.clock import get_current_time
 from vitrin.core.database import db
 from vitrin.core.leases import update_leased_record
-from vitrin.core.settings import get_settings
+from vitrin.meta.graph import get_meta_timeout
 from vitrin.meta.publishing import LivePost, Upload
 from vitrin.publishing.dispatch import MAX_DELAY
 from vitrin.publishing.failures import FailureCode
@@ -14,13 +14,9 @@ from vitrin.publishing.models import Publication, PublicationState, ResendPolicy
 from vitrin.publishing.queries import lock_content_item
 
 
-def get_request_timeout() -> timedelta:
-    return timedelta(seconds=get_settings().meta_timeout_seconds)
-
-
 def get_lease_duration() -> timedelta:
     """Outlasts a final request, so that no worker reconciles one that is still in flight."""
-    return 3 * get_request_timeout()
+    return 3 * get_meta_timeout()
 
 
 class Progress:
