@@ -27,13 +27,15 @@ STATUSES = ("ACTIVE", "PAUSED", "DELETED")
 KILOMETERS_PER_MILE = 1.609
 
 
-def require(condition: object, message: str, subcode: int | None = None) -> None:
+def require_condition(condition: object, message: str, subcode: int | None = None) -> None:
     if not condition:
         raise GraphError(100, "Invalid parameter", subcode, error_user_msg=message)
 
 
 def require_choice(call: GraphCall, name: str, choices: Collection[str]) -> str:
-    require(call.require(name) in choices, f"{name} must be one of {', '.join(choices)}.")
+    require_condition(
+        call.require_parameter(name) in choices, f"{name} must be one of {', '.join(choices)}."
+    )
     return call.parameters[name]
 
 
@@ -50,7 +52,7 @@ def get_object(object_id: str, *kinds: str) -> GraphObject:
 
 def copy_parameters(call: GraphCall) -> Json:
     require_user_token(call)
-    call.require("name")
+    call.require_parameter("name")
     return {name: value for name, value in call.parameters.items() if name != "appsecret_proof"}
 
 
@@ -58,10 +60,12 @@ def read_radius_km(targeting: Json) -> float:
     [location] = targeting["geo_locations"]["custom_locations"]
     is_metric = location.get("distance_unit") == "kilometer"
     radius: float = location["radius"] * (1 if is_metric else KILOMETERS_PER_MILE)
-    require(1 <= radius <= 80, "The radius must be between 1 and 80 kilometers.")
-    require(13 <= targeting["age_min"] <= targeting["age_max"] <= 65, "The age range is invalid.")
+    require_condition(1 <= radius <= 80, "The radius must be between 1 and 80 kilometers.")
+    require_condition(
+        13 <= targeting["age_min"] <= targeting["age_max"] <= 65, "The age range is invalid."
+    )
     automation = targeting.get("targeting_automation", {})
-    require(automation.get("advantage_audience") == 0, "Set the Advantage audience flag.")
+    require_condition(automation.get("advantage_audience") == 0, "Set the Advantage audience flag.")
     return radius
 
 
@@ -69,7 +73,7 @@ def read_radius_km(targeting: Json) -> float:
 def create_campaign(call: GraphCall) -> Json:
     require_choice(call, "objective", AD_SET_SETTINGS)
     require_choice(call, "status", STATUSES)
-    call.require("is_adset_budget_sharing_enabled")
+    call.require_parameter("is_adset_budget_sharing_enabled")
     if call.require_json("special_ad_categories"):
         call.require_json("special_ad_category_country")
     fields = copy_parameters(call) | {"daily_spend": {}, "delivered_until": time.time()}
@@ -78,38 +82,40 @@ def create_campaign(call: GraphCall) -> Json:
 
 @register_edge("POST", "ad_account", "adsets")
 def create_ad_set(call: GraphCall) -> Json:
-    campaign = get_object(call.require("campaign_id"), "campaign")
+    campaign = get_object(call.require_parameter("campaign_id"), "campaign")
     optimization_goal, destination_type = AD_SET_SETTINGS[campaign.fields["objective"]]
     require_choice(call, "optimization_goal", [optimization_goal])
     require_choice(call, "destination_type", [destination_type])
     require_choice(call, "billing_event", ["IMPRESSIONS"])
     require_choice(call, "bid_strategy", ["LOWEST_COST_WITHOUT_CAP"])
     require_choice(call, "status", STATUSES)
-    require(call.require("lifetime_budget").isdigit(), "The budget must be an integer.")
-    end_time = datetime.fromisoformat(call.require("end_time"))
-    require(end_time.timestamp() > time.time(), "The end time must be in the future.")
+    require_condition(
+        call.require_parameter("lifetime_budget").isdigit(), "The budget must be an integer."
+    )
+    end_time = datetime.fromisoformat(call.require_parameter("end_time"))
+    require_condition(end_time.timestamp() > time.time(), "The end time must be in the future.")
     targeting = call.require_json("targeting")
     radius = read_radius_km(targeting)
     if json.loads(campaign.fields["special_ad_categories"]):
         is_broad = radius >= 15 and (targeting["age_min"], targeting["age_max"]) == (18, 65)
-        require(is_broad, "This audience is not available for a special ad category.")
+        require_condition(is_broad, "This audience is not available for a special ad category.")
     if destination_type == "ON_AD":
         page_id = call.require_json("promoted_object")["page_id"]
         has_accepted = ad_delivery.get_settings(page_id)["has_accepted_lead_terms"]
-        require(has_accepted, "The Page has not accepted the Lead Ads Terms.", 1815089)
+        require_condition(has_accepted, "The Page has not accepted the Lead Ads Terms.", 1815089)
     return {"id": state.add_object("ad_set", campaign.id, copy_parameters(call)).id}
 
 
 @register_edge("POST", "ad_account", "ads")
 def create_ad(call: GraphCall) -> Json:
-    ad_set = get_object(call.require("adset_id"), "ad_set")
+    ad_set = get_object(call.require_parameter("adset_id"), "ad_set")
     creative = get_object(call.require_json("creative")["creative_id"], "ad_creative")
     require_choice(call, "status", STATUSES)
     target = creative.fields["call_to_action_value"]
     if ad_set.fields["destination_type"] == "WEBSITE":
-        require(target.get("link"), "The website URL is required.", 2446383)
+        require_condition(target.get("link"), "The website URL is required.", 2446383)
     if ad_set.fields["destination_type"] == "ON_AD":
-        require(target.get("lead_gen_form_id"), "The ad needs a lead form.")
+        require_condition(target.get("lead_gen_form_id"), "The ad needs a lead form.")
     fields = copy_parameters(call) | {
         "lead_form_id": target.get("lead_gen_form_id"),
         "reviewed_at": time.time() + ad_delivery.get_settings(call.node_id)["review_seconds"],
@@ -142,7 +148,7 @@ def update_object(call: GraphCall) -> Json:
             node.fields["status"] = require_choice(call, "status", STATUSES)
         if budget := call.parameters.get("lifetime_budget"):
             is_reduction = int(budget) < int(node.fields["lifetime_budget"])
-            require(
+            require_condition(
                 not is_reduction or int(budget) >= ad_delivery.get_spend(campaign) * 1.1,
                 "The new budget must be at least 10% more than the amount already spent.",
             )
@@ -168,11 +174,14 @@ def read_ad_account(call: GraphCall) -> Json:
 
 @register_edge("GET", "ad_account", "delivery_estimate")
 def estimate_delivery(call: GraphCall) -> Json:
-    call.require("optimization_goal")
+    call.require_parameter("optimization_goal")
     targeting = call.require_json("targeting_spec")
     age_count = targeting["age_max"] - targeting["age_min"] + 1
-    people = int(read_radius_km(targeting) ** 1.3 * age_count * 12) * 100
-    bounds = {"estimate_mau_lower_bound": people, "estimate_mau_upper_bound": people * 118 // 100}
+    audience_size = int(read_radius_km(targeting) ** 1.3 * age_count * 12) * 100
+    bounds = {
+        "estimate_mau_lower_bound": audience_size,
+        "estimate_mau_upper_bound": audience_size * 118 // 100,
+    }
     return {"data": [bounds | {"estimate_ready": True}]}
 
 

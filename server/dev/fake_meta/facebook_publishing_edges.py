@@ -13,7 +13,7 @@ from dev.fake_meta.state import GraphObject, state
 @register_edge("POST", "page", "photos")
 def upload_photo(call: GraphCall) -> Json:
     check_page_token(call)
-    url = call.require("url")
+    url = call.require_parameter("url")
     if measure_image(download_media(url)).size_bytes > 10 * MEGABYTE:
         raise GraphError(324, "(#324) Missing or invalid image file")
     photo = state.add_object("facebook_photo", call.node_id, {"url": url})
@@ -43,7 +43,7 @@ def publish_photos(call: GraphCall) -> Json:
 def publish_photo_story(call: GraphCall) -> Json:
     check_page_token(call)
     with state.lock:
-        photo = get_unpublished_photo(call, call.require("photo_id"))
+        photo = get_unpublished_photo(call, call.require_parameter("photo_id"))
         return {"success": True, "post_id": add_facebook_post("story", [photo], "").id}
 
 

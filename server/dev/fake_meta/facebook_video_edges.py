@@ -46,7 +46,7 @@ def get_video(call: GraphCall, video_id: str) -> GraphObject:
 
 
 def get_session_video(call: GraphCall) -> GraphObject:
-    return get_video(call, call.require("upload_session_id").removeprefix("session-"))
+    return get_video(call, call.require_parameter("upload_session_id").removeprefix("session-"))
 
 
 def build_offsets(video: GraphObject, offset: int) -> Json:
@@ -64,7 +64,7 @@ def start_upload(call: GraphCall) -> Json:
     video = state.add_object("facebook_video", call.node_id, fields)
     if call.edge != "videos":
         return {"video_id": video.id, "upload_url": f"{request.host_url}video-upload/{video.id}"}
-    video.fields["file_size"] = int(call.require("file_size"))
+    video.fields["file_size"] = int(call.require_parameter("file_size"))
     session = {"video_id": video.id, "upload_session_id": f"session-{video.id}"}
     return session | build_offsets(video, 0)
 
@@ -72,7 +72,7 @@ def start_upload(call: GraphCall) -> Json:
 def transfer_chunk(call: GraphCall) -> Json:
     video = get_session_video(call)
     content = received_chunks.pop(video.id, b"")
-    if int(call.require("start_offset")) != len(content) or not request.files:
+    if int(call.require_parameter("start_offset")) != len(content) or not request.files:
         raise GraphError(6001, "There was a problem uploading your video.", 1363037)
     content += request.files["video_file_chunk"].read()
     if len(content) == video.fields["file_size"]:
@@ -84,8 +84,12 @@ def transfer_chunk(call: GraphCall) -> Json:
 
 def finish_upload(call: GraphCall) -> Json:
     is_chunked = call.edge == "videos"
-    video = get_session_video(call) if is_chunked else get_video(call, call.require("video_id"))
-    if call.edge == "video_reels" and call.require("video_state") != "PUBLISHED":
+    video = (
+        get_session_video(call)
+        if is_chunked
+        else get_video(call, call.require_parameter("video_id"))
+    )
+    if call.edge == "video_reels" and call.require_parameter("video_state") != "PUBLISHED":
         raise GraphError(100, "Unsupported video_state")
     with state.lock:
         if not video.fields["is_uploaded"] or video.fields["is_finished"]:
@@ -103,7 +107,7 @@ def finish_upload(call: GraphCall) -> Json:
 def run_upload_phase(call: GraphCall) -> Json:
     check_page_token(call)
     phases = {"start": start_upload, "transfer": transfer_chunk, "finish": finish_upload}
-    if call.require("upload_phase") not in phases:
+    if call.require_parameter("upload_phase") not in phases:
         raise GraphError(100, "Unsupported upload_phase")
     return phases[call.parameters["upload_phase"]](call)
 
@@ -111,7 +115,7 @@ def run_upload_phase(call: GraphCall) -> Json:
 @register_edge("POST", "facebook_video", "upload")
 def upload_hosted_file(call: GraphCall) -> Json:
     video = call.get_node()
-    video.fields["url"] = call.require("file_url")
+    video.fields["url"] = call.require_parameter("file_url")
     complete_upload(video, download_media(video.fields["url"]))
     return {"success": True}
 

@@ -31,13 +31,13 @@ class GraphCall:
     token: str | None
     headers: Mapping[str, str] = field(default_factory=dict)
 
-    def require(self, name: str) -> str:
+    def require_parameter(self, name: str) -> str:
         if not self.parameters.get(name):
             raise GraphError(100, f"(#100) The parameter {name} is required")
         return self.parameters[name]
 
     def require_json(self, name: str) -> Any:
-        return json.loads(self.require(name))
+        return json.loads(self.require_parameter(name))
 
     def get_node(self) -> GraphObject:
         return state.objects[self.node_id]
@@ -61,12 +61,12 @@ def register_edge(
 ) -> Callable[[Handler], Handler]:
     """Handle `method /{node}/{edge}` for nodes of `kinds`. Handlers run concurrently."""
 
-    def register(handler: Handler) -> Handler:
+    def register_handler(handler: Handler) -> Handler:
         for kind in [kinds] if isinstance(kinds, str) else kinds:
             handlers[method, kind, edge] = handler
         return handler
 
-    return register
+    return register_handler
 
 
 def select_fields(call: GraphCall, object_id: str, values: Mapping[str, Any]) -> Json:

@@ -38,7 +38,7 @@ INSTAGRAM_METRICS = {"reach": "reach", "views": "impressions", "total_interactio
 
 def require_metrics(call: GraphCall, valid_metrics: dict[str, str]) -> dict[str, str]:
     removed = {entry.fields["name"] for entry in state.find_objects("removed_metric", "insights")}
-    metrics = call.require("metric").split(",")
+    metrics = call.require_parameter("metric").split(",")
     if any(metric not in valid_metrics or metric in removed for metric in metrics):
         raise GraphError(100, "(#100) The value must be a valid insights metric")
     return {metric: valid_metrics[metric] for metric in metrics}
@@ -48,7 +48,7 @@ def generate_days(
     call: GraphCall, max_window: timedelta, retention: timedelta
 ) -> dict[datetime, dict[str, int]]:
     """Return the counts of each requested day, by the day's end."""
-    since, until = int(call.require("since")), int(call.require("until"))
+    since, until = int(call.require_parameter("since")), int(call.require_parameter("until"))
     if until - since > max_window.total_seconds():
         raise GraphError(100, f"(#100) There cannot be more than {max_window.days} days")
     now = datetime.now(UTC)

@@ -56,7 +56,9 @@ def get_ready_container(call: GraphCall, container_id: str) -> GraphObject:
 
 
 def build_carousel_fields(call: GraphCall) -> Json:
-    children = [get_ready_container(call, entry) for entry in call.require("children").split(",")]
+    children = [
+        get_ready_container(call, entry) for entry in call.require_parameter("children").split(",")
+    ]
     if not 2 <= len(children) <= 10 or not all(child.fields["is_child"] for child in children):
         raise GraphError(100, "Carousels need 2 to 10 carousel items.", 2207028)
     return {"media_urls": [url for child in children for url in child.fields["media_urls"]]}
@@ -65,7 +67,7 @@ def build_carousel_fields(call: GraphCall) -> Json:
 def build_video_fields(call: GraphCall, media_type: str, is_child: bool) -> Json:
     if media_type not in (("VIDEO",) if is_child else ("REELS", "STORIES")):
         raise GraphError(100, f"Unsupported media type {media_type} for a video.")
-    url = call.require("video_url")
+    url = call.require_parameter("video_url")
     return {
         "media_urls": [url],
         "status_code": "IN_PROGRESS",
@@ -91,7 +93,7 @@ def create_container(call: GraphCall) -> Json:
     elif "video_url" in call.parameters or media_type in ("REELS", "VIDEO"):
         fields |= build_video_fields(call, media_type, is_child)
     else:
-        check_image(call.require("image_url"), media_type)
+        check_image(call.require_parameter("image_url"), media_type)
         fields["media_urls"] = [call.parameters["image_url"]]
     return {"id": state.add_object("instagram_container", call.node_id, fields).id}
 
@@ -111,7 +113,7 @@ def read_container(call: GraphCall) -> Json:
 def publish_container(call: GraphCall) -> Json:
     check_page_token(call)
     with state.lock:
-        container = get_ready_container(call, call.require("creation_id"))
+        container = get_ready_container(call, call.require_parameter("creation_id"))
         if container.fields["is_child"]:
             raise GraphError(100, "A carousel item cannot be published by itself.")
         fields = {name: container.fields[name] for name in ("format", "caption", "media_urls")}

@@ -9,7 +9,7 @@ from tests.access.tenants import create_tenant
 from tests.factories.ads import create_ad
 from tests.factories.brand_posts import create_connected_dealer
 from tests.factories.content import create_content_item
-from tests.factories.meta_login import authorize, log_in, select_accounts
+from tests.factories.meta_login import authorize_login, log_in, select_accounts
 from vitrin.ads.models import AdState
 from vitrin.content.models import ContentState
 from vitrin.core.clock import get_current_time
@@ -45,7 +45,7 @@ def test_meta_tokens_are_encrypted_at_rest(dealer_client):
 
 
 def test_failed_meta_login_reveals_no_secret(dealer_client, fake_meta, capsys):
-    redirect = authorize(dealer_client)
+    redirect = authorize_login(dealer_client)
     fake_meta.faults.append(Fault(remaining_count=None))
 
     response = dealer_client.post("/social-accounts/login/code", json=redirect)

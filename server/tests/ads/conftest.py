@@ -54,12 +54,12 @@ def build_ad_body(advertiser):
 
 @pytest.fixture
 def submit_ad(build_ad_body, dealer_client):
-    def submit(**overrides):
+    def post_ad(**overrides):
         response = dealer_client.post("/ads", json=build_ad_body(**overrides))
         assert response.status_code == 200, response.json
         return db.session.get_one(AdCampaign, UUID(response.json["id"]))
 
-    return submit
+    return post_ad
 
 
 @pytest.fixture
@@ -77,18 +77,18 @@ def sync_ads(ad_clock, run_tasks):
 def launch_ad(submit_ad, sync_ads):
     """Return a function that submits an ad and runs it through Meta's review."""
 
-    def launch(**overrides):
+    def submit_and_sync(**overrides):
         ad = submit_ad(**overrides)
         sync_ads()
         sync_ads(minutes=1)
         return ad
 
-    return launch
+    return submit_and_sync
 
 
 @pytest.fixture
 def configure_ad_account(advertiser, fake_meta):
-    def configure(**settings):
+    def add_settings(**settings):
         fake_meta.add_object("ad_settings", f"act_{get_ad_account_id(advertiser)}", settings)
 
-    return configure
+    return add_settings

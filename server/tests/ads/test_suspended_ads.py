@@ -8,13 +8,13 @@ from vitrin.organizations.models import Dealer
 from vitrin.suspensions.models import Suspension
 
 
-def suspend(organization):
+def suspend_organization(organization):
     suspension = save_record(Suspension, {"organization_id": organization.id, "reason": "Yas"}, {})
     sync_suspended_ads(organization.id)
     return suspension
 
 
-def lift_suspension(suspension):
+def resume_publishing(suspension):
     suspension.resumed_at = get_current_time()
     sync_suspended_ads(suspension.organization_id)
 
@@ -22,7 +22,7 @@ def lift_suspension(suspension):
 def test_suspension_pauses_running_ads(organization, launch_ad, sync_ads, fake_meta):
     ad = launch_ad()
 
-    suspend(organization)
+    suspend_organization(organization)
     sync_ads()
 
     progress = get_pause_progress(Dealer.organization_id == organization.id)
@@ -35,7 +35,7 @@ def test_failed_pause_appears_in_the_suspension_progress(
     ad = launch_ad()
     fake_meta.faults.append(Fault(method="POST", error={"code": 200, "message": "No access"}))
 
-    suspend(organization)
+    suspend_organization(organization)
     sync_ads()
 
     [failure] = get_pause_progress(Dealer.organization_id == organization.id).failures
@@ -47,10 +47,10 @@ def test_lifting_a_suspension_restarts_only_the_ads_that_it_paused(
 ):
     ads = [launch_ad(), launch_ad()]
     dealer_client.post(f"/ads/{ads[1].id}/pause")
-    suspension = suspend(organization)
+    suspension = suspend_organization(organization)
     sync_ads()
 
-    lift_suspension(suspension)
+    resume_publishing(suspension)
     sync_ads()
 
     assert [get_campaign_status(fake_meta, ad) for ad in ads] == ["ACTIVE", "PAUSED"]
@@ -60,11 +60,11 @@ def test_submitted_ad_waits_for_the_end_of_a_suspension(
     organization, submit_ad, sync_ads, fake_meta
 ):
     ad = submit_ad()
-    suspension = suspend(organization)
+    suspension = suspend_organization(organization)
     sync_ads(hours=1)
     assert fake_meta.calls == []
 
-    lift_suspension(suspension)
+    resume_publishing(suspension)
     sync_ads()
 
     assert ad.state == AdState.ACTIVE
@@ -72,6 +72,6 @@ def test_submitted_ad_waits_for_the_end_of_a_suspension(
 
 def test_ad_cannot_be_resumed_during_a_suspension(organization, launch_ad, dealer_client):
     ad = launch_ad()
-    suspend(organization)
+    suspend_organization(organization)
 
     assert dealer_client.post(f"/ads/{ad.id}/resume").json["code"] == "ads_suspended"

@@ -16,7 +16,7 @@ def ad_entry(manager_client, dealer, submit_item):
     return entry
 
 
-def decide(client, entry, **body):
+def send_decision(client, entry, **body):
     return client.patch(
         f"/approvals/{entry['id']}", json={"version": entry["ad"]["version"]} | body
     )
@@ -28,18 +28,20 @@ def test_ads_and_content_are_counted_separately(manager_client):
 
 
 def test_approval_submits_the_ad(manager_client, ad_entry):
-    response = decide(manager_client, ad_entry, decision="approved")
+    response = send_decision(manager_client, ad_entry, decision="approved")
 
     assert response.json["ad"]["state"] == "submitting"
     assert db.session.scalar(select(AuditEntry.action)) == "ad_approved"
 
 
 def test_rejection_keeps_the_comment(manager_client, ad_entry):
-    decide(manager_client, ad_entry, decision="rejected", comment="Bütçe yüksek.")
+    send_decision(manager_client, ad_entry, decision="rejected", comment="Bütçe yüksek.")
 
     [entry] = manager_client.get("/approvals?decided=true").json["items"]
     assert (entry["decision"], entry["comment"]) == ("rejected", "Bütçe yüksek.")
 
 
 def test_stale_ad_version_returns_409(manager_client, ad_entry):
-    assert decide(manager_client, ad_entry, decision="approved", version=9).status_code == 409
+    assert (
+        send_decision(manager_client, ad_entry, decision="approved", version=9).status_code == 409
+    )

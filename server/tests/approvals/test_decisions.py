@@ -15,7 +15,7 @@ from vitrin.core.database import db
 from vitrin.notifications.models import Notification
 
 
-def decide(client, item, decision="approved", **body):
+def send_decision(client, item, decision="approved", **body):
     body |= {"version": item["version"], "decision": decision}
     return client.patch(f"/approvals/{item['pendingApprovalId']}", json=body)
 
@@ -38,14 +38,14 @@ def list_notifications(user):
 def test_approval_schedules_the_item(manager_client, submit_item):
     item = submit_item()
 
-    decide(manager_client, item)
+    send_decision(manager_client, item)
 
     history = reload_item(manager_client, item)["history"]
     assert [entry["state"] for entry in history] == ["scheduled", "approved", "pending"]
 
 
 def test_approval_notifies_the_dealer(manager_client, submit_item, dealer_user):
-    decide(manager_client, submit_item())
+    send_decision(manager_client, submit_item())
 
     assert [entry.code for entry in list_notifications(dealer_user)] == ["content_approved"]
 
@@ -54,7 +54,7 @@ def test_publish_now_item_is_due_on_approval(manager_client, submit_item):
     item = submit_item(publishNow=True)
     start = get_current_time()
 
-    decide(manager_client, item)
+    send_decision(manager_client, item)
 
     assert start <= db.session.scalar(select(ContentItem.scheduled_at)) <= get_current_time()
 
@@ -63,7 +63,7 @@ def test_late_approval_waits_for_the_dealer(manager_client, submit_item, dealer_
     item = submit_item()
 
     with time_machine.travel(timedelta(hours=25)):
-        response = decide(manager_client, item)
+        response = send_decision(manager_client, item)
 
     assert response.json["content"]["state"] == "approved"
     assert [entry.code for entry in list_notifications(dealer_user)] == ["content_approved_late"]
@@ -75,7 +75,7 @@ def test_publish_now_after_a_late_approval_needs_no_review(
     item = submit_item()
 
     with time_machine.travel(timedelta(hours=25)):
-        approved = decide(manager_client, item).json["content"]
+        approved = send_decision(manager_client, item).json["content"]
         response = post_action(dealer_client, approved, "publish-now")
 
     assert (response.json["state"], response.json["publishNow"]) == ("scheduled", True)
@@ -83,7 +83,7 @@ def test_publish_now_after_a_late_approval_needs_no_review(
 
 @pytest.mark.parametrize("comment", ["", " \n "])
 def test_reject_without_comment_returns_422(manager_client, submit_item, comment):
-    response = decide(manager_client, submit_item(), "rejected", comment=comment)
+    response = send_decision(manager_client, submit_item(), "rejected", comment=comment)
 
     assert list_field_errors(response) == [("comment", "comment_required")]
 
@@ -91,7 +91,7 @@ def test_reject_without_comment_returns_422(manager_client, submit_item, comment
 def test_rejection_gives_the_dealer_the_comment(manager_client, submit_item, dealer_user):
     item = submit_item()
 
-    decide(manager_client, item, "rejected", comment="Yeni logoyu kullanın.")
+    send_decision(manager_client, item, "rejected", comment="Yeni logoyu kullanın.")
 
     [notification] = list_notifications(dealer_user)
     assert notification.params["comment"] == "Yeni logoyu kullanın."
@@ -99,13 +99,15 @@ def test_rejection_gives_the_dealer_the_comment(manager_client, submit_item, dea
 
 
 def test_edit_returns_a_rejected_item_to_draft(manager_client, dealer_client, submit_item):
-    rejected = decide(manager_client, submit_item(), "rejected", comment="Logo").json["content"]
+    rejected = send_decision(manager_client, submit_item(), "rejected", comment="Logo").json[
+        "content"
+    ]
 
     assert patch_content(dealer_client, rejected, caption="Yeni").json["state"] == "draft"
 
 
 def test_decision_is_audited(manager_client, submit_item, manager):
-    decide(manager_client, submit_item(), "rejected", comment="Logo")
+    send_decision(manager_client, submit_item(), "rejected", comment="Logo")
 
     entry = db.session.scalars(select(AuditEntry)).one()
     assert (entry.actor_id, entry.action) == (manager.id, "content_rejected")
@@ -115,16 +117,16 @@ def test_decision_on_an_edited_item_returns_409(manager_client, dealer_client, s
     item = submit_item()
     patch_content(dealer_client, item, caption="İncelenmemiş metin")
 
-    response = decide(manager_client, item)
+    response = send_decision(manager_client, item)
 
     assert (response.status_code, response.json["code"]) == (409, "stale_version")
 
 
 def test_second_reviewer_gets_409(manager_client, admin_client, submit_item):
     item = submit_item()
-    decide(manager_client, item)
+    send_decision(manager_client, item)
 
-    response = decide(admin_client, item, "rejected", comment="Logo")
+    response = send_decision(admin_client, item, "rejected", comment="Logo")
 
     assert (response.status_code, response.json["code"]) == (409, "already_decided")
 
@@ -132,12 +134,12 @@ def test_second_reviewer_gets_409(manager_client, admin_client, submit_item):
 def test_concurrent_reviewers_decide_once(app, manager_client, admin_client, submit_item):
     item = submit_item()
 
-    def approve(client):
+    def approve_item(client):
         with app.app_context():
-            return decide(client, item).status_code
+            return send_decision(client, item).status_code
 
     with ThreadPoolExecutor() as executor:
-        status_codes = sorted(executor.map(approve, [manager_client, admin_client]))
+        status_codes = sorted(executor.map(approve_item, [manager_client, admin_client]))
 
     assert status_codes == [200, 409]
 
@@ -146,20 +148,20 @@ def test_word_banned_after_submission_blocks_approval(manager_client, submit_ite
     item = submit_item(caption="Bedava kahve")
     create_brand_rule(organization.id, "bedava")
 
-    response = decide(manager_client, item)
+    response = send_decision(manager_client, item)
 
     assert list_field_errors(response) == [("caption", "banned_words")]
     assert reload_item(manager_client, item)["pendingApprovalId"] == item["pendingApprovalId"]
 
 
 def test_dealer_cannot_approve(dealer_client, submit_item):
-    assert decide(dealer_client, submit_item()).status_code == 403
+    assert send_decision(dealer_client, submit_item()).status_code == 403
 
 
 def test_manager_of_another_region_cannot_approve(sign_in, submit_item, organization):
     client = sign_in(create_manager(create_region(organization, name="Ege")))
 
-    assert decide(client, submit_item()).status_code == 403
+    assert send_decision(client, submit_item()).status_code == 403
 
 
 def test_bulk_decision_has_a_result_per_item(

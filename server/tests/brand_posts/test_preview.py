@@ -12,7 +12,7 @@ from tests.factories.records import save_record
 from vitrin.brand_rules.models import BrandRule
 
 
-def preview(client, request):
+def request_preview(client, request):
     return client.post("/brand-posts/preview", json=request).json
 
 
@@ -28,7 +28,7 @@ def ban_word(organization, word):
 def test_preview_renders_the_chosen_dealer(admin_client, dealer, other_dealer):
     request = build_offer_request(dealer, other_dealer, previewDealerId=other_dealer.id)
 
-    result = preview(admin_client, request)
+    result = request_preview(admin_client, request)
 
     assert result["dealerPreview"]["caption"] == "Kış bakımı için Spree Autohaus, Berlin"
 
@@ -39,7 +39,7 @@ def test_preview_names_each_blocked_dealer_and_its_reason(admin_client, dealer, 
     create_connected_dealer(region, name="U" * 120)
     caption = "x" * 2100 + " {name} {city}"
 
-    result = preview(
+    result = request_preview(
         admin_client, build_offer_request(dealer, regionIds=[region.id], caption=caption)
     )
 
@@ -54,7 +54,7 @@ def test_preview_names_each_blocked_dealer_and_its_reason(admin_client, dealer, 
 def test_banned_word_in_a_dealer_value_blocks_that_dealer(admin_client, dealer, other_dealer):
     ban_word(dealer.organization, "spree")
 
-    result = preview(admin_client, build_offer_request(dealer, other_dealer))
+    result = request_preview(admin_client, build_offer_request(dealer, other_dealer))
 
     assert list_blockers(result) == {"Spree Autohaus": "banned_words"}
 
@@ -62,7 +62,7 @@ def test_banned_word_in_a_dealer_value_blocks_that_dealer(admin_client, dealer, 
 def test_banned_word_in_the_template_is_an_error(admin_client, dealer):
     ban_word(dealer.organization, "bedava")
 
-    result = preview(admin_client, build_offer_request(dealer, caption="{name} bedava"))
+    result = request_preview(admin_client, build_offer_request(dealer, caption="{name} bedava"))
 
     assert [error["code"] for error in result["fieldErrors"]] == ["banned_words"]
 
@@ -88,4 +88,4 @@ def test_invalid_post_is_refused(admin_client, dealer, overrides, code):
 def test_manager_cannot_preview_a_dealer_out_of_scope(manager_client, dealer, other_dealer):
     request = build_offer_request(dealer, previewDealerId=other_dealer.id)
 
-    assert preview(manager_client, request)["code"] == "forbidden"
+    assert request_preview(manager_client, request)["code"] == "forbidden"

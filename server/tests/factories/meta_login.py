@@ -5,7 +5,7 @@ import requests
 from vitrin.social_accounts.permissions import REQUESTED_PERMISSIONS
 
 
-def authorize(client, *, declined_permissions=(), page_count=3):
+def authorize_login(client, *, declined_permissions=(), page_count=3):
     """Pass the fake's login page. Returns the `code` and `state` that Meta redirects with."""
     form = {
         "decision": "continue",
@@ -19,7 +19,7 @@ def authorize(client, *, declined_permissions=(), page_count=3):
 
 
 def log_in(client, **choices):
-    return client.post("/social-accounts/login/code", json=authorize(client, **choices)).json
+    return client.post("/social-accounts/login/code", json=authorize_login(client, **choices)).json
 
 
 def select_accounts(client, options, **overrides):

@@ -43,7 +43,7 @@ def test_amount_is_read(text, expected):
         ("5000-6000", "invalid_amount"),
     ],
 )
-def test_doubtful_amount_is_refused(text, code):
+def test_ambiguous_or_malformed_amount_is_refused(text, code):
     with pytest.raises(InvalidCellError, match=code):
         parse_amount(text, "TRY")
 

@@ -5,7 +5,7 @@ import pytest
 
 
 @pytest.fixture
-def upload(dealer_client):
+def upload_file(dealer_client):
     """Return a function that posts `content` as a file, by default as the dealer's user."""
 
     def post_file(content, client=dealer_client, **fields):

@@ -23,7 +23,7 @@ from vitrin.reports.models import ReportExport
 
 DAY = date(2026, 3, 14)
 MARCH = {"startDate": "2026-03-01", "endDate": "2026-03-31"}
-HOSTILE_CAPTIONS = ["=1+1", "Kış\x0bbakımı", "<b>&"]
+CAPTIONS_TO_ESCAPE = ["=1+1", "Kış\x0bbakımı", "<b>&"]
 
 
 def request_export(client, export_format="xlsx", export_id=None, **query):
@@ -111,7 +111,7 @@ def test_sheets_have_frozen_headers_and_typed_cells(activity, dealer_client, dow
 
 
 def test_captions_stay_text_in_the_workbook(dealer, dealer_client, download_file):
-    create_posts(dealer, HOSTILE_CAPTIONS)
+    create_posts(dealer, CAPTIONS_TO_ESCAPE)
 
     cells = load_workbook(download_file(dealer_client, "xlsx"))["Top posts"]["A"][1:]
 
@@ -130,7 +130,7 @@ def test_noncharacter_in_a_caption_leaves_the_workbook_readable(
 
 
 def test_captions_stay_text_in_the_pdf(dealer, dealer_client, download_file):
-    create_posts(dealer, [*HOSTILE_CAPTIONS, "🚗 Şişli Iğdır ₺"])
+    create_posts(dealer, [*CAPTIONS_TO_ESCAPE, "🚗 Şişli Iğdır ₺"])
 
     text = extract_text(download_file(dealer_client, "pdf"))
 

@@ -9,7 +9,7 @@ from sqlalchemy import select, text
 
 from dev.fake_meta.faults import Fault
 from tests.factories.ads import create_ad
-from tests.factories.meta_login import authorize, log_in, select_accounts
+from tests.factories.meta_login import authorize_login, log_in, select_accounts
 from tests.factories.organizations import create_dealer, create_dealer_user
 from tests.factories.social_accounts import connect_accounts
 from vitrin.core.clock import get_current_time
@@ -82,14 +82,14 @@ def test_declined_ads_permission_still_offers_the_pages(dealer_client):
 
 
 def test_state_is_single_use(dealer_client):
-    result = authorize(dealer_client)
+    result = authorize_login(dealer_client)
     dealer_client.post(CODE_PATH, json=result)
 
     assert dealer_client.post(CODE_PATH, json=result).json["code"] == "meta_login_expired"
 
 
 def test_state_is_bound_to_its_user(dealer, dealer_client, sign_in):
-    result = authorize(dealer_client)
+    result = authorize_login(dealer_client)
 
     response = sign_in(create_dealer_user(dealer)).post(CODE_PATH, json=result)
 
@@ -104,7 +104,9 @@ def test_selection_expires_after_30_minutes(dealer_client):
 
 
 def test_refused_code_returns_metas_message(dealer_client):
-    response = dealer_client.post(CODE_PATH, json=authorize(dealer_client) | {"code": "unknown"})
+    response = dealer_client.post(
+        CODE_PATH, json=authorize_login(dealer_client) | {"code": "unknown"}
+    )
 
     assert response.json["params"] == {"message": "Invalid verification code format."}
 
@@ -112,7 +114,7 @@ def test_refused_code_returns_metas_message(dealer_client):
 def test_meta_outage_returns_503(dealer_client, fake_meta):
     fake_meta.faults.append(Fault(edge="accounts"))
 
-    assert dealer_client.post(CODE_PATH, json=authorize(dealer_client)).status_code == 503
+    assert dealer_client.post(CODE_PATH, json=authorize_login(dealer_client)).status_code == 503
 
 
 @pytest.mark.parametrize(

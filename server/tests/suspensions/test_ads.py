@@ -9,11 +9,11 @@ from vitrin.ads.models import AdState
 
 @pytest.fixture
 def suspend_organization(admin_client):
-    def suspend():
+    def post_suspension():
         admin_client.post("/suspensions", json={"id": uuid4(), "regionIds": None, "reason": "Sel"})
         return admin_client.get("/suspensions/active").json["items"][0]["id"]
 
-    return suspend
+    return post_suspension
 
 
 def test_suspension_pauses_a_running_ad(suspend_organization, dealer):

@@ -41,7 +41,7 @@ def endpoint(
     request schemas, and its return annotation is the 200 schema, or None for 204.
     """
 
-    def decorate(view: View) -> View:
+    def decorate_view(view: View) -> View:
         response_schema = get_type_hints(view)["return"]
         success: dict[str, Any] = (
             {"HTTP_204": None} if response_schema is NoneType else {"HTTP_200": response_schema}
@@ -65,7 +65,7 @@ def endpoint(
 
         return handle_request
 
-    return decorate
+    return decorate_view
 
 
 def wrap_in_transaction(view: View) -> View:

@@ -50,7 +50,7 @@ def register_task(
     With `interval`, beat sends it to `queue` periodically. The function is returned unchanged.
     """
 
-    def register(function: TaskFunction) -> TaskFunction:
+    def decorate_function(function: TaskFunction) -> TaskFunction:
         @wraps(function)
         def run_task(*args: Any) -> None:
             with celery.conf.flask_app.app_context():
@@ -68,7 +68,7 @@ def register_task(
             }
         return function
 
-    return register
+    return decorate_function
 
 
 def enqueue_after_commit(name: str, *args: object, queue: Queue = Queue.BACKGROUND) -> None:

@@ -1,6 +1,6 @@
 from sqlalchemy import ColumnElement, SQLColumnExpression, func
 
-# People type "izmir" for "İzmir" and "corlu" for "Çorlu".
+# Users type "izmir" for "İzmir" and "corlu" for "Çorlu".
 ACCENTED_LETTERS = "ÇĞIİÖŞÜÂÎÛçğıöşüâîû"
 PLAIN_LETTERS = "cgiiosuaiucgiosuaiu"
 PLAIN_LETTER_TABLE = str.maketrans(ACCENTED_LETTERS, PLAIN_LETTERS)

@@ -42,9 +42,12 @@ def build_label(x: float, y: float, text: str, anchor: Literal["start", "middle"
 
 
 def split_at_gaps(
-    values: Sequence[float | None], locate: Callable[[int, float], Point]
+    values: Sequence[float | None], calculate_point: Callable[[int, float], Point]
 ) -> list[list[Point]]:
-    points = [None if value is None else locate(i, float(value)) for i, value in enumerate(values)]
+    points = [
+        None if value is None else calculate_point(i, float(value))
+        for i, value in enumerate(values)
+    ]
     return [
         [point for point in run if point] for is_drawn, run in groupby(points, bool) if is_drawn
     ]
@@ -81,7 +84,7 @@ def build_chart(report: Report, metric_name: str, translator: Translator) -> Dra
     previous = [getattr(point.previous, metric_name) for point in report.points]
     ticks = list_ticks(float(max(value or 0 for value in current + previous)))
 
-    def locate(index: int, value: float) -> Point:
+    def calculate_point(index: int, value: float) -> Point:
         fraction = index / (len(current) - 1) if len(current) > 1 else 0.5
         return (
             PLOT_LEFT + fraction * (PLOT_RIGHT - PLOT_LEFT),
@@ -91,13 +94,13 @@ def build_chart(report: Report, metric_name: str, translator: Translator) -> Dra
     drawing = Drawing(style.CONTENT_WIDTH, HEIGHT, initialFontName=style.REGULAR_FONT)
     title = f"{translator.get_text(metric_name)}, {translator.get_text(f'by_{report.bucket}')}"
     add_heading(drawing, title, translator)
-    runs = split_at_gaps(current, locate)
+    runs = split_at_gaps(current, calculate_point)
     for run in runs:
         outline = [(run[0][0], PLOT_BOTTOM), *run, (run[-1][0], PLOT_BOTTOM)]
         coordinates = [coordinate for point in outline for coordinate in point]
         drawing.add(Polygon(coordinates, fillColor=style.TINT_COLOR, strokeColor=None))
     for tick in ticks:
-        _, y = locate(0, tick)
+        _, y = calculate_point(0, tick)
         drawing.add(
             Line(PLOT_LEFT, y, PLOT_RIGHT, y, strokeColor=style.BORDER_COLOR, strokeWidth=0.5)
         )
@@ -106,8 +109,8 @@ def build_chart(report: Report, metric_name: str, translator: Translator) -> Dra
     date_pattern = "MMM y" if report.bucket == Bucket.MONTH else "d MMM"
     for index in range(0, len(current), math.ceil(len(current) / MAX_DATE_LABEL_COUNT)):
         label = translator.format_date(report.points[index].start_date, date_pattern)
-        drawing.add(build_label(locate(index, 0)[0], PLOT_BOTTOM - 13, label, "middle"))
-    for run in split_at_gaps(previous, locate):
+        drawing.add(build_label(calculate_point(index, 0)[0], PLOT_BOTTOM - 13, label, "middle"))
+    for run in split_at_gaps(previous, calculate_point):
         drawing.add(build_line(run, is_previous=True))
     for run in runs:
         if len(run) == 1:
