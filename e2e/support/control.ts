@@ -4,7 +4,7 @@ export function getPreviewUrl(): string {
   return process.env.PREVIEW_URL!;
 }
 
-export async function requestJson<Result>(
+async function requestJson<Result>(
   url: string,
   options: { method?: string; body?: unknown; token?: string } = {},
 ): Promise<Result> {

@@ -1,6 +1,6 @@
 import type { ExportDetail, RankingEntry, Report, ReportTotals } from "../../src/api/generated";
 
-export function buildTotals(overrides: Partial<ReportTotals> = {}): ReportTotals {
+function buildTotals(overrides: Partial<ReportTotals> = {}): ReportTotals {
   return {
     reach: 186420,
     impressions: 250000,
