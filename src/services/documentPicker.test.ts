@@ -9,10 +9,10 @@ test("a file of any type is copied to the cache and described for FormData", asy
   const assets = [{ ...asset, mimeType: "text/csv" }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
 
-  const document = await nativeDocumentPicker.pickDocument();
+  const pickedFile = await nativeDocumentPicker.pickDocument();
 
   expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: true });
-  expect(document).toEqual({
+  expect(pickedFile).toEqual({
     name: "bayiler.csv",
     sizeBytes: 120,
     formPart: { uri: asset.uri, name: "bayiler.csv", type: "text/csv" },
@@ -20,11 +20,12 @@ test("a file of any type is copied to the cache and described for FormData", asy
 });
 
 test("a file without a MIME type gets one, which Android requires for an upload", async () => {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  const assets = [{ ...asset, mimeType: null as never }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
 
-  const document = await nativeDocumentPicker.pickDocument();
+  const pickedFile = await nativeDocumentPicker.pickDocument();
 
-  expect(document?.formPart.type).toBe("application/octet-stream");
+  expect(pickedFile?.formPart.type).toBe("application/octet-stream");
 });
 
 test("cancelling returns null", async () => {

@@ -19,9 +19,11 @@ export const nativeDocumentPicker: DocumentPicker = {
     if (!asset) {
       return null;
     }
-    const { uri, name, mimeType = "application/octet-stream" } = asset;
+    const { uri, name } = asset;
+    // Android reports an unknown type as null, and refuses to upload a part without a type.
+    const type = asset.mimeType ?? "application/octet-stream";
     // React Native's FormData streams a file from this descriptor.
-    const formPart = { uri, name, type: mimeType } as unknown as Blob;
+    const formPart = { uri, name, type } as unknown as Blob;
     return { name, sizeBytes: asset.size, formPart };
   },
 };
