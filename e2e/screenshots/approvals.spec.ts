@@ -75,8 +75,10 @@ test("deciding the items of a dealer with a long name", async ({ openApp, captur
   await capture(page, "approvals-results");
   await closeSheet(page, t("common.done"));
 
+  await page.context().setOffline(true);
+  await page.getByText(t("common.offline.actionDisabled")).waitFor();
   await getButton(page, t("approvals.reject")).scrollIntoViewIfNeeded();
-  await captureOfflineState(context, "approvals");
+  await capture(page, "approvals-offline");
   await page.context().setOffline(false);
 
   await getButton(page, t("approvals.reject")).click();

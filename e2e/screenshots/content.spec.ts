@@ -1,5 +1,6 @@
-import type { ContentMetrics } from "../../src/api/generated";
+import type { ContentDetail, ContentMetrics } from "../../src/api/generated";
 import { createContent } from "../support/content";
+import { getAddresses } from "../support/control";
 import { createNetwork, test } from "../support/fixtures";
 import {
   captureOfflineState,
@@ -97,6 +98,25 @@ test("content actions", async ({ openApp, capture, t }) => {
   );
   await page.getByText(t("content.history.withdrawn")).waitFor();
   await capture(page, "content-done");
+});
+
+test("failed content that a duplicate has replaced", async ({ openApp, capture, t }) => {
+  const [dealer] = (await createNetwork()).dealers;
+  const { id } = await createContent(dealer.id, { state: "failed" });
+  const page = await openApp(dealer.email, `content/${id}`);
+  await patchResponse<ContentDetail>(
+    page,
+    new RegExp(`^${(await getAddresses()).apiUrl}/content/${id}$`),
+    (item) => ({
+      ...item,
+      actions: ["duplicate"],
+      publications: item.publications.map((publication) => ({ ...publication, replacementId: id })),
+    }),
+  );
+  await reloadWithoutCache(page);
+
+  await page.getByText(t("content.publication.replaced")).waitFor();
+  await capture(page, "content-replaced");
 });
 
 test("deleted content", async ({ openApp, capture, t }) => {

@@ -87,5 +87,6 @@ export async function captureOfflineState(
     .filter({ visible: true })
     .last()
     .waitFor();
+  await page.getByTestId("snackbar").waitFor({ state: "detached" });
   await capture(page, `${name}-offline`);
 }

@@ -5,6 +5,7 @@ import { tr } from "date-fns/locale/tr";
 import { parseISO } from "date-fns/parseISO";
 
 const DATE_PATTERNS = {
+  day: "d",
   short: "d MMM",
   medium: "d MMM yyyy",
   month: "LLLL yyyy",

@@ -12,7 +12,7 @@ export const calendar: typeof english = {
     confirm: "Taşı ve gönder",
     saving: "Taşınıyor…",
     done: "Yeni zaman: {{time}}",
-    submitted: "Onaya gönderildi. Yeni zaman: {{time}}",
+    submitted: "{{time}} için onaya gönderildi",
   },
   empty: {
     day: "Bu tarihte içerik yok",

@@ -60,6 +60,7 @@ export function ConnectedAccounts({ accounts }: { accounts: DealerAccounts }): R
         color={colors.instagram}
         label={t("accounts.instagram")}
         name={instagram && `@${instagram.displayName}`}
+        nameLineCount={1}
         missingHint={t("accounts.instagramHint")}
       />
       <AccountCard
@@ -80,6 +81,8 @@ interface CardProps {
   label: string;
   /** Undefined for an account that is not connected. */
   name: string | undefined;
+  /** Limits a name that has no spaces to wrap at. */
+  nameLineCount?: number;
   status: ConnectionStatus;
   expiryText: string;
   missingHint?: string;
@@ -105,7 +108,15 @@ function AccountCard({ icon, color, label, name, ...props }: CardProps): ReactEl
               tone={CONNECTION_STATUS_TONES[status]}
             />
           </Row>
-          {!isMissing && <AppText variant="subheading">{name}</AppText>}
+          {!isMissing && (
+            <AppText
+              variant="subheading"
+              numberOfLines={props.nameLineCount}
+              ellipsizeMode="middle"
+            >
+              {name}
+            </AppText>
+          )}
           <AppText isSecondary>{isMissing ? props.missingHint : props.expiryText}</AppText>
         </Column>
       </Row>

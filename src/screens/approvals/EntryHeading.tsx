@@ -61,8 +61,8 @@ function DueBadge({ content }: { content: ContentReview }): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  // The badge moves to a line of its own before the dealer or the time has to wrap.
-  heading: { flexWrap: "wrap", justifyContent: "space-between" },
-  summary: { flexShrink: 1 },
+  heading: { flexWrap: "wrap" },
+  // Below this width the badge moves to a line of its own.
+  summary: { flexBasis: 170, flexGrow: 1 },
   details: { flexShrink: 1 },
 });

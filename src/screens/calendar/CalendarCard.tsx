@@ -1,3 +1,5 @@
+import { isSameMonth } from "date-fns/isSameMonth";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -56,10 +58,9 @@ export function CalendarCard({
   const dates = listVisibleDates(view, anchorDate);
   const week = dates.slice(0, DAYS_PER_WEEK);
   const { startDate, endDate } = getVisibleRange(view, anchorDate);
-  const title =
-    view === "month"
-      ? formatDate(anchorDate, "month")
-      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  const isOneMonth = isSameMonth(parseISO(startDate), parseISO(endDate));
+  const weekTitle = `${formatDate(startDate, isOneMonth ? "day" : "short")} – ${formatDate(endDate)}`;
+  const title = view === "month" ? formatDate(anchorDate, "month") : weekTitle;
 
   return (
     <Card style={styles.card}>
@@ -163,6 +164,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: spacing.sm,
     rowGap: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 });

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCalendar } from "../../api/calendar";
 import type { ContentSummary, DealerSummary } from "../../api/generated";
-import { Chip, ChipScroller } from "../../components/Chip";
+import { Chip } from "../../components/Chip";
 import { ContentRow } from "../../components/ContentRow";
 import { TabHeader } from "../../components/Header";
-import { Column } from "../../components/Layout";
+import { Column, Row } from "../../components/Layout";
 import { PagedList } from "../../components/PagedList";
 import { RegionSelector } from "../../components/RegionSelector";
 import { RescheduleSheet } from "../../components/RescheduleSheet";
@@ -85,12 +85,12 @@ export function CalendarScreen(): ReactElement {
         ))}
       </TabHeader>
       {!isDealer && (
-        <Column style={styles.toolbar}>
-          <ChipScroller>
-            <RegionSelector />
+        <Row style={styles.toolbar}>
+          <RegionSelector />
+          <Row fill style={styles.dealerFilter}>
             <DealerFilter regionId={regionId} value={dealer} onChange={setPickedDealer} />
-          </ChipScroller>
-        </Column>
+          </Row>
+        </Row>
       )}
     </>
   );
@@ -147,4 +147,5 @@ export function CalendarScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { marginTop: -spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  dealerFilter: { minWidth: "45%" },
 });

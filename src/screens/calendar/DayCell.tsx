@@ -60,7 +60,7 @@ export function DayCell({ date, isDimmed }: { date: string; isDimmed?: boolean }
           color={getColor()}
           maxFontSizeMultiplier={1.3}
         >
-          {Number(date.slice(-2))}
+          {formatDate(date, "day")}
         </AppText>
       </View>
       <View style={styles.dots}>

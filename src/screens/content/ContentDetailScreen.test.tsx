@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { http } from "msw";
 import { Linking } from "react-native";
 import { buildContentSummary } from "../../../test/factories/content";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
-import { serveError, serveRoute } from "../../../test/server";
+import { API_URL, serveError, server, serveRoute } from "../../../test/server";
 import type {
   ContentDetail,
   ContentMetrics,
@@ -149,6 +150,16 @@ test("a refused time stays in the reschedule sheet with its reason", async () =>
   await pressButton("Save and send for approval");
 
   expect(await screen.findByText("Choose a time at least 10 minutes from now.")).toBeOnTheScreen();
+});
+
+test("the footer shows the progress of an action from the menu", async () => {
+  server.use(http.post(`${API_URL}/content/:id/duplicate`, () => new Promise<never>(() => {})));
+  renderDetail({ actions: ["edit", "duplicate"] });
+  await pressButton("More actions");
+
+  fireEvent.press(await screen.findByText("Duplicate"));
+
+  expect(await screen.findByRole("button", { name: "Duplicate", busy: true })).toBeOnTheScreen();
 });
 
 test("actions are disabled offline", async () => {

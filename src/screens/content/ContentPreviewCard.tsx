@@ -37,15 +37,15 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
   return (
     <Card isFlush>
       <Row style={[styles.section, styles.header]}>
-        <Row style={styles.shrinkable}>
+        <Row style={styles.account}>
           <Avatar name={item.dealer.name} size={36} />
-          <Column style={styles.shrinkable}>
+          <Column fill>
             <AppText variant="label" numberOfLines={1}>
               {account?.displayName ?? item.dealer.name}
             </AppText>
             <Row gap="xs">
               {item.platforms.length > 0 && <PlatformIcons platforms={item.platforms} />}
-              <AppText variant="caption" isSecondary style={styles.shrinkable}>
+              <AppText variant="caption" isSecondary style={styles.time}>
                 {item.scheduledTime ? formatZonedTime(item.scheduledTime) : undatedLabel}
               </AppText>
             </Row>
@@ -70,6 +70,8 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
 
 const styles = StyleSheet.create({
   section: { padding: spacing.md },
-  header: { flexWrap: "wrap", justifyContent: "space-between" },
-  shrinkable: { flexShrink: 1 },
+  header: { flexWrap: "wrap" },
+  // Below this width the badge moves to a line of its own.
+  account: { flexBasis: 190, flexGrow: 1 },
+  time: { flex: 1 },
 });

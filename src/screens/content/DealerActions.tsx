@@ -24,7 +24,7 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isRescheduling, setIsRescheduling] = useState(false);
-  const { commands, isPending } = useContentCommands(item, () => setIsRescheduling(true));
+  const { commands, pendingCommand } = useContentCommands(item, () => setIsRescheduling(true));
   const names = item.actions.filter((action) => action !== "submit");
   const primary = PRIMARY_COMMANDS.find((name) => names.includes(name));
   const secondary = SECONDARY_COMMANDS.find((name) => names.includes(name) && name !== primary);
@@ -34,26 +34,29 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
   return (
     <>
       <OfflineHint />
-      <Row align="stretch">
-        {secondary && (
-          <Button
-            fill
-            variant="secondary"
-            {...commands[secondary]}
-            icon={undefined}
-            disabled={isDisabled(secondary) || isPending}
-          />
-        )}
-        {primary && (
-          <Button
-            fill
-            {...commands[primary]}
-            icon={secondary ? undefined : commands[primary].icon}
-            disabled={isDisabled(primary)}
-            isLoading={isPending}
-          />
-        )}
-      </Row>
+      {pendingCommand ? (
+        <Button {...pendingCommand} isLoading />
+      ) : (
+        <Row align="stretch">
+          {secondary && (
+            <Button
+              fill
+              variant="secondary"
+              {...commands[secondary]}
+              icon={undefined}
+              disabled={isDisabled(secondary)}
+            />
+          )}
+          {primary && (
+            <Button
+              fill
+              {...commands[primary]}
+              icon={secondary ? undefined : commands[primary].icon}
+              disabled={isDisabled(primary)}
+            />
+          )}
+        </Row>
+      )}
       <BottomSheet isOpen={isMenuOpen} title={t("common.moreActions")} onClose={onCloseMenu}>
         <Column>
           {names.map((name) => (
@@ -66,7 +69,7 @@ export function DealerActions({ item, isMenuOpen, onCloseMenu }: Props): ReactEl
                   ? t("content.actions.duplicateFailed")
                   : undefined
               }
-              disabled={isDisabled(name) || isPending}
+              disabled={isDisabled(name) || !!pendingCommand}
               onPress={() => {
                 onCloseMenu();
                 commands[name].onPress();

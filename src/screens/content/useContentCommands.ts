@@ -25,7 +25,7 @@ export interface Command {
 export function useContentCommands(
   item: ContentDetail,
   onReschedule: () => void,
-): { commands: Record<CommandName, Command>; isPending: boolean } {
+): { commands: Record<CommandName, Command>; pendingCommand: Command | undefined } {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [duplicateId, setDuplicateId] = useState(randomUUID);
@@ -124,6 +124,12 @@ export function useContentCommands(
       ),
     },
   };
-  const mutations = [withdrawal, publishing, retry, duplication, deletion];
-  return { commands, isPending: mutations.some((mutation) => mutation.isPending) };
+  const pendingCommand = [
+    { command: commands.withdraw, mutation: withdrawal },
+    { command: commands.publish_now, mutation: publishing },
+    { command: commands.retry, mutation: retry },
+    { command: commands.duplicate, mutation: duplication },
+    { command: commands.delete, mutation: deletion },
+  ].find(({ mutation }) => mutation.isPending)?.command;
+  return { commands, pendingCommand };
 }

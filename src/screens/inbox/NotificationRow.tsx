@@ -7,6 +7,7 @@ import { Card } from "../../components/Card";
 import { IconCircle } from "../../components/Icon";
 import { Column, Row } from "../../components/Layout";
 import { colors } from "../../constants/theme";
+import { useProfile } from "../../stores/session";
 import { extractTime, toPhoneTime } from "../../utils/dates";
 import { isKnownCode, NOTIFICATION_KINDS } from "./notificationKinds";
 import { useNotificationText } from "./useNotificationText";
@@ -19,6 +20,7 @@ interface Props {
 export function NotificationRow({ notification, onPress }: Props): ReactElement | null {
   const { t } = useTranslation();
   const getText = useNotificationText();
+  const isDealer = useProfile().role === "dealer";
   const { code, params, read, createdAt } = notification;
 
   if (!isKnownCode(code)) {
@@ -26,11 +28,12 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
   }
   const { title, body } = getText(code, params);
   const { icon, tone } = NOTIFICATION_KINDS[code];
+  const dealerName = isDealer ? undefined : params.dealerName;
   const time = extractTime(toPhoneTime(createdAt));
   return (
     <Card
       onPress={onPress}
-      accessibilityLabel={[!read && t("inbox.unread"), title, body, time]
+      accessibilityLabel={[!read && t("inbox.unread"), title, dealerName, body, time]
         .filter(Boolean)
         .join(", ")}
       style={[styles.card, !read && styles.unread]}
@@ -46,6 +49,7 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
               {time}
             </AppText>
           </Row>
+          {!!dealerName && <AppText numberOfLines={1}>{dealerName}</AppText>}
           <AppText isSecondary numberOfLines={3}>
             {body}
           </AppText>

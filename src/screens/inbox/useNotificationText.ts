@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { ContentFormat, NotificationCode, Platform } from "../../api/generated";
 import { useFormat } from "../../hooks/useFormat";
-import { useProfile } from "../../stores/session";
 
 type Params = Record<string, string | number>;
 
@@ -11,7 +10,6 @@ export function useNotificationText(): (
 ) => { title: string; body: string } {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const isHeadquarters = useProfile().role !== "dealer";
 
   return (code, params) => {
     const platforms = String(params.platforms ?? "")
@@ -29,10 +27,9 @@ export function useNotificationText(): (
       committed: formatMoney(params.committed),
       cap: formatMoney(params.cap),
     };
-    const body = t(`inbox.codes.${code}.body`, { replace });
     return {
       title: t(`inbox.codes.${code}.title`, { replace }),
-      body: isHeadquarters && params.dealerName ? `${params.dealerName} · ${body}` : body,
+      body: t(`inbox.codes.${code}.body`, { replace }),
     };
   };
 }

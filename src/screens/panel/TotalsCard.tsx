@@ -43,7 +43,7 @@ export function TotalsCard({ totals, isLoading }: Props): ReactElement {
       )}
       <Divider />
       <Row style={styles.footer}>
-        <Column fill>
+        <Column style={styles.age}>
           {!!totals?.pulledAt && (
             <AppText variant="caption" isSecondary>
               {t("time.updated", { age: formatAge(totals.pulledAt) })}
@@ -61,4 +61,13 @@ export function TotalsCard({ totals, isLoading }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: -spacing.sm, marginBottom: -spacing.md } });
+const styles = StyleSheet.create({
+  age: { paddingVertical: spacing.sm },
+  footer: {
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: 0,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+});
