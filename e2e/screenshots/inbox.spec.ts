@@ -46,7 +46,7 @@ test("a dealer's inbox", async ({ openApp, capture, t }) => {
 
   await runScenario("notifications", { email, codes: DEALER_CODES, params });
   await page
-    .getByText(t("inbox.unreadCount", { count: DEALER_CODES.length }), { exact: true })
+    .getByText(t("inbox.unreadCount", { amount: DEALER_CODES.length }), { exact: true })
     .waitFor();
   await page.getByText(params.comment).waitFor();
   await capture(page, "inbox-unread", { showsNotification: true });

@@ -6,6 +6,7 @@ import { AppText } from "../components/AppText";
 import { Icon } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
 import { colors, fonts, radii, shadows, sizes, spacing } from "../constants/theme";
+import { formatUnreadCount } from "../utils/formatUnreadCount";
 import type { TabRoutes } from "./routes";
 
 const TAB_ICONS = {
@@ -18,7 +19,6 @@ const TAB_ICONS = {
   Inbox: "notifications",
 } as const;
 const CREATE_BUTTON_INDEX = 2;
-const MAX_BADGE_COUNT = 99;
 
 export function TabBar(props: BottomTabBarProps & { hasCreateButton: boolean }): ReactElement {
   const { state, descriptors, navigation, insets } = props;
@@ -84,15 +84,17 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
           color={color}
         />
         {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <AppText
-              color={colors.onPrimary}
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[styles.label, styles.selectedLabel]}
-            >
-              {Math.min(badgeCount, MAX_BADGE_COUNT)}
-            </AppText>
+          <View style={styles.badgeAnchor}>
+            <View style={styles.badge}>
+              <AppText
+                color={colors.onPrimary}
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={[styles.label, styles.selectedLabel]}
+              >
+                {formatUnreadCount(badgeCount)}
+              </AppText>
+            </View>
           </View>
         )}
       </View>
@@ -129,10 +131,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },
-  badge: {
+  // Without a width of its own, the badge could be no wider than the icon.
+  badgeAnchor: {
     position: "absolute",
     top: -spacing.xs,
-    right: -spacing.md,
+    left: spacing.sm,
+    width: 36,
+    alignItems: "center",
+  },
+  badge: {
     minWidth: 18,
     height: 18,
     paddingHorizontal: spacing.xs,

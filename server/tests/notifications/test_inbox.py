@@ -1,4 +1,5 @@
 from tests.factories.notifications import create_notification
+from vitrin.notifications.service import MAX_UNREAD_COUNT
 
 
 def get_unread_count(client):
@@ -22,6 +23,13 @@ def test_reading_a_notification_lowers_the_unread_count(dealer_client, dealer_us
     dealer_client.patch(f"/notifications/{notification.id}", json={"read": True})
 
     assert get_unread_count(dealer_client) == 1
+
+
+def test_unread_count_stops_at_its_limit(dealer_client, dealer_user):
+    for _ in range(MAX_UNREAD_COUNT + 1):
+        create_notification(dealer_user)
+
+    assert get_unread_count(dealer_client) == MAX_UNREAD_COUNT
 
 
 def test_mark_all_read_affects_only_the_caller(dealer_client, manager_client, dealer_user, manager):

@@ -19,6 +19,9 @@ from vitrin.notifications.sockets import emit_change
 from vitrin.organizations.models import User
 from vitrin.organizations.scope import get_in_scope
 
+# The admin of a large network can have 100,000 unread notifications.
+MAX_UNREAD_COUNT = 100
+
 
 def list_notifications(user: User, query: InboxPageQuery) -> NotificationPage:
     sort_keys = [Notification.created_at, Notification.id]
@@ -30,8 +33,12 @@ def list_notifications(user: User, query: InboxPageQuery) -> NotificationPage:
 
 
 def count_unread(user: User, query: InboxQuery) -> int:
-    statement = select(func.count()).where(build_inbox_condition(user, query), ~Notification.read)
-    return db.session.scalars(statement).one()
+    unread = (
+        select(Notification.id)
+        .where(build_inbox_condition(user, query), ~Notification.read)
+        .limit(MAX_UNREAD_COUNT)
+    )
+    return db.session.scalars(select(func.count()).select_from(unread.subquery())).one()
 
 
 def set_read(user: User, notification_id: UUID, read: bool) -> None:

@@ -20,6 +20,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
 import { useSelectedRegion } from "../../stores/region";
+import { formatUnreadCount } from "../../utils/formatUnreadCount";
 import { useProfile } from "../../stores/session";
 import { extractDate, getPhoneDate, shiftDate, toPhoneTime } from "../../utils/dates";
 import { openSubject } from "./notificationKinds";
@@ -59,7 +60,9 @@ export function InboxScreen(): ReactElement {
         header={
           unreadCount > 0 && (
             <Row style={styles.summary}>
-              <AppText variant="label">{t("inbox.unreadCount", { count: unreadCount })}</AppText>
+              <AppText variant="label">
+                {t("inbox.unreadCount", { amount: formatUnreadCount(unreadCount) })}
+              </AppText>
               <Button
                 variant="text"
                 label={t("inbox.markAllRead")}
