@@ -2,22 +2,22 @@ import { logInToMeta } from "../support/accounts";
 import { runScenario } from "../support/control";
 import { createNetwork, test } from "../support/fixtures";
 import { captureOfflineState, captureWorkingState } from "../support/loadStates";
-import { closeSheet, getButton } from "../support/locators";
 import { LONG_NAME } from "../support/longValues";
+import { closeSheet, findTopButton } from "../support/navigation";
 
 test("connecting accounts", async ({ openApp, capture, t }) => {
   const [dealer] = (await createNetwork([{ name: "Ilgaz Oto", accountStatus: null }])).dealers;
   const page = await openApp(dealer.email, "accounts");
-  await getButton(page, t("accounts.logIn")).waitFor();
+  await findTopButton(page, t("accounts.logIn")).waitFor();
   await capture(page, "accounts-empty");
 
-  await logInToMeta(page, getButton(page, t("accounts.logIn")), {
+  await logInToMeta(page, findTopButton(page, t("accounts.logIn")), {
     declinedPermission: "pages_show_list",
   });
   await page.getByText(t("accounts.select.noPagesTitle")).waitFor();
   await capture(page, "accounts-no-pages");
 
-  await logInToMeta(page, getButton(page, t("accounts.logInAgain")), {
+  await logInToMeta(page, findTopButton(page, t("accounts.logInAgain")), {
     pageCount: 310,
     declinedPermission: "leads_retrieval",
   });
@@ -33,7 +33,7 @@ test("connecting accounts", async ({ openApp, capture, t }) => {
   await closeSheet(page, t("common.close"));
   await capture(page, "accounts-selection");
 
-  const submitButton = getButton(page, t("accounts.select.submit"));
+  const submitButton = findTopButton(page, t("accounts.select.submit"));
   await captureWorkingState({ page, capture, t }, /\/social-accounts$/, "accounts", submitButton);
   await page.getByText(t("accounts.statuses.connected"), { exact: true }).first().waitFor();
   await capture(page, "accounts-connected");

@@ -2,8 +2,8 @@ import { createContent } from "../support/content";
 import { runScenario } from "../support/control";
 import { createNetwork, test, type Network } from "../support/fixtures";
 import { captureOfflineState, captureWorkingState } from "../support/loadStates";
-import { closeSheet, getButton, openTab } from "../support/locators";
 import { LONG_CAPTION, LONG_NAME } from "../support/longValues";
+import { closeSheet, findTopButton, openTab } from "../support/navigation";
 
 test("approval queues", async ({ openApp, capture, t }) => {
   test.slow();
@@ -25,16 +25,16 @@ test("approval queues", async ({ openApp, capture, t }) => {
   await openTab(page, t("approvals.tabs.ad"));
   await page.getByText(t("approvals.newAd")).first().waitFor();
   await capture(page, "approvals-ads");
-  await getButton(page, t("approvals.approve")).scrollIntoViewIfNeeded();
+  await findTopButton(page, t("approvals.approve")).scrollIntoViewIfNeeded();
   await capture(page, "approvals-ads-end");
 
-  await getButton(page, t("approvals.select")).click();
+  await findTopButton(page, t("approvals.select")).click();
   await page.getByRole("checkbox").first().click();
   await capture(page, "approvals-ads-selection");
-  await getButton(page, t("approvals.approve")).click();
+  await findTopButton(page, t("approvals.approve")).click();
   await page.getByRole("alertdialog").waitFor();
   await capture(page, "approvals-ads-confirmation");
-  await getButton(page, t("common.cancel")).click();
+  await findTopButton(page, t("common.cancel")).click();
 
   await openTab(page, t("approvals.tabs.decided"));
   await capture(page, "approvals-decided");
@@ -63,13 +63,13 @@ test("deciding the items of a dealer with a long name", async ({ openApp, captur
   await page.getByText(t("content.history.title")).waitFor();
   await capture(page, "approvals-detail");
 
-  await getButton(page, t("common.back")).click();
+  await findTopButton(page, t("common.back")).click();
   await openTab(page, t("tabs.Approvals"));
-  await getButton(page, t("approvals.select")).click();
-  await getButton(page, t("approvals.selectAll")).click();
+  await findTopButton(page, t("approvals.select")).click();
+  await findTopButton(page, t("approvals.selectAll")).click();
   await capture(page, "approvals-selection");
 
-  await getButton(page, t("approvals.approve")).click();
+  await findTopButton(page, t("approvals.approve")).click();
   await page.getByRole("alertdialog").getByText(t("approvals.approve"), { exact: true }).click();
   await page.getByText(t("approvals.results", { decided: 1, total: 2 })).waitFor();
   await capture(page, "approvals-results");
@@ -77,17 +77,17 @@ test("deciding the items of a dealer with a long name", async ({ openApp, captur
 
   await page.context().setOffline(true);
   await page.getByText(t("common.offline.actionDisabled")).waitFor();
-  await getButton(page, t("approvals.reject")).scrollIntoViewIfNeeded();
+  await findTopButton(page, t("approvals.reject")).scrollIntoViewIfNeeded();
   await capture(page, "approvals-offline");
   await page.context().setOffline(false);
 
-  await getButton(page, t("approvals.reject")).click();
-  const rejectButton = getButton(page, t("approvals.rejection.confirm"));
+  await findTopButton(page, t("approvals.reject")).click();
+  const rejectButton = findTopButton(page, t("approvals.rejection.confirm"));
   await rejectButton.click();
   await page.getByText(t("approvals.errors.comment_required")).waitFor();
   await capture(page, "approvals-reject-invalid");
 
-  await getButton(page, t("approvals.reasons.logo.label")).click();
+  await findTopButton(page, t("approvals.reasons.logo.label")).click();
   await captureWorkingState(
     context,
     /\/approvals\/[\da-f-]{36}$/,
@@ -99,6 +99,7 @@ test("deciding the items of a dealer with a long name", async ({ openApp, captur
   await capture(page, "approvals-done");
 
   await openTab(page, t("approvals.tabs.decided"));
+  await page.getByText(t("approvals.reasons.logo.sentence")).waitFor();
   await capture(page, "approvals-decided-long");
 });
 

@@ -1,11 +1,11 @@
 import { createNetwork, test } from "../support/fixtures";
 import { captureWorkingState } from "../support/loadStates";
-import { getButton } from "../support/locators";
+import { findTopButton } from "../support/navigation";
 
 test("sign in", async ({ openApp, capture, t }) => {
   const [{ email }] = (await createNetwork()).dealers;
   const page = await openApp();
-  const sendButton = getButton(page, t("auth.sendCode"));
+  const sendButton = findTopButton(page, t("auth.sendCode"));
 
   await page.getByLabel(t("auth.email")).fill("nobody@example.com");
   await capture(page, "auth-email");

@@ -5,18 +5,18 @@ import {
   captureWorkingState,
   reloadWithoutCache,
 } from "../support/loadStates";
-import { getButton } from "../support/locators";
 import { LONG_CAPTION } from "../support/longValues";
+import { findTopButton } from "../support/navigation";
 
 test("editing brand rules", async ({ openApp, capture, t }) => {
   const page = await openApp((await createNetwork()).managerEmail, "brand-rules");
   const context = { page, capture, t };
   const rule = page.getByRole("button", { name: /Fiyat vaadi/ });
-  const saveButton = getButton(page, t("common.save"));
+  const saveButton = findTopButton(page, t("common.save"));
   await rule.waitFor();
   await capture(page, "brand-rules");
 
-  await getButton(page, t("brandRules.add")).click();
+  await findTopButton(page, t("brandRules.add")).click();
   await saveButton.click();
   await page.getByText(t("errors.required")).waitFor();
   await capture(page, "brand-rules-form-invalid");
@@ -35,11 +35,11 @@ test("editing brand rules", async ({ openApp, capture, t }) => {
   await capture(page, "brand-rules-done");
 
   await rule.click();
-  await getButton(page, t("common.delete")).click();
+  await findTopButton(page, t("common.delete")).click();
   await page.getByText(t("brandRules.deletion.title")).waitFor();
   await capture(page, "brand-rules-delete");
 
-  await getButton(page, t("common.cancel")).click();
+  await findTopButton(page, t("common.cancel")).click();
   await captureOfflineState(context, "brand-rules-form");
 });
 

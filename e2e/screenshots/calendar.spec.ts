@@ -2,8 +2,8 @@ import { shiftDate } from "../../src/utils/dates";
 import { dragOver, getDayCell, scheduleForNextMonth } from "../support/calendar";
 import { createNetwork, test } from "../support/fixtures";
 import { captureOfflineState } from "../support/loadStates";
-import { closeSheet, getButton, openTab } from "../support/locators";
 import { LONG_NAME } from "../support/longValues";
+import { closeSheet, findTopButton, openTab } from "../support/navigation";
 
 test("moving an item", async ({ openApp, capture, t, language }) => {
   const [dealer] = (await createNetwork()).dealers;
@@ -28,7 +28,7 @@ test("moving an item", async ({ openApp, capture, t, language }) => {
   await page.getByText(t("calendar.move.title")).waitFor();
   await capture(page, "calendar-move-warning");
 
-  await getButton(page, t("calendar.move.confirm")).click();
+  await findTopButton(page, t("calendar.move.confirm")).click();
   await page
     .getByRole("button", { name: /Yeni SUV/ })
     .getByText(t("common.contentStates.pending"))
@@ -42,10 +42,10 @@ test("filtering by a dealer with a long name", async ({ openApp, capture, t, lan
   const { date } = await scheduleForNextMonth(dealers[0].id);
   const page = await openApp(managerEmail);
   await openTab(page, t("tabs.Calendar"));
-  await getButton(page, t("calendar.next.month")).click();
+  await findTopButton(page, t("calendar.next.month")).click();
   await getDayCell(page, date, language).click();
 
-  await getButton(page, t("common.dealerPicker.all")).click();
+  await findTopButton(page, t("common.dealerPicker.all")).click();
   const option = page.getByRole("radio", { name: LONG_NAME });
   await option.waitFor();
   await capture(page, "calendar-dealers");

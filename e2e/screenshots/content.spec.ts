@@ -8,8 +8,8 @@ import {
   patchResponse,
   reloadWithoutCache,
 } from "../support/loadStates";
-import { closeSheet, getButton } from "../support/locators";
 import { LONG_CAPTION, LONG_NAME } from "../support/longValues";
+import { closeSheet, findTopButton } from "../support/navigation";
 
 const VARIANTS = {
   draft: { state: "draft", minutesAhead: null, artwork: [], caption: "Hafta sonu bedava kahve" },
@@ -74,7 +74,7 @@ test("content actions", async ({ openApp, capture, t }) => {
   const page = await openApp(dealer.email, `content/${id}`);
   const context = { page, capture, t };
 
-  await getButton(page, t("content.actions.reschedule")).click();
+  await findTopButton(page, t("content.actions.reschedule")).click();
   await page.getByText(t("content.reschedule.losesApproval")).waitFor();
   await capture(page, "content-reschedule");
   await closeSheet(page, t("common.close"));
@@ -82,7 +82,7 @@ test("content actions", async ({ openApp, capture, t }) => {
   await captureOfflineState(context, "content");
   await page.context().setOffline(false);
 
-  await getButton(page, t("common.moreActions")).click();
+  await findTopButton(page, t("common.moreActions")).click();
   await page.getByRole("dialog").waitFor();
   await capture(page, "content-menu");
 
@@ -94,7 +94,7 @@ test("content actions", async ({ openApp, capture, t }) => {
     context,
     /\/withdraw$/,
     "content",
-    getButton(page, t("content.actions.withdraw")),
+    findTopButton(page, t("content.actions.withdraw")),
   );
   await page.getByText(t("content.history.withdrawn")).waitFor();
   await capture(page, "content-done");

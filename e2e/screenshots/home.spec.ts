@@ -3,8 +3,8 @@ import { createContent } from "../support/content";
 import { runScenario } from "../support/control";
 import { createNetwork, test, type Network } from "../support/fixtures";
 import { captureOfflineState, patchResponse, reloadWithoutCache } from "../support/loadStates";
-import { closeSheet, getButton, openTab } from "../support/locators";
 import { LONG_CAPTION, LONG_NAME } from "../support/longValues";
+import { closeSheet, findTopButton, openTab } from "../support/navigation";
 
 test("Home, panel and calendar", async ({ openApp, capture, t }) => {
   test.slow();
@@ -25,7 +25,7 @@ test("Home, panel and calendar", async ({ openApp, capture, t }) => {
   const panel = await openApp(network.adminEmail);
   await panel.getByText("Bornova Otomotiv").waitFor();
   await capture(panel, "panel");
-  await getButton(panel, t("common.region.selector", { name: t("common.region.all") })).click();
+  await findTopButton(panel, t("common.region.selector", { name: t("common.region.all") })).click();
   await panel.getByRole("dialog").waitFor();
   await capture(panel, "panel-regions");
   await closeSheet(panel, t("common.close"));
@@ -119,6 +119,6 @@ test("long names and large numbers", async ({ openApp, capture, t }) => {
   await page.getByText(t("home.reach")).waitFor();
   await capture(page, "dealer-home-large");
 
-  await getButton(page, t("common.back")).click();
+  await findTopButton(page, t("common.back")).click();
   await captureOfflineState({ page, capture, t }, "panel");
 });

@@ -1,8 +1,8 @@
 import { runScenario } from "../support/control";
 import { createNetwork, test } from "../support/fixtures";
 import { captureOfflineState, captureWorkingState } from "../support/loadStates";
-import { getButton, openTab } from "../support/locators";
 import { LONG_CAPTION, LONG_NAME } from "../support/longValues";
+import { findTopButton, openTab } from "../support/navigation";
 
 const params = {
   title: "Yeni SUV showroomda",
@@ -51,7 +51,7 @@ test("a dealer's inbox", async ({ openApp, capture, t }) => {
   await page.getByText(params.comment).waitFor();
   await capture(page, "inbox-unread", { showsNotification: true });
 
-  const markAllButton = getButton(page, t("inbox.markAllRead"));
+  const markAllButton = findTopButton(page, t("inbox.markAllRead"));
   await captureWorkingState(context, /\/read-all/, "inbox", markAllButton);
   await markAllButton.waitFor({ state: "detached" });
   await captureOfflineState(context, "inbox");
@@ -67,6 +67,6 @@ test("headquarters' inbox with long names", async ({ openApp, capture, t }) => {
   const page = await openApp(email);
 
   await openTab(page, t("tabs.Inbox"));
-  await getButton(page, t("inbox.markAllRead")).waitFor();
+  await findTopButton(page, t("inbox.markAllRead")).waitFor();
   await capture(page, "inbox-headquarters");
 });

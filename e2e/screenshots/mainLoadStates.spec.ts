@@ -1,7 +1,7 @@
 import { getAddresses } from "../support/control";
 import { createNetwork, test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
-import { openTab } from "../support/locators";
+import { openTab } from "../support/navigation";
 
 const CONTENT_PATH = `content/${crypto.randomUUID()}`;
 

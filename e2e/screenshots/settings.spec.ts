@@ -1,8 +1,8 @@
 import { callApi } from "../support/control";
 import { createNetwork, test } from "../support/fixtures";
 import { captureLoadStates, captureOfflineState } from "../support/loadStates";
-import { getButton } from "../support/locators";
 import { LONG_NAME } from "../support/longValues";
+import { findTopButton } from "../support/navigation";
 import { addVirtualAuthenticator } from "../support/passkeys";
 import { signInWithCode } from "../support/signIn";
 
@@ -53,7 +53,7 @@ test("settings while loading and after an error", async ({ openApp, capture, t }
     passkeysButton.click(),
   );
 
-  await getButton(page, t("common.back")).click();
+  await findTopButton(page, t("common.back")).click();
   await captureLoadStates(context, /\/notification-preferences$/, "settings", () =>
     passkeysButton.scrollIntoViewIfNeeded(),
   );

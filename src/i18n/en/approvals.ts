@@ -1,5 +1,5 @@
 export const approvals = {
-  tabs: { content: "Content", ad: "Ads", decided: "Decided", pending: "Waiting" },
+  tabs: { content: "Content", ad: "Ads", decided: "Decided", pending: "Pending" },
   approve: "Approve",
   reject: "Reject",
   select: "Select",

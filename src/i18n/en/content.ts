@@ -4,6 +4,7 @@ export const content = {
   noMedia: "No photo or video yet",
   storyCaption: "Stories do not show a caption.",
   notices: {
+    draft: "This draft does not go out until you submit it. Choose Edit to finish it.",
     pending: "Headquarters is reviewing this. You will be notified of the decision.",
     pendingNow: "This goes out as soon as headquarters approves it.",
     lateTitle: "Approved after its time",
@@ -55,7 +56,7 @@ export const content = {
     unconfirmed: "Could not confirm on {{platform}}",
     open: "Open",
     openOn: "Open on {{platform}}",
-    replaced: "A duplicate has taken its place here.",
+    replaced: "A duplicate replaces it on this platform.",
     openReplacement: "Open the duplicate",
   },
   failures: {

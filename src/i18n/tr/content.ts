@@ -6,6 +6,7 @@ export const content: typeof english = {
   noMedia: "Henüz fotoğraf veya video yok",
   storyCaption: "Hikâyelerde açıklama görünmez.",
   notices: {
+    draft: "Taslaklar siz göndermeden yayınlanmaz. Tamamlamak için Düzenle'ye dokunun.",
     pending: "Genel merkez inceliyor. Karar verildiğinde bildirim alacaksınız.",
     pendingNow: "Genel merkez onaylar onaylamaz yayınlanacak.",
     lateTitle: "Yayın saati geçtikten sonra onaylandı",

@@ -162,6 +162,12 @@ test("the footer shows the progress of an action from the menu", async () => {
   expect(await screen.findByRole("button", { name: "Duplicate", busy: true })).toBeOnTheScreen();
 });
 
+test("a dated draft says that it will not go out", async () => {
+  renderDetail({ state: "draft", actions: ["edit", "submit", "reschedule"] });
+
+  expect(await screen.findByText(/does not go out until you submit it/)).toBeVisible();
+});
+
 test("actions are disabled offline", async () => {
   renderDetail({ state: "approved", actions: ["publish_now"] });
   const button = await screen.findByRole("button", { name: "Publish now" });

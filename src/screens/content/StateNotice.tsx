@@ -16,6 +16,9 @@ export function StateNotice({ item }: { item: ContentDetail }): ReactElement | n
   if (isOwnItem && item.bannedWords.length > 0 && item.actions.includes("edit")) {
     return <Notice message={t("content.notices.bannedWords")} />;
   }
+  if (isOwnItem && item.state === "draft") {
+    return <Notice tone="neutral" message={t("content.notices.draft")} />;
+  }
   if (item.state === "approved") {
     const message = t(isOwnItem ? "content.notices.late" : "content.notices.lateForReviewer");
     return <Notice tone="warning" title={t("content.notices.lateTitle")} message={message} />;

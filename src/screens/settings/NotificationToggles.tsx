@@ -5,6 +5,7 @@ import {
   useUpdateNotificationPreference,
 } from "../../api/notifications";
 import { MenuGroup, SwitchRow } from "../../components/Menu";
+import { Notice } from "../../components/Notice";
 import { QueryView } from "../../components/QueryView";
 import { RowSkeleton } from "../../components/Skeleton";
 import { useIsOnline } from "../../stores/connection";
@@ -18,6 +19,16 @@ export function NotificationToggles(): ReactElement {
   const update = useUpdateNotificationPreference();
   const pendingChange = update.isPending ? update.variables.body : undefined;
 
+  // A full error card would look as if all of Settings had failed.
+  if (preferences.isLoadingError) {
+    return (
+      <Notice
+        title={t("settings.notifications.title")}
+        message={t("common.loadFailed")}
+        action={{ label: t("common.retry"), onPress: preferences.refetch }}
+      />
+    );
+  }
   return (
     <QueryView query={preferences} skeleton={<RowSkeleton rowCount={2} />}>
       {(enabledByType) => (

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { buildDraft } from "../../../test/factories/drafts";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
@@ -11,11 +12,13 @@ import { SettingsScreen } from "./SettingsScreen";
 
 const PREFERENCES_PATH = "/me/notification-preferences";
 const PREFERENCES = { approval: true, publishing: true, performance: true };
+// Testing Library's `toBeChecked` recognizes only the iOS switch.
+const SWITCH_VALUE_PROP = Platform.OS === "android" ? "on" : "value";
 
 beforeEach(() => void serveRoute("get", PREFERENCES_PATH, PREFERENCES));
 
 async function switchOffPerformance(): Promise<void> {
-  fireEvent(await screen.findByRole("switch", { name: "Performance" }), "valueChange", false);
+  fireEvent(await screen.findByLabelText("Performance"), "valueChange", false);
 }
 
 test("a switch saves its notification type", async () => {
@@ -34,7 +37,20 @@ test("a switch whose save fails returns to its stored value", async () => {
   await switchOffPerformance();
 
   await screen.findByText(/went wrong/);
-  await waitFor(() => expect(screen.getByRole("switch", { name: "Performance" })).toBeChecked());
+  await waitFor(() =>
+    expect(screen.getByLabelText("Performance")).toHaveProp(SWITCH_VALUE_PROP, true),
+  );
+});
+
+test("notification preferences that failed to load can be retried", async () => {
+  serveError("get", PREFERENCES_PATH, 429, { code: "rate_limited" });
+  renderScreen(<SettingsScreen />);
+  const retryButton = await screen.findByRole("button", { name: "Retry" });
+  serveRoute("get", PREFERENCES_PATH, PREFERENCES);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText("Performance")).toBeVisible();
 });
 
 test.each([
