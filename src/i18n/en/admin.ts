@@ -105,7 +105,7 @@ export const admin = {
   },
   users: {
     title: "Users",
-    search: "Search by name, email or dealer",
+    search: "Name, email or dealer",
     add: "Invite user",
     editTitle: "Edit user",
     name: "Full name",

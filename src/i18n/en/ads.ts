@@ -200,7 +200,7 @@ export const ads = {
     noPostsTitle: "No published posts yet",
     noPostsMessage: "You can advertise with a new photo or video instead.",
     useNewMedia: "Use a photo or video",
-    budgetHint: "At least {{minimum}}. A day can vary; the total is never exceeded.",
+    budgetHint: "At least {{minimum}}. Daily spend can vary, but never exceeds the total.",
     endDate: "End date",
     approvalNote:
       "Headquarters approves the ad first, then Meta reviews it. The total is reserved now.",

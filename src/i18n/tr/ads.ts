@@ -210,7 +210,7 @@ export const ads: typeof english = {
     text: "Reklam metni",
     noPostsTitle: "Henüz yayınlanan gönderi yok",
     noPostsMessage: "Bunun yerine yeni bir fotoğraf ya da videoyla reklam verebilirsiniz.",
-    useNewMedia: "Fotoğraf ya da video kullan",
+    useNewMedia: "Yeni içerik ekle",
     budgetHint: "En az {{minimum}}. Günlük harcama değişebilir, toplam hiçbir zaman aşılmaz.",
     endDate: "Bitiş tarihi",
     approvalNote:

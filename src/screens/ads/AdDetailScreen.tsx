@@ -5,6 +5,7 @@ import { isAccessLost } from "../../api/errors";
 import { StackHeader } from "../../components/Header";
 import { OfflineHint } from "../../components/OfflineHint";
 import { QueryView } from "../../components/QueryView";
+import { PreviewSkeleton } from "../../components/review/PreviewSkeleton";
 import { Screen, ScreenScrollView } from "../../components/Screen";
 import { StatusTabs } from "../../components/StatusTabs";
 import type { ScreenProps } from "../../navigation/routes";
@@ -67,7 +68,15 @@ export function AdDetailScreen({ route }: ScreenProps<"AdDetail">): ReactElement
         <LeadList adId={ad.id} />
       ) : (
         <ScreenScrollView onRefresh={query.refetch}>
-          <QueryView query={query} skeleton={<AdSkeleton cardCount={1} />}>
+          <QueryView
+            query={query}
+            skeleton={
+              <>
+                <AdSkeleton cardCount={1} />
+                <PreviewSkeleton />
+              </>
+            }
+          >
             {(loadedAd) => <AdOverview ad={loadedAd} />}
           </QueryView>
         </ScreenScrollView>

@@ -32,7 +32,8 @@ export function AdHeading({ ad }: { ad: Ad }): ReactElement {
           {t("ads.list.details", {
             objective: t(`ads.objectives.${ad.objective}`),
             radius: ad.radiusKm,
-            date: formatDate(ad.endDate),
+            // Keeps the day and the month on one line.
+            date: formatDate(ad.endDate).replace(" ", "\u00A0"),
           })}
         </AppText>
       </Column>

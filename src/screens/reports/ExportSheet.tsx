@@ -34,7 +34,7 @@ export function ExportSheet({ isOpen, scope, report, onClose }: Props): ReactEle
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { describeReport } = useReportFormat();
+  const { formatPeriod } = useReportFormat();
   const [format, setFormat] = useState<ExportFormat>("pdf");
   const createExport = useCreateExport();
   const shareExport = useShareExport();
@@ -102,7 +102,10 @@ export function ExportSheet({ isOpen, scope, report, onClose }: Props): ReactEle
       onClose={closeSheet}
       footer={footer}
     >
-      <AppText isSecondary>{describeReport(report)}</AppText>
+      <Column>
+        <AppText variant="label">{report.scopeName}</AppText>
+        <AppText isSecondary>{formatPeriod(report.period)}</AppText>
+      </Column>
       <Column>
         {FORMATS.map(({ value, icon }) => (
           <OptionRow

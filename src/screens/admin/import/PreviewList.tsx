@@ -76,7 +76,9 @@ function PreviewSummary(props: { preview: ImportPreview; hasRows: boolean }): Re
       {ignoredColumns.length > 0 && (
         <Notice
           tone="warning"
-          message={t("admin.import.ignoredColumns", { names: ignoredColumns.join(", ") })}
+          message={t("admin.import.ignoredColumns", {
+            names: ignoredColumns.map((name) => `“${name}”`).join(", "),
+          })}
         />
       )}
     </Column>
