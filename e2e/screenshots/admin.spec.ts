@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
+import type { AdminDealer } from "../../src/api/generated";
 import { runScenario } from "../support/control";
 import { createNetwork, test, type Network } from "../support/fixtures";
 import { buildDealerCsv, chooseCsv } from "../support/imports";
-import { captureWorkingState } from "../support/loadStates";
+import { captureWorkingState, patchResponse } from "../support/loadStates";
 import { findButton } from "../support/navigation";
 
 const pressButton = (page: Page, name: string) =>
@@ -148,4 +149,16 @@ test("import", async ({ openApp, capture, t }) => {
   await chooseCsv(page, t("admin.import.choose"), csv);
   await page.getByText(t("admin.import.unchangedTitle")).waitFor();
   await capture(page, "import-unchanged");
+});
+
+test("a dealer that is being removed", async ({ openApp, capture, t }) => {
+  const { adminEmail, dealers } = await createNetwork();
+  const page = await openApp(adminEmail, "admin/dealers");
+  await patchResponse<AdminDealer>(page, new RegExp(`/dealers/${dealers[0]!.id}$`), (dealer) => ({
+    ...dealer,
+    isBeingRemoved: true,
+  }));
+  await page.getByRole("button", { name: dealers[0]!.name }).click();
+  await page.getByText(t("admin.dealers.removingMessage")).waitFor();
+  await capture(page, "admin-dealer-removing");
 });

@@ -105,3 +105,21 @@ test("brand posts without data", async ({ openApp, capture, t }) => {
   await page.getByText(t("brandPosts.offers.emptyTitle")).waitFor();
   await capture(page, "offer-library-empty");
 });
+
+test("a brand post that no dealer can use", async ({ openApp, capture, t }) => {
+  const names = ["Çorlu Oto", "Gebze Plaza", "Ilgaz Oto", "Nilüfer Motor"];
+  const { adminEmail } = await createNetwork(names.map((name) => ({ name, accountStatus: null })));
+  const page = await openApp(adminEmail, "brand-posts");
+  await fillMediaStep(page, t, "Hafta sonu test sürüşü");
+  await advanceSteps(page, t);
+  await page.getByRole("textbox", { name: t("composer.caption.label") }).fill("Test sürüşü");
+  await advanceSteps(page, t);
+  await pressButton(page, t("common.region.all"));
+  await advanceSteps(page, t);
+  await page.getByText(t("brandPosts.errors.no_eligible_dealers")).first().waitFor();
+  await capture(page, "brand-form-no-dealers");
+
+  await pressButton(page, t("common.seeAll"));
+  await page.getByRole("dialog").getByText(names[0]!).waitFor();
+  await capture(page, "brand-form-blocked-dealers");
+});
