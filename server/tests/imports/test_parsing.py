@@ -146,12 +146,27 @@ def test_formula_without_a_cached_value_is_refused_with_its_cell(cell_xml):
     [
         ('<c r="B2"><f>2*2500</f><v>5000</v></c>', Decimal(5000)),
         ('<c r="B2" t="str"><f>IF(1,"",5)</f><v></v></c>', None),
+        ('<c r="B2" s="0" t="str"><f aca="false">IF(1,"",5)</f><v/></c>', None),
+        ('<c r="B2"><f t="shared" si="0"/><v>5000</v></c>', Decimal(5000)),
     ],
 )
 def test_formula_is_read_as_its_cached_value(cell_xml, expected):
     [row] = parse_file(build_workbook_with_cell(cell_xml), "TRY").rows
 
     assert row.values.get("monthly_ad_cap") == expected
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_workbook([*HEADER, "Notes"], [*ROW, "=E2*12"]),
+        build_workbook(["=TODAY()"], HEADER, ROW),
+        build_workbook(HEADER, ROW, other_sheet_rows=[["Total"], ["=SUM(Sheet!E:E)"]]),
+    ],
+    ids=["ignored_column", "above_the_header", "other_sheet"],
+)
+def test_uncalculated_formula_outside_the_imported_cells_is_ignored(content):
+    assert [row.values for row in parse_file(content, "TRY").rows] == [EXPECTED_VALUES]
 
 
 def test_unquoted_decimal_comma_is_not_read_as_two_cells():

@@ -7,7 +7,8 @@ from contextlib import closing
 from dataclasses import dataclass
 from itertools import chain, islice
 
-import openpyxl
+from openpyxl.reader.excel import ExcelReader
+from openpyxl.utils import get_column_letter
 from openpyxl.utils.escape import unescape
 from openpyxl.xml.constants import MAX_ROW
 
@@ -15,7 +16,7 @@ from vitrin.core.errors import InvalidFileError
 from vitrin.imports.cells import convert_to_text
 from vitrin.imports.columns import ImportColumn, normalize_title
 from vitrin.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT
-from vitrin.imports.workbook_checks import check_workbook
+from vitrin.imports.workbook_checks import check_formulas, check_workbook
 
 CSV_DELIMITERS = ";,\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -34,6 +35,7 @@ class TableRow:
 
 @dataclass(frozen=True)
 class Table:
+    header_number: int
     titles: list[str]
     rows: list[TableRow]
     is_delimited: bool
@@ -71,7 +73,8 @@ def extract_table(
     data_rows = list(islice(remaining_rows, MAX_ROW_COUNT + 1))
     if len(data_rows) > MAX_ROW_COUNT:
         raise InvalidFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
-    return Table([convert_to_text(cell) for cell in header.cells], data_rows, is_delimited)
+    titles = [convert_to_text(cell) for cell in header.cells]
+    return Table(header.number, titles, data_rows, is_delimited)
 
 
 def split_csv(text: str, delimiter: str) -> Iterator[list[str]]:
@@ -106,11 +109,20 @@ def unescape_cells(cells: Sequence[object]) -> list[object]:
     return [unescape(cell) if isinstance(cell, str) else cell for cell in cells]
 
 
+def get_known_column_letters(table: Table, lookup: ColumnLookup) -> set[str]:
+    return {
+        get_column_letter(number)
+        for number, title in enumerate(table.titles, start=1)
+        if normalize_title(title) in lookup
+    }
+
+
 def read_sheets(content: bytes, lookup: ColumnLookup) -> Iterator[tuple[str, Table]]:
-    workbook = openpyxl.load_workbook(
-        io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-    )
-    with closing(workbook):
+    # Unlike load_workbook, its reader also names the archive part of each sheet.
+    reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    reader.read()
+    part_names = {sheet.name: part.target for sheet, part in reader.parser.find_sheets()}
+    with closing(reader.wb) as workbook:
         for sheet in workbook.worksheets:
             if sheet.sheet_state != "visible":
                 continue
@@ -119,6 +131,8 @@ def read_sheets(content: bytes, lookup: ColumnLookup) -> Iterator[tuple[str, Tab
             cell_rows = islice(sheet.iter_rows(values_only=True), MAX_ROW)
             rows = (unescape_cells(cells[:MAX_COLUMN_COUNT]) for cells in cell_rows)
             if table := extract_table(rows, lookup, is_delimited=False):
+                xml = reader.archive.read(part_names[sheet.title])
+                check_formulas(xml, table.header_number, get_known_column_letters(table, lookup))
                 yield sheet.title, table
 
 

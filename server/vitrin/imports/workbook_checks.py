@@ -3,6 +3,7 @@
 import io
 import re
 import zipfile
+from collections.abc import Collection
 
 from vitrin.core.errors import InvalidFileError
 from vitrin.core.schemas import Params
@@ -16,7 +17,7 @@ MAX_METADATA_ELEMENT_COUNT = 250_000
 
 CELL_VALUE_PATTERN = re.compile(rb"<[vt]>[^<]")
 
-CELL_REFERENCE_PATTERN = re.compile(rb'\br="([A-Z]{1,3}[0-9]{1,7})"')
+CELL_REFERENCE_PATTERN = re.compile(rb'\br="([A-Z]{1,3})([0-9]{1,7})"')
 # Some libraries write the prefix "x:". Possessive quantifiers keep the search linear.
 EMPTY_FORMULA_PATTERN = re.compile(
     rb"""
@@ -37,18 +38,26 @@ def check_row_count(xml: bytes) -> None:
         raise InvalidFileError("import_too_many_rows", {"limit": MAX_ROW_COUNT})
 
 
-def check_formulas(xml: bytes) -> None:
-    """A script can save a formula without its result, which openpyxl reads as an empty cell."""
+def check_formulas(xml: bytes, header_number: int, column_letters: Collection[str]) -> None:
+    """Refuse a formula without a result in `column_letters` below the row `header_number`.
+
+    A script can save such a formula, and openpyxl reads it as an empty cell.
+    """
     for cell in EMPTY_FORMULA_PATTERN.finditer(xml):
         is_empty_text = cell["value"] and b't="str"' in cell["attributes"]
-        if not is_empty_text:
-            reference = CELL_REFERENCE_PATTERN.search(cell["attributes"])
-            params: Params = {"cell": reference[1].decode() if reference else "?"}
+        if is_empty_text:
+            continue
+        reference = CELL_REFERENCE_PATTERN.search(cell["attributes"])
+        if reference is None:
+            raise InvalidFileError("import_formula_not_calculated", {"cell": "?"})
+        letter, row_number = reference[1].decode(), int(reference[2])
+        if letter in column_letters and row_number > header_number:
+            params: Params = {"cell": f"{letter}{row_number}"}
             raise InvalidFileError("import_formula_not_calculated", params)
 
 
 def check_workbook(content: bytes) -> None:
-    """Raise InvalidFileError for a workbook that is too large or lacks formula results."""
+    """Raise InvalidFileError for a workbook that is too large."""
     error = InvalidFileError("import_workbook_too_large", {"limit": MAX_ROW_COUNT})
     element_count = metadata_element_count = 0
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
@@ -63,7 +72,6 @@ def check_workbook(content: bytes) -> None:
                 # Reading past the declared size verifies the checksum.
                 stream.read(1)
             check_row_count(xml)
-            check_formulas(xml)
             count = xml.count(b"<") - xml.count(b"</")
             element_count += count
             if not part.filename.startswith(("xl/worksheets/", "xl/sharedStrings")):
