@@ -167,6 +167,15 @@ def test_imported_move_is_audited_with_the_region_names(admin_client, dealer):
     )
 
 
+def test_renamed_user_is_audited_under_the_new_name(admin_client, dealer, dealer_user):
+    row = [dealer.name, "Elif Yeni", dealer_user.email]
+    import_file(admin_client, build_csv(["Dealer", "User name", "Email"], row))
+
+    entries = admin_client.get("/audit-entries?search=Elif Yeni").json["items"]
+
+    assert [entry["action"] for entry in entries] == ["user_updated"]
+
+
 def test_user_moves_to_the_dealer_of_their_row(admin_client, dealer_user):
     import_file(admin_client, build_csv(HEADER, [*ROW[:5], "", dealer_user.email]))
 

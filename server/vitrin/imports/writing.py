@@ -38,7 +38,7 @@ def iterate_audit_rows(
 ) -> Iterator[dict[str, Any]]:
     """As in the dealer form, a cap change has an audit entry of its own."""
     for update in updates:
-        subject = (update.record_id, update.name)
+        subject = (update.record_id, update.values.get("name", update.name))
         changes = {name: (update.previous_values[name], new) for name, new in update.values.items()}
         if caps := changes.pop("monthly_ad_cap", None):
             cap_changes = describe_cap_change(*caps)
