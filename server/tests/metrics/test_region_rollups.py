@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import date
 from threading import Barrier
 
@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from tests.factories.metrics import record_account_day
 from tests.factories.organizations import create_dealer, create_region
+from vitrin.admin.dealers import apply_dealer_changes
 from vitrin.core.database import db
 from vitrin.metrics.models import RegionRollup
 
@@ -34,6 +35,27 @@ def test_history_moves_with_its_dealer(dealer, region, admin_client):
 
     assert get_region_reach(admin_client, region) is None
     assert get_region_reach(admin_client, new_region) == 100
+
+
+def test_write_that_waits_for_a_move_is_counted_in_the_new_region(app, dealer, admin):
+    new_region = create_region(dealer.organization, name="Ege")
+    db.session.commit()
+    apply_dealer_changes(
+        admin, dealer, {"region": new_region, "monthly_ad_cap": dealer.monthly_ad_cap}
+    )
+    db.session.flush()
+
+    def write_reach():
+        with app.app_context():
+            record_account_day(dealer, DAY, reach=10)
+
+    with ThreadPoolExecutor(1) as executor:
+        write = executor.submit(write_reach)
+        wait([write], timeout=0.2)
+        db.session.commit()
+
+    rows = db.session.execute(select(RegionRollup.region_id, RegionRollup.reach)).all()
+    assert rows == [(new_region.id, 10)]
 
 
 def test_concurrent_writes_of_different_dealers_are_all_counted(app, region):
