@@ -14,6 +14,7 @@ from vitrin.brand_posts.schemas import BrandPostCreation
 from vitrin.content.models import ContentEvent, ContentItem, ContentMedia, ContentState
 from vitrin.content.scheduling import resolve_local_time
 from vitrin.content.validation import raise_field_errors
+from vitrin.core.bulk import insert_rows
 from vitrin.core.database import db
 from vitrin.core.errors import ForbiddenError
 from vitrin.notifications.codes import NotificationCode
@@ -91,9 +92,9 @@ def schedule_items(
         .join(BrandPostMedia, BrandPostMedia.brand_post_id == ContentItem.brand_post_id)
         .where(ContentItem.brand_post_id == post.id)
     )
-    db.session.execute(insert(ContentItem), items)
-    db.session.execute(
-        insert(ContentEvent), [event | {"content_item_id": item["id"]} for item in items]
+    insert_rows(ContentItem, items)
+    insert_rows(
+        ContentEvent, [event | {"id": uuid4(), "content_item_id": item["id"]} for item in items]
     )
     db.session.execute(
         insert(ContentMedia).from_select(["content_item_id", "position", "media_id"], media_links)
@@ -115,4 +116,4 @@ def insert_recipients(
         }
         for version in versions
     ]
-    db.session.execute(insert(Recipient).execution_options(render_nulls=True), rows)
+    insert_rows(Recipient, rows)

@@ -10,12 +10,12 @@ from typing import Any
 from pydantic_core import to_json
 from sqlalchemy import JSON, TableValuedAlias, Text, cast, column, func, insert, literal, update
 
-from vitrin.core.database import Entity, db
+from vitrin.core.database import Base, Entity, db
 
 Rows = Sequence[Mapping[str, Any]]
 
 
-def build_record_set(model: type[Entity], rows: Rows) -> TableValuedAlias:
+def build_record_set(model: type[Base], rows: Rows) -> TableValuedAlias:
     """Return `rows` as a table, with each column of `model` that any row names."""
     names = set[str]().union(*rows)
     columns = [column(name, model.__table__.c[name].type) for name in sorted(names)]
@@ -23,7 +23,7 @@ def build_record_set(model: type[Entity], rows: Rows) -> TableValuedAlias:
     return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
 
 
-def insert_rows(model: type[Entity], rows: Rows) -> None:
+def insert_rows(model: type[Base], rows: Rows) -> None:
     """A column's default is evaluated once for all `rows`, so they must hold the unique values."""
     if rows:
         records = build_record_set(model, rows)
