@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContentLimits } from "../api/content";
+import { useLocalTime } from "../hooks/useToday";
 import { getTimezoneCity } from "../utils/dates";
 import { suggestLocalTime } from "../utils/suggestLocalTime";
 import { Field } from "./Field";
@@ -32,6 +33,7 @@ export function ScheduleField({
 }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const limits = useContentLimits().data;
+  const currentLocalTime = useLocalTime();
   const { publishNow, scheduledLocalTime } = value;
   const isScheduled = !publishNow && scheduledLocalTime !== null;
   const timezoneHint = timezone
@@ -71,7 +73,7 @@ export function ScheduleField({
               })
             }
             isSelected={isScheduled}
-            onPress={() => schedule(scheduledLocalTime ?? suggestLocalTime())}
+            onPress={() => schedule(scheduledLocalTime ?? suggestLocalTime(currentLocalTime))}
           />
         </MenuGroup>
         {isScheduled && <LocalTimeFields value={scheduledLocalTime} onChange={schedule} />}

@@ -1,15 +1,18 @@
 import { useProfile } from "../stores/session";
-import { extractDate, getPhoneDate } from "../utils/dates";
+import { extractDate, toOffsetTime, toPhoneTime } from "../utils/dates";
 
-const MS_PER_MINUTE = 60_000;
-
-function getDateAtOffset(utcOffsetMinutes: number): string {
-  return extractDate(new Date(Date.now() + utcOffsetMinutes * MS_PER_MINUTE).toISOString());
+function getLocalTime(utcOffsetMinutes: number | null | undefined): string {
+  // A profile that an earlier release stored has no offset until it is refetched.
+  return typeof utcOffsetMinutes === "number"
+    ? toOffsetTime(Date.now(), utcOffsetMinutes)
+    : toPhoneTime(Date.now());
 }
 
-/** Today's date at the dealer, or in the organization's timezone for headquarters. */
+/** The wall-clock time at the dealer, or in the organization's timezone for headquarters. */
+export function useLocalTime(): string {
+  return getLocalTime(useProfile().utcOffsetMinutes);
+}
+
 export function useToday(): string {
-  const { utcOffsetMinutes } = useProfile();
-  // A profile that an earlier release stored has no offset until it is refetched.
-  return typeof utcOffsetMinutes === "number" ? getDateAtOffset(utcOffsetMinutes) : getPhoneDate();
+  return extractDate(useLocalTime());
 }

@@ -4,6 +4,8 @@ import { enGB } from "date-fns/locale/en-GB";
 import { tr } from "date-fns/locale/tr";
 import { parseISO } from "date-fns/parseISO";
 
+const MS_PER_MINUTE = 60_000;
+
 const DATE_PATTERNS = {
   day: "d",
   short: "d MMM",
@@ -44,6 +46,11 @@ export function shiftDate(localDate: string, dayCount: number): string {
 /** The phone's wall-clock time at an instant. */
 export function toPhoneTime(instant: string | number): string {
   return format(instant, "yyyy-MM-dd'T'HH:mm:ss");
+}
+
+/** The wall-clock time at an instant, in a timezone that is `utcOffsetMinutes` ahead of UTC. */
+export function toOffsetTime(instant: number, utcOffsetMinutes: number): string {
+  return new Date(instant + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 19);
 }
 
 const TURKISH_CITY_NAMES: Record<string, string> = {

@@ -1,11 +1,14 @@
-import { addHours } from "date-fns/addHours";
-import { startOfHour } from "date-fns/startOfHour";
-import { extractDate, shiftDate, toPhoneTime } from "./dates";
+import { extractDate, extractTime, shiftDate } from "./dates";
 
-/** Tomorrow at 10:00, or a full hour later today if `lastDate` is before tomorrow. */
-export function suggestLocalTime(lastDate: string | null = null): string {
-  const tomorrow = shiftDate(extractDate(toPhoneTime(Date.now())), 1);
-  return lastDate !== null && lastDate < tomorrow
-    ? toPhoneTime(startOfHour(addHours(Date.now(), 2)).getTime())
-    : `${tomorrow}T10:00:00`;
+const LEAD_HOURS = 2;
+const HOURS_PER_DAY = 24;
+
+/** 10:00 on the day after `currentLocalTime`, or later on the same day if that is `lastDate`. */
+export function suggestLocalTime(currentLocalTime: string, lastDate: string | null = null): string {
+  const today = extractDate(currentLocalTime);
+  if (lastDate === null || lastDate > today) {
+    return `${shiftDate(today, 1)}T10:00:00`;
+  }
+  const hour = parseInt(extractTime(currentLocalTime), 10) + LEAD_HOURS;
+  return `${today}T${hour < HOURS_PER_DAY ? `${String(hour).padStart(2, "0")}:00` : "23:59"}:00`;
 }

@@ -36,7 +36,7 @@ const FIELDS_BY_STEP = [
   ["audience", "scheduledLocalTime", "expiresOn"],
 ];
 
-export function createFormValues(): FormValues {
+export function createFormValues(currentLocalTime: string): FormValues {
   return {
     title: "",
     format: "post",
@@ -46,7 +46,7 @@ export function createFormValues(): FormValues {
     regionIds: [],
     dealerIds: [],
     distribution: "offer",
-    scheduledLocalTime: suggestLocalTime(),
+    scheduledLocalTime: suggestLocalTime(currentLocalTime),
     expiresOn: null,
   };
 }

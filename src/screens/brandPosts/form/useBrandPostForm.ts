@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useSendBrandPost, useValidateBrandPost } from "../../../api/brandPosts";
 import { parseApiError } from "../../../api/errors";
 import type { BrandPostDetail, FieldError } from "../../../api/generated";
+import { useLocalTime } from "../../../hooks/useToday";
 import { conformAttachments } from "../../../utils/attachments";
 import { buildFields, createFormValues, getStepIndex, STEPS, type FormValues } from "./formValues";
 
@@ -11,7 +12,8 @@ const MISSING_TITLE: FieldError = { field: "title", code: "required", params: {}
 /** The form's values and its current step. The server validates each step before the next. */
 export function useBrandPostForm() {
   const [id] = useState(randomUUID);
-  const [values, setValues] = useState(createFormValues);
+  const currentLocalTime = useLocalTime();
+  const [values, setValues] = useState(() => createFormValues(currentLocalTime));
   const [stepIndex, setStepIndex] = useState(0);
   const [errors, setErrors] = useState<FieldError[]>([]);
   const validate = useValidateBrandPost();

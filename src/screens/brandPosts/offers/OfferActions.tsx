@@ -11,6 +11,7 @@ import { Row } from "../../../components/Layout";
 import { LocalTimeFields } from "../../../components/LocalTimeFields";
 import { Notice } from "../../../components/Notice";
 import { OfflineHint } from "../../../components/OfflineHint";
+import { useLocalTime } from "../../../hooks/useToday";
 import { useAppNavigation } from "../../../navigation/routes";
 import { useIsOnline } from "../../../stores/connection";
 import { requestConfirmation, showSnackbar } from "../../../stores/feedback";
@@ -23,8 +24,11 @@ export function OfferActions({ offer }: { offer: OfferDetail }): ReactElement {
   const isSuspended = !!useActiveSuspensions({}).data?.items.length;
   const draft = useDraftOffer();
   const submit = useSubmitOffer();
+  const currentLocalTime = useLocalTime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [localTime, setLocalTime] = useState(() => suggestLocalTime(offer.expiresOn));
+  const [localTime, setLocalTime] = useState(() =>
+    suggestLocalTime(currentLocalTime, offer.expiresOn),
+  );
   const path = { brand_post_id: offer.id };
   const isDisabled = !isOnline || draft.isPending || submit.isPending;
 

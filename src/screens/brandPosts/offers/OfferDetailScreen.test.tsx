@@ -13,6 +13,8 @@ function renderOffer(offer = buildOffer(), suspensions: SuspensionSummary[] = []
   return renderScreen(<OfferDetailScreen route={{ params: { brandPostId: "post-1" } }} />);
 }
 
+afterEach(() => jest.useRealTimers());
+
 test("Edit opens the offer's draft in the composer", async () => {
   serveRoute("post", "/offers/post-1/draft", buildContentSummary({ id: "draft-1" }));
   const { onNavigate } = renderOffer();
@@ -36,6 +38,21 @@ test("a refused time is explained in the schedule sheet", async () => {
   await userEvent.press(screen.getAllByRole("button", { name: "Schedule" }).at(-1)!);
 
   expect(await screen.findByText("Choose a time before the offer expires.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["2027-01-12T21:30:00Z", "2027-01-13", "2027-01-13T02:00:00"],
+  ["2027-01-12T21:30:00Z", null, "2027-01-14T10:00:00"],
+  ["2027-01-13T19:30:00Z", "2027-01-13", "2027-01-13T23:59:00"],
+])("at %s, an offer until %s suggests %s in Istanbul", async (now, expiresOn, expectedTime) => {
+  jest.useFakeTimers({ now: new Date(now), advanceTimers: true });
+  const requests = serveRoute("post", "/offers/post-1/submit");
+  renderOffer(buildOffer({ expiresOn }));
+
+  await userEvent.press(await screen.findByRole("button", { name: "Schedule" }));
+  await userEvent.press(screen.getAllByRole("button", { name: "Schedule" }).at(-1)!);
+
+  await waitFor(() => expect(requests[0]?.body).toEqual({ scheduledLocalTime: expectedTime }));
 });
 
 test("a blocked offer shows its reason in place of the actions", async () => {
