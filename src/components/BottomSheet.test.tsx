@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { Platform, ScrollView, TextInput } from "react-native";
+import { Keyboard, Platform, ScrollView, TextInput } from "react-native";
 import { KeyboardEvents } from "react-native-keyboard-controller";
 import { renderScreen } from "../../test/render";
 import { useAppNavigation } from "../navigation/routes";
@@ -37,6 +37,15 @@ test("a sheet does not cover a screen that opens above its own", async () => {
   await userEvent.press(await screen.findByRole("button", { name: "Open settings" }));
 
   await waitFor(() => expect(screen.queryByText("Export")).toBeNull());
+});
+
+test("opening a sheet dismisses the keyboard of the screen behind it", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  renderScreen(<SheetScreen />);
+  await screen.findByText("Export");
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test("the open keyboard scrolls the focused field and its label to the top", async () => {

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, TextInput, View } from "react-native";
+import { Keyboard, Pressable, ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardEvents } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,7 +37,13 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   // The portal is above every screen, including one that a notification or a link opens.
   const isVisible = useIsFocused() && isOpen;
-  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
+  useEffect(() => {
+    if (isVisible) {
+      // An open keyboard would keep typing into a field behind the sheet.
+      Keyboard.dismiss();
+      return registerOpenSheet();
+    }
+  }, [isVisible]);
   return (
     <Portal>
       <Modal
