@@ -66,12 +66,13 @@ interface TabButtonProps {
 function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
+  const badgeText = formatUnreadCount(badgeCount);
   const color = isSelected ? colors.primary : colors.secondaryText;
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={badgeCount > 0 ? t("tabs.withUnread", { name: label, count: badgeCount }) : label}
+      aria-label={badgeCount > 0 ? t("tabs.withUnread", { name: label, amount: badgeText }) : label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -92,7 +93,7 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
                 numberOfLines={1}
                 style={[styles.label, styles.selectedLabel]}
               >
-                {formatUnreadCount(badgeCount)}
+                {badgeText}
               </AppText>
             </View>
           </View>

@@ -74,7 +74,7 @@ export const tabs = {
   Ads: "Ads",
   Reports: "Reports",
   Inbox: "Inbox",
-  withUnread: "{{name}}, {{count}} unread",
+  withUnread: "{{name}}, {{amount}} unread",
 };
 
 export const time = {

@@ -76,7 +76,7 @@ export const tabs: typeof english.tabs = {
   Ads: "Reklam",
   Reports: "Raporlar",
   Inbox: "Bildirim",
-  withUnread: "{{name}}, {{count}} okunmamış",
+  withUnread: "{{name}}, {{amount}} okunmamış",
 };
 
 export const time: typeof english.time = {

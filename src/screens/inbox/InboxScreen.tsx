@@ -20,9 +20,9 @@ import { useFormat } from "../../hooks/useFormat";
 import { useAppNavigation } from "../../navigation/routes";
 import { useIsOnline } from "../../stores/connection";
 import { useSelectedRegion } from "../../stores/region";
-import { formatUnreadCount } from "../../utils/formatUnreadCount";
 import { useProfile } from "../../stores/session";
 import { extractDate, getPhoneDate, shiftDate, toPhoneTime } from "../../utils/dates";
+import { formatUnreadCount } from "../../utils/formatUnreadCount";
 import { openSubject } from "./notificationKinds";
 import { NotificationRow } from "./NotificationRow";
 
