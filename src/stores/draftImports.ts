@@ -3,6 +3,7 @@ import type { DraftFileStore } from "../services/draftFileStore";
 import { appendAttachments } from "../utils/attachments";
 import type { ImportResult } from "../utils/mediaImport";
 import {
+  deleteSourceFiles,
   editDraft,
   findDraft,
   isDisposable,
@@ -22,7 +23,12 @@ export async function addImportToDraft(
   const { attachments, hasFailed } = await pendingImport;
 
   const values = findDraft(draftId)?.values;
-  if (values && attachments.length > 0) {
+  if (!values) {
+    // The user has deleted the draft or signed out in the meantime.
+    await deleteSourceFiles(attachments, fileStore);
+    return;
+  }
+  if (attachments.length > 0) {
     editDraft(draftId, { attachments: appendAttachments(values.attachments, attachments, values) });
   }
   await patchDraft(draftId, { isImporting: false });

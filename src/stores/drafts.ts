@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { useServices } from "../services/AppServices";
 import type { DraftFileStore } from "../services/draftFileStore";
+import type { Attachment } from "../utils/attachments";
 import {
   draftSchema,
   getDraftStatus,
@@ -40,8 +41,15 @@ export const useDraftStore = create<DraftState>(() => ({
 
 const buildKey = (userId: string, draftId: string) =>
   `${KEY_PREFIX}.${userId}.${SCHEMA_VERSION}.${draftId}`;
-const listSourcePaths = (draft: Draft) =>
-  draft.values.attachments.flatMap(({ source }) => source?.path ?? []);
+const listSourcePaths = (attachments: Attachment[]) =>
+  attachments.flatMap(({ source }) => source?.path ?? []);
+
+export async function deleteSourceFiles(
+  attachments: Attachment[],
+  fileStore: DraftFileStore,
+): Promise<void> {
+  await Promise.all(listSourcePaths(attachments).map(fileStore.deleteFile));
+}
 
 async function listKeys(userId: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) =>
@@ -81,7 +89,7 @@ export async function loadDrafts(
       storedDrafts.filter(isDisposable).map(({ id }) => buildKey(userId, id)),
     );
     // An unreadable record, such as one of a newer release, keeps its files.
-    const usedPaths = new Set(drafts.flatMap(listSourcePaths));
+    const usedPaths = new Set(drafts.flatMap(({ values }) => listSourcePaths(values.attachments)));
     const unusedPaths = (await fileStore.listPaths(userId)).filter((path) => !usedPaths.has(path));
     if (storedDrafts.length === entries.length) {
       await Promise.all(unusedPaths.map(fileStore.deleteFile));
@@ -148,7 +156,7 @@ export async function removeDraft(draftId: string, fileStore: DraftFileStore): P
   if (userId !== null && draft) {
     useDraftStore.setState({ drafts: remainingDrafts });
     await AsyncStorage.removeItem(buildKey(userId, draftId));
-    await Promise.all(listSourcePaths(draft).map(fileStore.deleteFile));
+    await deleteSourceFiles(draft.values.attachments, fileStore);
   }
 }
 

@@ -71,6 +71,16 @@ test("a pick that is cancelled after the composer has closed leaves no draft", a
   await waitFor(() => expect(listDrafts()).toEqual([]));
 });
 
+test("an import that outlasts the session leaves no file on the phone", async () => {
+  const endPick = await closeComposerDuringPick();
+  screen.unmount();
+
+  await endPick({ status: "picked", files: [buildPickedMedia()] });
+
+  expect(services.imageEditor.scaleImage).toHaveBeenCalled();
+  expect(await services.draftFileStore.listPaths("user-1")).toEqual([]);
+});
+
 test("a photo taken while Android killed the app joins its draft at the next start", async () => {
   await storeInterruptedStory();
   services.mediaPicker.takePendingMedia.mockResolvedValue([buildPickedMedia()]);
