@@ -58,3 +58,14 @@ export function serveError(
 export function serveNetworkFailure(method: Method, path: string): void {
   server.use(http[method](API_URL + path, () => HttpResponse.error()));
 }
+
+/**
+ * Withholds the response until the returned function fails the request. Call it before the test
+ * ends, because the timeout of an open request keeps Jest running.
+ */
+export function servePendingRequest(method: Method, path: string): () => void {
+  let resolveResponse: (response: Response) => void;
+  const response = new Promise<Response>((resolve) => (resolveResponse = resolve));
+  server.use(http[method](API_URL + path, () => response));
+  return () => resolveResponse(HttpResponse.error());
+}

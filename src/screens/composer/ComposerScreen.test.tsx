@@ -1,12 +1,16 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { http } from "msw";
 import { Linking } from "react-native";
 import { mockBackButton } from "../../../test/backButton";
 import { serveDraftRoutes } from "../../../test/draftServer";
 import { buildDealer, buildDealerProfile } from "../../../test/factories/profiles";
 import { buildPickedMedia, createMediaServices } from "../../../test/mediaServices";
 import { renderScreen, setOnline } from "../../../test/render";
-import { API_URL, server, serveError, serveNetworkFailure, serveRoute } from "../../../test/server";
+import {
+  serveError,
+  serveNetworkFailure,
+  servePendingRequest,
+  serveRoute,
+} from "../../../test/server";
 import type { ContentFields, ContentValidation } from "../../api/generated";
 import * as platformField from "../../components/PlatformField";
 import * as stepIndicator from "../../components/StepIndicator";
@@ -246,7 +250,7 @@ test("a double tap on the last Next does not submit", async () => {
 
 test("the steps are locked while a submission is in flight", async () => {
   await renderComposer();
-  server.use(http.post(`${API_URL}/content/:id/submit`, () => new Promise<never>(() => {})));
+  const failSubmission = servePendingRequest("post", "/content/:id/submit");
   await addPhoto();
   await openPreview();
   await waitFor(() => expect(getSubmitButton()).toBeEnabled());
@@ -257,6 +261,8 @@ test("the steps are locked while a submission is in flight", async () => {
   await press("Back");
 
   expect(getSubmitButton()).toBeVisible();
+  failSubmission();
+  await waitFor(() => expect(getSubmitButton()).not.toBeBusy());
 });
 
 test("Android's back button returns to the previous step", async () => {
