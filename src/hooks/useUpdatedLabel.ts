@@ -4,9 +4,8 @@ import { useFormat } from "./useFormat";
 
 const TICK_INTERVAL_MS = 60_000;
 
-/** "Updated 4 min ago", kept current while the screen stays open. */
-export function useUpdatedLabel(instant: string | null | undefined): string | undefined {
-  const { t } = useTranslation();
+/** "4 min ago", kept current while the screen stays open. */
+export function useAge(instant: string | null | undefined): string | undefined {
   const { formatAge } = useFormat();
   const [, rerender] = useReducer((tickCount: number) => tickCount + 1, 0);
 
@@ -15,5 +14,12 @@ export function useUpdatedLabel(instant: string | null | undefined): string | un
     return () => clearInterval(timer);
   }, []);
 
-  return instant ? t("time.updated", { age: formatAge(instant) }) : undefined;
+  return instant ? formatAge(instant) : undefined;
+}
+
+/** "Updated 4 min ago". */
+export function useUpdatedLabel(instant: string | null | undefined): string | undefined {
+  const { t } = useTranslation();
+  const age = useAge(instant);
+  return age && t("time.updated", { age });
 }

@@ -1,10 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { http } from "msw";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { buildContentSummary } from "../../../test/factories/content";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen, setOnline } from "../../../test/render";
-import { API_URL, serveError, server, serveRoute } from "../../../test/server";
+import { serveError, servePendingRequest, serveRoute } from "../../../test/server";
 import type {
   ContentDetail,
   ContentMetrics,
@@ -66,6 +65,8 @@ function renderDetail(overrides: Partial<ContentDetail>, profile?: Profile) {
 async function pressButton(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole("button", { name }));
 }
+
+afterEach(() => jest.useRealTimers());
 
 test("a partial failure shows Meta's message and retries that platform", async () => {
   const requests = serveRoute("post", "/content/:id/retry");
@@ -153,13 +154,15 @@ test("a refused time stays in the reschedule sheet with its reason", async () =>
 });
 
 test("the footer shows the progress of an action from the menu", async () => {
-  server.use(http.post(`${API_URL}/content/:id/duplicate`, () => new Promise<never>(() => {})));
+  const failDuplication = servePendingRequest("post", "/content/:id/duplicate");
   renderDetail({ actions: ["edit", "duplicate"] });
   await pressButton("More actions");
 
   fireEvent.press(await screen.findByText("Duplicate"));
 
   expect(await screen.findByRole("button", { name: "Duplicate", busy: true })).toBeOnTheScreen();
+  failDuplication();
+  await screen.findByRole("button", { name: "Edit" });
 });
 
 test("a dated draft says that it will not go out", async () => {
@@ -185,4 +188,14 @@ test("a reviewer cannot approve a caption with a banned word", async () => {
   );
 
   expect(await screen.findByRole("button", { name: "Approve" })).toBeDisabled();
+});
+
+test("the age of the metrics advances while the screen stays open", async () => {
+  jest.useFakeTimers({ now: new Date("2027-01-12T10:04:00Z"), advanceTimers: true });
+  renderDetail({ state: "published", publications: [PUBLISHED] });
+  await screen.findByText(/4 min ago/);
+
+  act(() => jest.advanceTimersByTime(60_000));
+
+  expect(screen.getByText(/5 min ago/)).toBeVisible();
 });

@@ -18,6 +18,7 @@ import type { QueryState } from "../../components/QueryView";
 import { StatisticRow } from "../../components/Statistic";
 import { colors, spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
+import { useUpdatedLabel } from "../../hooks/useUpdatedLabel";
 import { PublicationFailure } from "./PublicationFailure";
 
 interface Props {
@@ -27,8 +28,7 @@ interface Props {
 
 export function PublicationResults({ item, metrics }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
-  const pulledAt = metrics.data?.pulledAt;
+  const updatedLabel = useUpdatedLabel(metrics.data?.pulledAt);
 
   if (item.publications.length === 0) {
     return null;
@@ -56,9 +56,9 @@ export function PublicationResults({ item, metrics }: Props): ReactElement | nul
           </Row>
         </Fragment>
       ))}
-      {!!pulledAt && (
+      {!!updatedLabel && (
         <AppText variant="caption" isSecondary>
-          {t("time.updated", { age: formatAge(pulledAt) })}
+          {updatedLabel}
         </AppText>
       )}
       {!metrics.data && !!metrics.error && (

@@ -11,6 +11,7 @@ import { Sparkline } from "../../components/Sparkline";
 import { colors } from "../../constants/theme";
 import { useAbbreviatedFormat } from "../../hooks/useAbbreviatedFormat";
 import { useFormat } from "../../hooks/useFormat";
+import { useAge } from "../../hooks/useUpdatedLabel";
 
 // Longer figures take a smaller font.
 const MAX_LARGE_FIGURE_LENGTH = 9;
@@ -75,7 +76,8 @@ function TileFigure({ label, value }: { label: string; value: string }): ReactEl
 
 function ReachCard({ reach, onPress }: { reach: HomeReach; onPress(): void }): ReactElement {
   const { t } = useTranslation();
-  const { formatAge, formatNumber, formatPercent } = useFormat();
+  const { formatNumber, formatPercent } = useFormat();
+  const age = useAge(reach.pulledAt);
   const total = formatNumber(reach.total);
   const change = reach.changePercentage;
   return (
@@ -101,7 +103,7 @@ function ReachCard({ reach, onPress }: { reach: HomeReach; onPress(): void }): R
                 {" · "}
               </>
             )}
-            {reach.pulledAt ? formatAge(reach.pulledAt) : t("home.noActivity")}
+            {age ?? t("home.noActivity")}
           </AppText>
         </Column>
         {reach.total !== null && <Sparkline values={reach.dailyValues} width={120} />}

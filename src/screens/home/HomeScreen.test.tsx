@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildDealerAccounts, buildDealerHome } from "../../../test/factories/dashboards";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen } from "../../../test/render";
@@ -13,6 +13,8 @@ jest.mock("../suspensions/SuspensionBanner", () => ({ SuspensionBanner: () => nu
 function serveHome(overrides: Partial<DealerHome> = {}): void {
   serveRoute("get", "/dealers/dealer-1/home", buildDealerHome(overrides));
 }
+
+afterEach(() => jest.useRealTimers());
 
 test.each([
   [
@@ -58,4 +60,15 @@ test("headquarters sees an expired connection without the dealer's action", asyn
 
   expect(await screen.findByText(/has expired/)).toBeVisible();
   expect(screen.queryByText("Reconnect")).toBeNull();
+});
+
+test("the age of the reach advances while the screen stays open", async () => {
+  jest.useFakeTimers({ now: new Date("2027-01-12T10:04:00Z"), advanceTimers: true });
+  serveHome({ reach: { ...buildDealerHome().reach, pulledAt: "2027-01-12T10:00:00Z" } });
+  renderScreen(<HomeScreen />);
+  await screen.findByText(/4 min ago/);
+
+  act(() => jest.advanceTimersByTime(60_000));
+
+  expect(screen.getByText(/5 min ago/)).toBeVisible();
 });

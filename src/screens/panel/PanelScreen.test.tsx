@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildManagerProfile } from "../../../test/factories/profiles";
 import { renderScreen } from "../../../test/render";
 import { serveRoute } from "../../../test/server";
@@ -41,6 +41,8 @@ function renderPanel(totals: Partial<PanelTotals> = {}) {
   return { totalRequests, dealerRequests, onNavigate };
 }
 
+afterEach(() => jest.useRealTimers());
+
 test("a row opens that dealer's Home", async () => {
   const { onNavigate } = renderPanel();
 
@@ -78,4 +80,17 @@ test("a filter without matches offers to show all dealers", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Show all dealers" }));
 
   expect(await screen.findByText("Gebze Plaza")).toBeVisible();
+});
+
+test("the age of the totals advances while the screen stays open", async () => {
+  jest.useFakeTimers({ now: new Date("2027-01-12T10:04:00Z"), advanceTimers: true });
+  renderPanel({ pulledAt: "2027-01-12T10:00:00Z" });
+  await screen.findByText("Gebze Plaza");
+  await screen.findByText(/4 min ago/);
+  // The queries become stale in the first minute, which renders the screen.
+  act(() => jest.advanceTimersByTime(60_000));
+
+  act(() => jest.advanceTimersByTime(60_000));
+
+  expect(screen.getByText(/6 min ago/)).toBeVisible();
 });

@@ -10,7 +10,7 @@ import { Skeleton } from "../../components/Skeleton";
 import { StatisticRow } from "../../components/Statistic";
 import { spacing } from "../../constants/theme";
 import { useAbbreviatedFormat } from "../../hooks/useAbbreviatedFormat";
-import { useFormat } from "../../hooks/useFormat";
+import { useUpdatedLabel } from "../../hooks/useUpdatedLabel";
 import { useAppNavigation } from "../../navigation/routes";
 import { FigureSkeletons } from "./PanelSkeleton";
 
@@ -24,7 +24,7 @@ interface Props {
 
 export function TotalsCard({ totals, isLoading }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
+  const updatedLabel = useUpdatedLabel(totals?.pulledAt);
   const { formatMoney, formatNumber } = useAbbreviatedFormat(MAX_EXACT_LENGTH);
   const navigation = useAppNavigation();
   const figures = [
@@ -44,9 +44,9 @@ export function TotalsCard({ totals, isLoading }: Props): ReactElement {
       <Divider />
       <Row style={styles.footer}>
         <Column style={styles.age}>
-          {!!totals?.pulledAt && (
+          {!!updatedLabel && (
             <AppText variant="caption" isSecondary>
-              {t("time.updated", { age: formatAge(totals.pulledAt) })}
+              {updatedLabel}
             </AppText>
           )}
         </Column>
