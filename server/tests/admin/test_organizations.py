@@ -99,6 +99,12 @@ def test_timezone_search_uses_the_users_language(admin_client):
     assert response.json["items"] == [{"id": "Asia/Baku", "city": "Bakü", "utcOffset": "UTC+04:00"}]
 
 
+def test_timezone_search_lists_a_city_once(admin_client):
+    response = admin_client.get("/timezones?search=istanbul")
+
+    assert [item["id"] for item in response.json["items"]] == ["Europe/Istanbul"]
+
+
 def test_timezone_cursor_continues_the_list(admin_client):
     first_page = admin_client.get("/timezones?limit=1").json
 

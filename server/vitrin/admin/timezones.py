@@ -1,13 +1,19 @@
 from functools import cache
+from importlib.resources import files
 from zoneinfo import ZoneInfo
 
 from babel.dates import get_timezone_location
 
-from vitrin.admin.fields import get_timezone_names
 from vitrin.admin.schemas import AdminListQuery, TimezoneOption, TimezonePage
 from vitrin.core.clock import get_current_time
 from vitrin.core.search import fold_text
 from vitrin.organizations.models import Language
+
+
+def list_geographic_timezones() -> list[str]:
+    """zone.tab omits aliases, such as Europe/Belfast, which would repeat a city."""
+    lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
+    return [line.split("\t")[2] for line in lines if not line.startswith("#")]
 
 
 @cache
@@ -15,7 +21,7 @@ def list_timezone_cities(language: Language) -> list[tuple[str, str]]:
     """Return each timezone name with its city in `language`, ordered by name."""
     return [
         (name, get_timezone_location(name, language.value, return_city=True))
-        for name in sorted(get_timezone_names())
+        for name in sorted([*list_geographic_timezones(), "UTC"])
     ]
 
 
