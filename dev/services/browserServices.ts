@@ -23,9 +23,14 @@ export function createBrowserServices(apiUrl: string): AppServices {
     // expo-image-manipulator runs on a canvas in the browser.
     imageEditor: nativeImageEditor,
     LocationMap: BrowserLocationMap,
-    locationProvider: { getCurrentLocation: async () => ({ status: "found", ...ANKARA }) },
-    // The library uses the browser's own WebAuthn API here.
+    locationProvider: {
+      async getCurrentLocation() {
+        const { state } = await navigator.permissions.query({ name: "geolocation" });
+        return state === "denied" ? { status: "denied" } : { status: "found", ...ANKARA };
+      },
+    },
     mediaPicker: browserMediaPicker,
+    // The library uses the browser's own WebAuthn API here.
     passkeyAuthenticator: nativePasskeyAuthenticator,
     loginBrowser: popupLoginBrowser,
     PdfView: BrowserPdfView,

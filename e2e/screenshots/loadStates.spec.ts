@@ -52,7 +52,22 @@ const ADMIN_SCREENS: ScreenCase[] = [
     listSteps: () => ["Yeni SUV lansmanı"],
   },
   { name: "suspension", apiPath: "/suspensions/active", path: "suspensions" },
+  {
+    name: "suspension-history",
+    apiPath: "/suspensions/past",
+    path: "suspensions",
+    listSteps: (t) => [t("suspensions.tabs.history")],
+  },
   { name: "admin-menu", apiPath: "/organizations/current", path: "admin" },
+  { name: "admin-regions", apiPath: "/regions", path: "admin/regions" },
+  {
+    name: "admin-region",
+    apiPath: `/regions/${ID}`,
+    path: "admin/regions",
+    listSteps: () => ["Ege"],
+  },
+  { name: "admin-dealers", apiPath: "/dealers", path: "admin/dealers" },
+  { name: "admin-user", apiPath: `/users/${ID}`, path: "admin/users", listSteps: () => ["Bodrum"] },
   { name: "admin-users", apiPath: "/users", path: "admin/users" },
   { name: "admin-audit", apiPath: "/audit-entries", path: "admin/audit" },
   {

@@ -1,36 +1,31 @@
-import type { Page } from "@playwright/test";
 import { runScenario } from "../support/control";
 import { createNetwork, expect, test, type Network } from "../support/fixtures";
 import { captureWorkingState } from "../support/loadStates";
-import { findButton } from "../support/navigation";
+import { findButton, pressControl } from "../support/navigation";
 
 const MAX_BLANK_IMAGE_BYTES = 30_000;
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name }).last().click();
-const pressTab = (page: Page, name: string) => page.getByRole("tab", { name }).last().click();
 
 test("dealer report", async ({ openApp, capture, t }) => {
   const { dealers } = await runScenario<Network>("demo-networks");
   const page = await openApp(dealers[0].email);
-  await pressTab(page, t("tabs.Reports"));
+  await pressControl(page, t("tabs.Reports"));
   await page.getByText(t("reports.topPosts")).waitFor();
   await capture(page, "reports-dealer");
 
-  await pressButton(page, t("reports.presets.12m"));
-  await pressTab(page, t("reports.metrics.spend"));
+  await pressControl(page, t("reports.presets.12m"));
+  await pressControl(page, t("reports.metrics.spend"));
   await page.getByRole("slider").click({ position: { x: 220, y: 80 } });
   await capture(page, "reports-year-spend");
 
-  await pressButton(page, t("common.seeAll"));
+  await pressControl(page, t("common.seeAll"));
   await capture(page, "reports-top-posts");
-  await pressButton(page, t("common.back"));
+  await pressControl(page, t("common.back"));
 
-  await pressButton(page, t("reports.presets.custom"));
-  await pressButton(page, t("reports.range.startDate"));
+  await pressControl(page, t("reports.presets.custom"));
+  await pressControl(page, t("reports.range.startDate"));
   await page.getByLabel("date picker").fill("2020-01-01");
-  await pressButton(page, t("common.done"));
-  await pressButton(page, t("common.apply"));
+  await pressControl(page, t("common.done"));
+  await pressControl(page, t("common.apply"));
   await page.getByText(t("reports.errors.report_range_too_long", { limit: 24 })).waitFor();
   await capture(page, "reports-custom-range");
   await page
@@ -38,7 +33,7 @@ test("dealer report", async ({ openApp, capture, t }) => {
     .getByRole("button", { name: t("common.close") })
     .click();
 
-  await pressButton(page, t("reports.export.action"));
+  await pressControl(page, t("reports.export.action"));
   await capture(page, "reports-export");
   await page.route("**/file", (route) => route.abort(), { times: 1 });
   await captureWorkingState(
@@ -50,7 +45,7 @@ test("dealer report", async ({ openApp, capture, t }) => {
   await page.getByText(t("reports.export.failed")).waitFor();
   await capture(page, "reports-export-failed");
 
-  await pressButton(page, t("common.retry"));
+  await pressControl(page, t("common.retry"));
   await page.getByText(t("reports.export.ready"), { exact: true }).waitFor();
   await capture(page, "reports-export-ready");
   await page.getByRole("button", { name: t("reports.export.open"), exact: true }).click();
@@ -63,8 +58,8 @@ test("dealer report", async ({ openApp, capture, t }) => {
 test("headquarters report", async ({ openApp, capture, t }) => {
   const { adminEmail } = await runScenario<Network>("demo-networks");
   const page = await openApp(adminEmail);
-  await pressTab(page, t("tabs.Reports"));
-  await pressButton(page, t("reports.presets.12m"));
+  await pressControl(page, t("tabs.Reports"));
+  await pressControl(page, t("reports.presets.12m"));
   await page.getByText(t("reports.ranking")).waitFor();
   await capture(page, "reports-hq");
 
@@ -73,7 +68,7 @@ test("headquarters report", async ({ openApp, capture, t }) => {
     .evaluate((element) => element.scrollIntoView({ block: "center" }));
   await capture(page, "reports-hq-regions");
 
-  await pressButton(page, t("reports.groupTabs.dealer"));
+  await pressControl(page, t("reports.groupTabs.dealer"));
   await page
     .getByRole("button", { name: t("common.seeAll") })
     .first()
@@ -81,21 +76,21 @@ test("headquarters report", async ({ openApp, capture, t }) => {
   await page.getByRole("heading", { name: t("reports.rankingTitles.dealer") }).waitFor();
   await capture(page, "reports-hq-ranking");
 
-  await pressButton(page, /Bodrum Motorlu/);
-  await pressTab(page, t("reports.metrics.engagementRate"));
+  await pressControl(page, /Bodrum Motorlu/);
+  await pressControl(page, t("reports.metrics.engagementRate"));
   await capture(page, "reports-hq-dealer");
 });
 
 test("report without data", async ({ openApp, capture, t }) => {
   const page = await openApp((await createNetwork()).dealers[0].email);
-  await pressTab(page, t("tabs.Reports"));
+  await pressControl(page, t("tabs.Reports"));
   await page.getByRole("heading", { name: t("reports.empty.title") }).waitFor();
   await capture(page, "reports-empty");
 
   await page.context().setOffline(true);
-  await pressButton(page, t("reports.presets.7d"));
+  await pressControl(page, t("reports.presets.7d"));
   await page.getByText(t("common.offline.notCached")).waitFor();
   await capture(page, "reports-offline-uncached");
-  await pressButton(page, t("reports.presets.custom"));
+  await pressControl(page, t("reports.presets.custom"));
   await capture(page, "reports-custom-range-offline");
 });

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 
 /**
- * Runs `action` with the text enlarged as a phone's font scale setting would. The browser enlarges
- * all text, including the few labels that limit their scale on a phone.
+ * Runs `action` with the text enlarged as a phone's font scale setting would. The browser cannot
+ * apply `maxFontSizeMultiplier` or `adjustsFontSizeToFit`, so a few labels are larger than on a phone.
  */
 export async function runWithFontScale(
   page: Page,
@@ -11,16 +11,20 @@ export async function runWithFontScale(
 ): Promise<void> {
   const overrides = await page.evaluateHandle((scale) => {
     const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] *, input, textarea")];
-    return texts
-      .map((element) => ({ element, style: getComputedStyle(element) }))
-      .filter(({ style }) => style.fontFamily.includes("Inter"))
-      .map(({ element, style }) => ({
-        element,
-        fontSize: `calc(${style.fontSize} * ${scale})`,
-        lineHeight:
-          style.lineHeight === "normal" ? "normal" : `calc(${style.lineHeight} * ${scale})`,
-      }))
-      .map(({ element, ...keyframe }) => element.animate(keyframe, { fill: "forwards" }));
+    return (
+      texts
+        .map((element) => ({ element, style: getComputedStyle(element) }))
+        .filter(({ style }) => style.fontFamily.includes("Inter"))
+        // Only the tab bar's labels are this small, and they ignore the font scale.
+        .filter(({ style }) => parseFloat(style.fontSize) >= 12)
+        .map(({ element, style }) => ({
+          element,
+          fontSize: `calc(${style.fontSize} * ${scale})`,
+          lineHeight:
+            style.lineHeight === "normal" ? "normal" : `calc(${style.lineHeight} * ${scale})`,
+        }))
+        .map(({ element, ...keyframe }) => element.animate(keyframe, { fill: "forwards" }))
+    );
   }, fontScale);
   await waitForLayout(page);
   await action();

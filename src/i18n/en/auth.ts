@@ -4,7 +4,7 @@ export const auth = {
   email: "Work email",
   sendCode: "Email me a code",
   codeTitle: "Check your email",
-  codeSubtitle: "We sent a 6-digit code, valid for 10 minutes, to:",
+  codeSubtitle: "Enter the 6-digit code within 10 minutes. We sent it to:",
   code: "Sign-in code",
   codeFormat: "Enter the 6 digits from the email.",
   signIn: "Sign in",
