@@ -1,7 +1,6 @@
 import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
-import { Linking } from "react-native";
 import { Portal } from "react-native-paper";
 import { CoverableContent } from "../components/CoverableContent";
 import { navigationTheme } from "../constants/theme";
@@ -18,6 +17,7 @@ import { homeScreens } from "../screens/home/routes";
 import { reportScreens } from "../screens/reports/routes";
 import { settingsScreens } from "../screens/settings/routes";
 import { suspensionScreens } from "../screens/suspensions/routes";
+import { consumePendingUrl, useDeferIncomingUrls } from "./pendingUrl";
 import type { StackRoutes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -38,18 +38,9 @@ const screens = Object.entries({
   ...suspensionScreens,
 });
 
-let isLaunchUrlConsumed = false;
-
-/** The URL that launched the app opens once, and not again for the next user who signs in. */
-async function consumeLaunchUrl(): Promise<string | null> {
-  const url = isLaunchUrlConsumed ? null : await Linking.getInitialURL();
-  isLaunchUrlConsumed = true;
-  return url;
-}
-
 const linking: LinkingOptions<StackRoutes> = {
   prefixes: ["vitrin://"],
-  getInitialURL: consumeLaunchUrl,
+  getInitialURL: consumePendingUrl,
   config: {
     initialRouteName: "Tabs",
     screens: Object.fromEntries(
@@ -83,8 +74,9 @@ export function RootNavigator({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Has no linking, so that the launch URL opens after sign-in. */
+/** Has no linking, so that a URL opens after sign-in. */
 export function SignedOutNavigator(): ReactElement {
+  useDeferIncomingUrls();
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
