@@ -37,11 +37,11 @@ export function hideSnackbar(): void {
   useFeedbackStore.setState({ snackbar: null });
 }
 
-/** Opens a dialog and resolves with the user's answer. */
+/** Opens a dialog and resolves with the user's answer. A snackbar would cover it, so it closes. */
 export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
   answerConfirmation(false);
   return new Promise((resolve) =>
-    useFeedbackStore.setState({ confirmation: { ...request, resolve } }),
+    useFeedbackStore.setState({ snackbar: null, confirmation: { ...request, resolve } }),
   );
 }
 
