@@ -22,13 +22,15 @@ export type DateStyle = keyof typeof DATE_PATTERNS | "full";
 export function formatDate(localDate: string, style: DateStyle, language: string): string {
   const isTurkish = language === "tr";
   const fullPattern = isTurkish ? "d MMMM EEEE" : "EEEE d MMMM";
-  return format(
+  const text = format(
     parseISO(extractDate(localDate)),
     style === "full" ? fullPattern : DATE_PATTERNS[style],
     {
       locale: isTurkish ? tr : enGB,
     },
   );
+  // date-fns abbreviates Cumartesi as "Cts". The phone's own calendar (CLDR) uses "Cmt".
+  return text.replace("Cts", "Cmt");
 }
 
 export function extractDate(localTime: string): string {
