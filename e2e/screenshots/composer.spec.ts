@@ -10,7 +10,7 @@ import {
 import { createContent } from "../support/content";
 import { getAddresses, runScenario } from "../support/control";
 import { createNetwork, expect, test } from "../support/fixtures";
-import { captureLoadStates } from "../support/loadStates";
+import { captureLoadStates, captureOfflineState } from "../support/loadStates";
 
 const CAPTION =
   "Yeni SUV Kadıköy showroomumuzda! Bu hafta sonu test sürüşüne gelen herkese bedava kahve.\n#testsürüşü #kadıköy";
@@ -21,6 +21,11 @@ test("composer: post", async ({ openApp, capture, t }) => {
   const [{ email }] = (await createNetwork()).dealers;
   const page = await openApp(email, "compose");
   const captionInput = page.getByRole("textbox", { name: t("composer.caption.label") });
+  const closeSheet = () =>
+    page
+      .getByRole("dialog")
+      .getByRole("button", { name: t("common.close") })
+      .click();
   await page.getByRole("button", { name: t("composer.media.gallery") }).waitFor();
   await capture(page, "composer-1-empty");
 
@@ -34,10 +39,7 @@ test("composer: post", async ({ openApp, capture, t }) => {
 
   await pressButton(page, t("composer.media.add"));
   await capture(page, "composer-1-add-sheet");
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t("common.close") })
-    .click();
+  await closeSheet();
 
   await pressButton(page, "4:5");
   await pressButton(page, t("composer.media.crop"));
@@ -49,7 +51,9 @@ test("composer: post", async ({ openApp, capture, t }) => {
   await capture(page, "composer-1-crop");
   await pressButton(page, t("composer.crop.fit"));
   await capture(page, "composer-1-fit");
-  await pressButton(page, t("common.apply"));
+  await closeSheet();
+  await pressButton(page, "1:1");
+  await page.getByText(t("composer.status.synced"), { exact: true }).waitFor();
 
   await advanceSteps(page, t);
   await captionInput.fill(CAPTION);
@@ -62,10 +66,7 @@ test("composer: post", async ({ openApp, capture, t }) => {
   await capture(page, "composer-3-schedule");
   await page.getByRole("button", { name: `${t("composer.schedule.date")}:` }).click();
   await capture(page, "composer-3-date-sheet");
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t("common.close") })
-    .click();
+  await closeSheet();
 
   await advanceSteps(page, t);
   await expect(page.getByRole("button", { name: t("composer.submit.review") })).toBeEnabled();
@@ -175,9 +176,7 @@ test("composer: drafts", async ({ openApp, capture, t }) => {
   await page.getByText(t("composer.drafts.deleted")).waitFor();
   await page.getByText(draftCaption).waitFor({ state: "hidden" });
   await capture(page, "composer-7-drafts-deleted");
-  await page.context().setOffline(true);
-  await page.getByText(t("common.offline.banner")).last().waitFor();
-  await capture(page, "composer-7-drafts-offline");
+  await captureOfflineState({ page, capture, t }, "composer-7-drafts");
 
   await captureLoadStates({ page: emptyPage, capture, t }, /\/content\?/, "composer-7-drafts");
 });

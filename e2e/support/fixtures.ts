@@ -110,9 +110,9 @@ export const test = base.extend<TestOptions & Fixtures>({
           ),
         );
       }
-      // Sheets fade in through inline styles, so wait until their opacity is final.
+      // Sheets and snackbars fade in through inline styles, so wait until their opacity is final.
       await page.waitForFunction(() =>
-        [...document.querySelectorAll('[data-testid="modal-surface"]')].every(
+        [...document.querySelectorAll("[data-testid=modal-surface], [data-testid=snackbar]")].every(
           (element) => getComputedStyle(element).opacity === "1",
         ),
       );
