@@ -18,7 +18,7 @@ test("a passkey added after an email sign-in signs the user in again", async ({ 
   await addVirtualAuthenticator(page);
   await signInWithCode(page, t, email);
   await page.getByRole("button", { name: "Add a passkey" }).click();
-  await page.getByText("Passkey added.").waitFor();
+  await page.getByText("Passkey added").waitFor();
   await page.getByRole("button", { name: "Settings" }).click();
   await page.getByRole("button", { name: "Sign out" }).click();
 

@@ -42,5 +42,10 @@ export function Banner({ variant, icon, children, action }: Props): ReactElement
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: "flex-end",
+    justifyContent: "center",
+  },
 });

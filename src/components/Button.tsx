@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radii, sizes, spacing } from "../constants/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -63,7 +62,7 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator size={18} color={color} />
+        <ActivityIndicator color={color} />
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}

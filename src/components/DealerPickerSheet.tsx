@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useDealerSearch } from "../api/dealerSearch";
 import type { DealerSummary } from "../api/generated";
+import { spacing } from "../constants/theme";
 import { useDebouncedValue } from "../hooks/useDebouncedValue";
 import { BottomSheet } from "./BottomSheet";
 import { OptionRow } from "./Menu";
@@ -60,11 +62,13 @@ function DealerList({
             onChangeText={setSearch}
           />
           {onSelectAll && (
-            <OptionRow
-              label={t("common.dealerPicker.all")}
-              isSelected={selectedIds.length === 0}
-              onPress={onSelectAll}
-            />
+            <View style={styles.allOption}>
+              <OptionRow
+                label={t("common.dealerPicker.all")}
+                isSelected={selectedIds.length === 0}
+                onPress={onSelectAll}
+              />
+            </View>
           )}
         </>
       }
@@ -84,3 +88,8 @@ function DealerList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the padding under the list header, so that all options are evenly spaced.
+  allOption: { marginBottom: -spacing.md },
+});

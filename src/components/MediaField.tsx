@@ -1,11 +1,10 @@
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, Linking, StyleSheet } from "react-native";
 import { useContentLimits } from "../api/content";
 import type { FieldError, MediaKind } from "../api/generated";
-import { spacing } from "../constants/theme";
+import { colors, spacing } from "../constants/theme";
 import type { MediaSource } from "../services/mediaPicker";
 import {
   appendAttachments,
@@ -114,7 +113,7 @@ export function MediaField(props: Props): ReactElement {
       ))}
       {isImporting && (
         <Row>
-          <ActivityIndicator size={18} />
+          <ActivityIndicator color={colors.primary} />
           <AppText isSecondary>{t("composer.media.importing")}</AppText>
         </Row>
       )}

@@ -18,6 +18,8 @@ interface Props {
   platform: Platform;
   format: ContentFormat;
   accountName: string;
+  /** Supplies the avatar's initials. Defaults to `accountName`. */
+  dealerName?: string;
   caption: string;
   media: DisplayMedia[];
   highlights?: TextRange[];
@@ -41,10 +43,15 @@ export function PostPreview(props: Props): ReactElement {
   return <Preview {...props} accountName={props.accountName.replace(/^@/, "")} />;
 }
 
-function AccountRow({ platform, accountName, color }: Props & { color?: string }): ReactElement {
+function AccountRow({
+  platform,
+  accountName,
+  dealerName,
+  color,
+}: Props & { color?: string }): ReactElement {
   return (
     <Row>
-      <Avatar name={accountName} size={32} />
+      <Avatar name={dealerName ?? accountName} size={32} />
       <AppText variant="label" color={color} numberOfLines={1} style={styles.fill}>
         {accountName}
       </AppText>

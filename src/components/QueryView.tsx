@@ -46,7 +46,7 @@ export function QueryView<Data>({
       <EmptyState
         icon="alert-circle-outline"
         tone={isRetryable ? "error" : "neutral"}
-        title={t("common.loadFailed")}
+        title={t(isRetryable ? "common.loadFailed" : "common.unavailable")}
         message={describeError(query.error)}
         action={isRetryable ? retry : undefined}
       />

@@ -2,7 +2,7 @@ import * as Haptics from "expo-haptics";
 import { getCalendars } from "expo-localization";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useContentLimits, useRescheduleContent } from "../api/content";
+import { useRescheduleContent } from "../api/content";
 import { describeError } from "../api/errors";
 import type { ContentSummary } from "../api/generated";
 import { useToday } from "../hooks/useToday";
@@ -12,9 +12,8 @@ import { useProfile } from "../stores/session";
 import { extractDate, extractTime, getTimezoneCity, shiftDate } from "../utils/dates";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
-import { DateTimeField } from "./DateTimeField";
 import { Field } from "./Field";
-import { Column, Row } from "./Layout";
+import { LocalTimeFields } from "./LocalTimeFields";
 import { Notice } from "./Notice";
 import { OfflineHint } from "./OfflineHint";
 
@@ -44,28 +43,26 @@ export function RescheduleSheet({ item, ...props }: Props): ReactElement {
   );
 }
 
-function suggestDate({ scheduledTime }: ReschedulableItem, today: string): string {
+function getInitialLocalTime({ scheduledTime }: ReschedulableItem, today: string): string {
   const isAhead = scheduledTime !== null && Date.parse(scheduledTime.instant) > Date.now();
-  return isAhead ? extractDate(scheduledTime.localTime) : shiftDate(today, 1);
+  const date = isAhead ? extractDate(scheduledTime.localTime) : shiftDate(today, 1);
+  const time = scheduledTime ? extractTime(scheduledTime.localTime) : DEFAULT_TIME;
+  return `${date}T${time}:00`;
 }
 
 function RescheduleForm({ item, onClose }: Props & { item: ReschedulableItem }): ReactElement {
   const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
   const { dealer } = useProfile();
-  const limits = useContentLimits().data;
   const reschedule = useRescheduleContent({ hasInlineError: true });
   const today = useToday();
-  const [date, setDate] = useState(() => suggestDate(item, today));
-  const [time, setTime] = useState(
-    item.scheduledTime ? extractTime(item.scheduledTime.localTime) : DEFAULT_TIME,
-  );
+  const [localTime, setLocalTime] = useState(() => getInitialLocalTime(item, today));
   const { timezone } = item.dealer;
   const isPhoneTimezone = getCalendars()[0]?.timeZone === timezone;
   const losesApproval = dealer?.requiresApproval && ["approved", "scheduled"].includes(item.state);
 
   function saveTime(): void {
-    const body = { version: item.version, scheduledLocalTime: `${date}T${time}:00` };
+    const body = { version: item.version, scheduledLocalTime: localTime };
     reschedule.mutate(
       { path: { content_id: item.id }, body },
       {
@@ -90,26 +87,7 @@ function RescheduleForm({ item, onClose }: Props & { item: ReschedulableItem }):
         }
         error={reschedule.error ? describeError(reschedule.error) : undefined}
       >
-        <Row gap="md" align="flex-start">
-          <Column fill>
-            <DateTimeField
-              mode="date"
-              label={t("content.reschedule.date")}
-              value={date}
-              minimumDate={today}
-              maximumDate={limits && shiftDate(today, limits.maxScheduleDays)}
-              onChange={setDate}
-            />
-          </Column>
-          <Column fill>
-            <DateTimeField
-              mode="time"
-              label={t("content.reschedule.time")}
-              value={time}
-              onChange={setTime}
-            />
-          </Column>
-        </Row>
+        <LocalTimeFields value={localTime} onChange={setLocalTime} />
       </Field>
       {losesApproval && <Notice tone="warning" message={t("content.reschedule.losesApproval")} />}
       <OfflineHint />

@@ -47,7 +47,7 @@ interface RowProps extends Pick<Props, "isCompact"> {
 export function StatisticRow({ figures, isCompact }: RowProps): ReactElement {
   const style = isCompact ? styles.compactFigure : styles.headlineFigure;
   return (
-    <Row align="flex-start" style={styles.row}>
+    <Row gap="md" align="flex-start" style={styles.row}>
       {figures.map((figure) => (
         <Statistic key={figure.label} isCompact={isCompact} style={style} {...figure} />
       ))}
@@ -58,6 +58,6 @@ export function StatisticRow({ figures, isCompact }: RowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap" },
   // Aligns the columns of the cards in a list.
-  compactFigure: { minWidth: "30%" },
+  compactFigure: { minWidth: "29%" },
   headlineFigure: { flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ export const accounts = {
   logInAgain: "Log in again",
   reconnect: "Reconnect",
   loginFailed: "The Facebook login did not finish. Please try again.",
-  privacy: "You log in on Facebook's own page. Vitrin never sees your password.",
+  privacy: "You log in on Facebook's own page.\nVitrin never sees your password.",
   validUntil: "Valid until {{date}}",
   noExpiry: "Does not expire",
   needsReconnect: "Reconnect to use it again",
@@ -45,7 +45,7 @@ export const accounts = {
   },
   select: {
     title: "Choose accounts",
-    introduction: "Choose where your dealership's posts and ads will appear.",
+    introduction: "Choose where your posts and ads appear.",
     placeholder: "Choose",
     search: "Search by name",
     noMatch: "Nothing matches this name.",
@@ -56,7 +56,7 @@ export const accounts = {
     adAccountKept: "It stays connected because it has open ads. End them first to change it.",
     noPagesTitle: "No Pages found",
     noPagesMessage:
-      "Log in with a profile that manages your dealership's Page, and allow Vitrin to see that Page.",
+      "Log in with a profile that manages your dealership's Page, and give Vitrin access.",
     submit: "Connect",
     done: "Accounts connected",
   },

@@ -4,7 +4,7 @@ export const auth = {
   email: "Work email",
   sendCode: "Email me a code",
   codeTitle: "Check your email",
-  codeSubtitle: "Enter the 6-digit code within 10 minutes. We sent it to:",
+  codeSubtitle: "Your 6-digit code is valid for 10 minutes.\nWe sent it to:",
   code: "Sign-in code",
   codeFormat: "Enter the 6 digits from the email.",
   signIn: "Sign in",
@@ -15,11 +15,11 @@ export const auth = {
   passkey: {
     use: "Use a passkey",
     add: "Add a passkey",
-    added: "Passkey added.",
+    added: "Passkey added",
     notNow: "Not now",
     offerTitle: "Sign in faster next time",
     explanation:
-      "A passkey lets you sign in with your face, fingerprint or screen lock, without waiting for a code.",
+      "With a passkey, your face, fingerprint or screen lock signs you in. No code needed.",
     signInFailed: "No passkey could be used on this phone. Sign in with an emailed code.",
     registrationFailed:
       "The passkey was not added. This phone may already have one, or may have no screen lock.",

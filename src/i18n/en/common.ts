@@ -23,10 +23,11 @@ export const common = {
   noDate: "No date",
   fromHeadquarters: "From headquarters",
   loadFailed: "This could not be loaded",
+  unavailable: "Not available",
   offline: {
     title: "Offline",
     banner: "Drafts are saved on this phone.",
-    headquartersBanner: "Screens update when you reconnect.",
+    headquartersBanner: "Data may be out of date.",
     notCached: "This opens once you are back online.",
     actionDisabled: "Connect to the internet to continue.",
   },

@@ -13,7 +13,7 @@ export const composer = {
     hints: {
       post: "Photos or video that stay on your profile.",
       story: "One photo or short video, visible for 24 hours.",
-      reel: "One upright video that also reaches people who do not follow you.",
+      reel: "One vertical video that reaches beyond your followers.",
     },
   },
   media: {
@@ -90,7 +90,7 @@ export const composer = {
     range: "From {{minutes}} minutes to {{days}} days ahead",
     date: "Date",
     time: "Time",
-    timezone: "Times are in {{city}} time.",
+    timezone: "Time zone: {{city}}",
     eachTimezone: "Each dealer publishes at this time on its own clock.",
   },
   preview: {
@@ -104,7 +104,7 @@ export const composer = {
     schedule: "Confirm schedule",
     update: "Save changes",
     reviewNow: "Headquarters reviews it, and it goes out once approved.",
-    reviewLater: "Headquarters reviews it before it goes out on {{time}}.",
+    reviewLater: "Headquarters reviews it first.\nIt goes out on {{time}}.",
     now: "It goes out right away.",
     later: "It goes out on {{time}}.",
     fix: "Fix",
@@ -115,11 +115,10 @@ export const composer = {
   },
   notEditable: {
     title: "This can no longer be edited",
-    message: "Duplicate it to start a new draft from it.",
+    message: "Duplicate it to start a new draft.",
     open: "View it",
   },
-  editingSubmitted:
-    "The submitted version stays as it is until you confirm your changes in the last step.",
+  editingSubmitted: "The submitted version stays as it is until you confirm the last step.",
   storageFailed: "This draft could not be saved on your phone. Free up some space.",
   drafts: {
     title: "Drafts",

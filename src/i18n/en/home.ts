@@ -13,7 +13,7 @@ export const home = {
   connectMessage: "Connect your accounts once to publish, advertise and see your results here.",
   firstPost: {
     title: "Create your first post",
-    message: "Add a photo from the showroom and share it on Instagram and Facebook at once.",
+    message: "Share a photo from the showroom on Instagram and Facebook at once.",
     action: "Create a post",
   },
   readOnly: "Dealer's Home · read-only",

@@ -9,7 +9,7 @@ export const accounts: typeof english = {
   logInAgain: "Yeniden giriş yap",
   reconnect: "Yeniden bağla",
   loginFailed: "Facebook girişi tamamlanamadı. Lütfen tekrar deneyin.",
-  privacy: "Giriş, Facebook'un kendi sayfasında yapılır; şifreniz Vitrin ile paylaşılmaz.",
+  privacy: "Giriş, Facebook'un kendi sayfasında yapılır.\nŞifreniz Vitrin ile paylaşılmaz.",
   validUntil: "{{date}} tarihine kadar geçerli",
   noExpiry: "Süresiz geçerli",
   needsReconnect: "Kullanmak için yeniden bağlayın",
@@ -18,7 +18,7 @@ export const accounts: typeof english = {
   adAccountHint: "Hızlı Reklam için yeniden bağlanıp bir reklam hesabı seçin.",
   disconnectedMessage: "Yeniden bağlanana kadar yayın yapılamaz. Planlanan içerikleriniz silinmez.",
   expiringMessage: "Paylaşım ve reklamlarınızın aksamaması için şimdi yeniden bağlayın.",
-  declinedPermissions: "İzin verilmediği için kullanılamayacak özellikler:",
+  declinedPermissions: "Bazı izinler verilmedi.\nŞu özellikler çalışmayacak:",
   empty: {
     title: "Instagram ve Facebook'u bağlayın",
     message:
@@ -59,8 +59,7 @@ export const accounts: typeof english = {
     adAccountKept:
       "Açık reklamları olduğu için bağlı kalır. Değiştirmek için önce reklamları bitirin.",
     noPagesTitle: "Sayfa bulunamadı",
-    noPagesMessage:
-      "Bayinizin Sayfasını yöneten bir profille giriş yapın ve Vitrin'e bu Sayfa için izin verin.",
+    noPagesMessage: "Bayinizin Sayfasını yöneten profille giriş yapıp Vitrin'e erişim izni verin.",
     submit: "Bağla",
     done: "Hesaplar bağlandı",
   },
@@ -68,7 +67,7 @@ export const accounts: typeof english = {
     action: "Bağlantıyı kes",
     title: "Bağlantı kesilsin mi?",
     message:
-      "Yeniden bağlanana kadar planlanan içerikler yayınlanmaz, sonuçlar güncellenmez. Yayındaki gönderiler ve geçmiş raporlar kalır.",
+      "Siz yeniden bağlanana kadar planlı içerikler yayınlanmaz, sonuçlar güncellenmez. Yayındaki gönderiler ve geçmiş raporlar silinmez.",
     done: "Bağlantı kesildi",
   },
   errors: {

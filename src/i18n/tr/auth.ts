@@ -5,7 +5,7 @@ export const auth: typeof english = {
   subtitle: "Bayinizin Instagram, Facebook ve reklam yönetimi tek uygulamada.",
   email: "İş e-postası",
   sendCode: "E-postama kod gönder",
-  codeTitle: "E-postanızı kontrol edin",
+  codeTitle: "Kodunuz yolda",
   codeSubtitle: "10 dakika geçerli 6 haneli kodunuzu şu adrese gönderdik:",
   code: "Giriş kodu",
   codeFormat: "E-postadaki 6 haneli kodu girin.",
@@ -17,13 +17,12 @@ export const auth: typeof english = {
   passkey: {
     use: "Geçiş anahtarı kullan",
     add: "Geçiş anahtarı ekle",
-    added: "Geçiş anahtarı eklendi.",
+    added: "Geçiş anahtarı eklendi",
     notNow: "Şimdi değil",
     offerTitle: "Daha hızlı giriş yapın",
     explanation:
       "Geçiş anahtarı ekleyin; kod beklemeden yüzünüz, parmak iziniz veya ekran kilidinizle giriş yapın.",
-    signInFailed:
-      "Bu telefonda kullanılabilir bir geçiş anahtarı yok. E-posta koduyla giriş yapın.",
+    signInFailed: "Geçiş anahtarı kullanılamadı. Bunun yerine e-posta koduyla giriş yapın.",
     registrationFailed:
       "Geçiş anahtarı eklenemedi. Bu telefonda zaten bir tane olabilir veya ekran kilidi kapalı olabilir.",
   },
@@ -31,7 +30,7 @@ export const auth: typeof english = {
     passkey_invalid: "Geçiş anahtarı doğrulanamadı. Lütfen tekrar deneyin.",
     passkey_not_found: "Bu geçiş anahtarı kaldırılmış. E-posta koduyla giriş yapın.",
     account_not_found: "Hesap bulunamadı; genel merkezinizle iletişime geçin.",
-    code_incorrect: "Kod hatalı. E-postayı kontrol edip tekrar deneyin.",
+    code_incorrect: "Kod hatalı. Kontrol edip tekrar deneyin.",
     code_expired: "Bu kod artık geçerli değil. Yeni bir kod isteyin.",
   },
 };

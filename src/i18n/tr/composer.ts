@@ -29,8 +29,7 @@ export const composer: typeof english = {
     takePhoto: "Fotoğraf çek",
     recordVideo: "Video çek",
     importing: "Dosyalarınız hazırlanıyor",
-    importFailed:
-      "Bir dosya açılamadı. Telefonunuzdaki boş alanı kontrol edin veya başka bir dosya seçin.",
+    importFailed: "Bir dosya açılamadı. Telefonda yer açın veya başka bir dosya seçin.",
     image: "Fotoğraf {{number}}",
     video: "Video {{number}}",
     position: "{{number}} / {{total}}",
@@ -107,7 +106,7 @@ export const composer: typeof english = {
     schedule: "Planla",
     update: "Değişiklikleri kaydet",
     reviewNow: "Genel merkez inceler, onaylanınca hemen yayınlanır.",
-    reviewLater: "Önce genel merkez inceler. Yayın zamanı: {{time}}",
+    reviewLater: "Önce genel merkez inceler.\nYayın zamanı: {{time}}",
     now: "Hemen yayınlanır.",
     later: "Yayın zamanı: {{time}}",
     fix: "Düzelt",
@@ -121,8 +120,7 @@ export const composer: typeof english = {
     message: "Yeni bir taslakla başlamak için içeriğin kopyasını oluşturabilirsiniz.",
     open: "İçeriği görüntüle",
   },
-  editingSubmitted:
-    "Değişikliklerinizi son adımda onaylayana kadar gönderdiğiniz sürüm geçerli kalır.",
+  editingSubmitted: "Değişiklikleri son adımda onaylayana kadar önceki sürüm geçerli kalır.",
   storageFailed: "Bu taslak telefonunuza kaydedilemedi. Biraz yer açın.",
   drafts: {
     title: "Taslaklar",

@@ -9,8 +9,8 @@ export const content: typeof english = {
     draft: "Taslaklar siz göndermeden yayınlanmaz. Tamamlamak için Düzenle'ye dokunun.",
     pending: "Genel merkez inceliyor. Karar verildiğinde bildirim alacaksınız.",
     pendingNow: "Genel merkez onaylar onaylamaz yayınlanacak.",
-    lateTitle: "Yayın saati geçtikten sonra onaylandı",
-    late: "Hemen yayınlayın veya yeni bir zaman seçin.",
+    lateTitle: "Onay, yayın saatinden sonra geldi",
+    late: "Şimdi yayınlayın veya yeniden planlayın.",
     lateForReviewer: "Bayi hemen yayınlayacak veya yeni bir zaman seçecek.",
     bannedWords: "Açıklamada marka kurallarına aykırı bir kelime var. Yayınlamak için düzenleyin.",
   },
@@ -46,10 +46,8 @@ export const content: typeof english = {
     deleted: "Silindi",
   },
   reschedule: {
-    date: "Tarih",
-    time: "Saat",
     timezone: "{{city}} saatiyle",
-    losesApproval: "Yeni zaman için genel merkezin yeniden onayı gerekir.",
+    losesApproval: "Zamanı değişen içerik yeniden genel merkezin onayına gider.",
     saveAndSubmit: "Kaydet ve onaya gönder",
     done: "Yeni zaman kaydedildi",
     donePending: "Yeni zaman kaydedildi ve onaya gönderildi",
@@ -61,7 +59,7 @@ export const content: typeof english = {
     unconfirmed: "{{platform}}: doğrulanamadı",
     open: "Aç",
     openOn: "{{platform}} üzerinde aç",
-    replaced: "Bu platformda artık içeriğin kopyası kullanılıyor.",
+    replaced: "Bu platformda yerini kopyası aldı.",
     openReplacement: "Kopyayı aç",
   },
   failures: {
@@ -138,7 +136,8 @@ export const content: typeof english = {
       "Instagram en fazla {{limit}} Mbps video kabul ediyor. Daha düşük kalitede çekim yapın.",
     facebook_video_ratio: "Facebook Reels ve hikâyeleri için 9:16 dikey video gerekir.",
     facebook_video_resolution: "Facebook için video en az {{width}} × {{height}} piksel olmalı.",
-    caption_too_long: "Açıklama {{actual, amount}} karakter. En fazla {{limit, amount}} olabilir.",
+    caption_too_long:
+      "Açıklama en fazla {{limit, amount}} karakter olabilir. Şu an {{actual, amount}} karakter.",
     too_many_hashtags:
       "Instagram en fazla {{limit}} etikete izin veriyor. Burada {{actual}} tane var.",
     too_many_mentions:

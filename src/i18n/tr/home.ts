@@ -15,7 +15,7 @@ export const home: typeof english = {
   connectMessage: "Hesaplarınızı bir kez bağlayın; paylaşım, reklam ve sonuçlar tek yerde olsun.",
   firstPost: {
     title: "İlk gönderinizi oluşturun",
-    message: "Showroomdan bir fotoğraf ekleyin, Instagram ve Facebook'ta aynı anda paylaşın.",
+    message: "Showroomdan bir kareyi Instagram ve Facebook'ta aynı anda paylaşın.",
     action: "Gönderi oluştur",
   },
   readOnly: "Bayi ana sayfası · salt okunur",

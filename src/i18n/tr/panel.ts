@@ -23,7 +23,7 @@ export const panel: typeof english = {
   showAll: "Tüm bayileri göster",
   empty: {
     title: "Henüz bayi yok",
-    message: "Eklenen bayiler ve sonuçları burada görünür.",
+    message: "Bayiler ve sonuçları burada görünür.",
     add: "Bayi ekle",
   },
 };

@@ -288,6 +288,7 @@ test("a deleted item cannot be opened", async () => {
   await renderComposer({ contentId: "content-9" });
 
   expect(await screen.findByText(/no longer exists/)).toBeVisible();
+  expect(screen.getByText("Not available")).toBeVisible();
 });
 
 test("a draft survives a crash and the restart", async () => {

@@ -54,6 +54,7 @@ export function PreviewStep({
         platform={platform}
         format={format}
         accountName={account?.displayName ?? dealerName}
+        dealerName={dealerName}
         caption={caption}
         media={media}
       />

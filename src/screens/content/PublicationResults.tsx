@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, Linking, StyleSheet } from "react-native";
 import { showError } from "../../api/errors";
 import type {
   ContentDetail,
@@ -92,7 +91,7 @@ function PublicationTitle({ publication }: { publication: ContentPublication }):
           </AppText>
         )}
       </Column>
-      {state === "publishing" && <ActivityIndicator size={18} />}
+      {state === "publishing" && <ActivityIndicator color={colors.primary} />}
       {permalink !== null && (
         <Button
           variant="text"
@@ -129,5 +128,5 @@ function MetricsRow({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  link: { marginVertical: -spacing.md },
+  link: { marginVertical: -spacing.md, justifyContent: "flex-end" },
 });

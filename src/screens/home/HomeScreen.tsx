@@ -25,9 +25,9 @@ export function HomeScreen(): ReactElement {
   // The tab exists only for dealer users.
   const dealer = useProfile().dealer!;
   const query = useDealerHome(dealer.id);
-  const subtitle = query.data
-    ? `${dealer.name} · ${formatDate(query.data.today, "full")}`
-    : dealer.name;
+  // No-break spaces keep the date on one line after a long name.
+  const date = query.data && formatDate(query.data.today, "full").replaceAll(" ", "\u00a0");
+  const subtitle = date ? `${dealer.name} · ${date}` : dealer.name;
 
   return (
     <Screen
@@ -50,7 +50,7 @@ export function HomeScreen(): ReactElement {
         </QueryView>
         <MenuGroup>
           <MenuRow
-            icon="document-text-outline"
+            icon="documents-outline"
             label={t("home.drafts")}
             onPress={() => navigation.navigate("Drafts")}
           />

@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import {
   useNotificationPreferences,
   useUpdateNotificationPreference,
 } from "../../api/notifications";
+import { Column } from "../../components/Layout";
 import { MenuGroup, SwitchRow } from "../../components/Menu";
 import { Notice } from "../../components/Notice";
 import { QueryView } from "../../components/QueryView";
-import { RowSkeleton } from "../../components/Skeleton";
+import { Skeleton, SkeletonBlock } from "../../components/Skeleton";
+import { spacing } from "../../constants/theme";
 import { useIsOnline } from "../../stores/connection";
 
 const NOTIFICATION_TYPES = ["approval", "publishing", "performance"] as const;
@@ -30,7 +33,7 @@ export function NotificationToggles(): ReactElement {
     );
   }
   return (
-    <QueryView query={preferences} skeleton={<RowSkeleton rowCount={2} />}>
+    <QueryView query={preferences} skeleton={<TogglesSkeleton />}>
       {(enabledByType) => (
         <MenuGroup title={t("settings.notifications.title")}>
           {NOTIFICATION_TYPES.map((type) => (
@@ -48,3 +51,21 @@ export function NotificationToggles(): ReactElement {
     </QueryView>
   );
 }
+
+function TogglesSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Skeleton>
+      <MenuGroup title={t("settings.notifications.title")}>
+        {NOTIFICATION_TYPES.map((type) => (
+          <Column key={type} gap="sm" style={styles.skeletonRow}>
+            <SkeletonBlock width="35%" />
+            <SkeletonBlock width="70%" height={10} />
+          </Column>
+        ))}
+      </MenuGroup>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({ skeletonRow: { paddingVertical: spacing.md } });

@@ -21,7 +21,7 @@ const HQ_ROLES = ["hq_manager", "hq_admin"] as const;
 
 const LINKS = [
   { route: "ConnectAccounts", label: "connectAccounts", icon: "link-outline", roles: ["dealer"] },
-  { route: "Drafts", label: "drafts", icon: "document-text-outline", roles: ["dealer"] },
+  { route: "Drafts", label: "drafts", icon: "documents-outline", roles: ["dealer"] },
   { route: "Submissions", label: "submissions", icon: "checkmark-done-outline", roles: ["dealer"] },
   { route: "BrandPosts", label: "brandPosts", icon: "paper-plane-outline", roles: HQ_ROLES },
   {
