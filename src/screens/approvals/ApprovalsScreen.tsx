@@ -78,19 +78,22 @@ export function ApprovalsScreen(): ReactElement {
 
   const header = (
     <>
-      <TabHeader title={t("tabs.Approvals")}>
-        <RegionSelector />
-        {selection.isActive ? (
-          <Button variant="text" label={t("common.cancel")} onPress={selection.endSelection} />
-        ) : (
-          <Button
-            variant="text"
-            label={t("approvals.select")}
-            disabled={pendingEntries.length === 0}
-            onPress={selection.startSelection}
-          />
-        )}
-      </TabHeader>
+      <Row style={styles.header}>
+        <TabHeader title={t("tabs.Approvals")} />
+        <Row style={styles.headerActions}>
+          <RegionSelector />
+          {selection.isActive ? (
+            <Button variant="text" label={t("common.cancel")} onPress={selection.endSelection} />
+          ) : (
+            <Button
+              variant="text"
+              label={t("approvals.select")}
+              disabled={pendingEntries.length === 0}
+              onPress={selection.startSelection}
+            />
+          )}
+        </Row>
+      </Row>
       <StatusTabs
         tabs={TABS.map((value) => ({ value, label: formatTabLabel(value) }))}
         value={tab}
@@ -137,5 +140,8 @@ export function ApprovalsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // With large text the actions wrap below the title, so that the region's name stays readable.
+  header: { flexWrap: "wrap", gap: 0, paddingRight: spacing.lg },
+  headerActions: { flexGrow: 1, flexShrink: 1, justifyContent: "flex-end" },
   selectionSummary: { justifyContent: "space-between", marginVertical: -spacing.sm },
 });
