@@ -38,6 +38,14 @@ test("changing the region clears the selected dealers", async () => {
   expect(await screen.findByRole("button", { name: "Set one cap for all (1)" })).toBeOnTheScreen();
 });
 
+test("a search replaces the budget summary with its results", async () => {
+  await screen.findByText("Reserved");
+
+  fireEvent.changeText(screen.getByLabelText("Search dealers"), "Gebze");
+
+  expect(screen.queryByText("Reserved")).toBeNull();
+});
+
 test("a cap below the committed amount shows a warning", async () => {
   await enterCap("999");
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useAdBudget } from "../../../api/ads";
 import { useDealerCaps } from "../../../api/budgetCaps";
 import { Button } from "../../../components/Button";
@@ -59,6 +60,7 @@ function RegionCaps({ regionId }: { regionId: string | undefined }): ReactElemen
                   variant="secondary"
                   label={t("common.cancel")}
                   onPress={() => setSelectedIds([])}
+                  style={styles.cancelButton}
                 />
               )}
               <Button
@@ -79,12 +81,13 @@ function RegionCaps({ regionId }: { regionId: string | undefined }): ReactElemen
         query={query}
         header={
           <>
-            {budget && <BudgetCard budget={budget} />}
+            {/* The field and its results stay above the keyboard and the footer on a short phone. */}
             <SearchField
               label={t("common.dealerPicker.search")}
               value={search}
               onChangeText={setSearch}
             />
+            {budget && search === "" && <BudgetCard budget={budget} />}
           </>
         }
         renderItem={(dealer) => (
@@ -112,3 +115,5 @@ function RegionCaps({ regionId }: { regionId: string | undefined }): ReactElemen
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cancelButton: { minWidth: 104 } });
