@@ -1,6 +1,6 @@
 import { scaleLinear } from "d3-scale";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from "react-native";
 import Svg, { Circle, G, Line, Text } from "react-native-svg";
 import { colors, radii, spacing, typography } from "../constants/theme";
 import { ChartLine, type ChartValue } from "./ChartLine";
@@ -32,6 +32,13 @@ function listLabelIndexes(lastIndex: number): number[] {
   // Thirds of five points would put two labels side by side.
   const fractions = lastIndex === 4 ? [0, 1 / 2, 1] : [0, 1 / 3, 2 / 3, 1];
   return fractions.map((fraction) => Math.round(fraction * lastIndex));
+}
+
+/** The wider side of the cursor, with its content aligned to the cursor. */
+function getTooltipArea(cursorX: number, chartWidth: number): ViewStyle {
+  return cursorX > chartWidth / 2
+    ? { left: 0, right: chartWidth - cursorX + spacing.sm, alignItems: "flex-end" }
+    : { left: cursorX + spacing.sm, right: 0, alignItems: "flex-start" };
 }
 
 /** A series against its previous period. A touch or a drag selects a point. */
@@ -133,8 +140,8 @@ export function LineChart<Point>(props: Props<Point>): ReactElement {
         </Svg>
       )}
       {selectedPoint && (
-        <View style={[styles.tooltip, selectedIndex > lastIndex / 2 ? styles.left : styles.right]}>
-          {props.renderTooltip(selectedPoint)}
+        <View style={[styles.tooltipArea, getTooltipArea(scaleX(selectedIndex), width)]}>
+          <View style={styles.tooltip}>{props.renderTooltip(selectedPoint)}</View>
         </View>
       )}
     </View>
@@ -144,13 +151,11 @@ export function LineChart<Point>(props: Props<Point>): ReactElement {
 const styles = StyleSheet.create({
   // `locationX` is relative to the touched view, so the children take no touches.
   chart: { height: HEIGHT, pointerEvents: "box-only" },
+  tooltipArea: { position: "absolute", top: 0 },
   tooltip: {
-    position: "absolute",
-    top: 0,
+    maxWidth: "100%",
     padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.inverseSurface,
   },
-  left: { left: 0 },
-  right: { right: 0 },
 });
