@@ -1,6 +1,6 @@
 import { runScenario } from "../support/control";
 import { createNetwork, expect, test, type Network } from "../support/fixtures";
-import { captureWorkingState } from "../support/loadStates";
+import { captureLoadStates, captureWorkingState } from "../support/loadStates";
 import { findButton, pressControl } from "../support/navigation";
 
 const MAX_BLANK_IMAGE_BYTES = 30_000;
@@ -79,6 +79,22 @@ test("headquarters report", async ({ openApp, capture, t }) => {
   await pressControl(page, /Bodrum Motorlu/);
   await pressControl(page, t("reports.metrics.engagementRate"));
   await capture(page, "reports-hq-dealer");
+});
+
+test("ranking while loading and failed", async ({ openApp, capture, t }) => {
+  const { adminEmail } = await runScenario<Network>("demo-networks");
+  const page = await openApp(adminEmail);
+
+  await captureLoadStates(
+    { page, capture, t },
+    /\/reports\/ranking/,
+    "reports-ranking",
+    async () => {
+      await pressControl(page, t("tabs.Reports"));
+      await findButton(page, t("common.seeAll")).first().click();
+      await page.getByRole("heading", { name: t("reports.rankingTitles.region") }).waitFor();
+    },
+  );
 });
 
 test("report without data", async ({ openApp, capture, t }) => {
