@@ -74,7 +74,7 @@ export const inbox = {
     },
     brand_post_finished: {
       title: "Brand post finished",
-      body: "“{{title}}”: {{publishedCount, amount}} published, {{failedCount, amount}} failed.",
+      body: "{{publishedCount, amount}} published, {{failedCount, amount}} failed: “{{title}}”",
     },
     publishing_suspended: { title: "Publishing is suspended", body: "{{reason}}" },
     publishing_resumed: {

@@ -82,7 +82,7 @@ export const inbox: typeof english = {
     },
     brand_post_finished: {
       title: "Marka gönderisi tamamlandı",
-      body: "“{{title}}”: {{publishedCount, amount}} bayide yayında, {{failedCount, amount}} bayide yayınlanamadı.",
+      body: "{{publishedCount, amount}} bayide yayında, {{failedCount, amount}} bayide yayınlanamadı: “{{title}}”",
     },
     publishing_suspended: { title: "Yayınlar durduruldu", body: "{{reason}}" },
     publishing_resumed: {

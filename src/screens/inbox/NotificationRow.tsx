@@ -41,7 +41,7 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
       <Row gap="md">
         <IconCircle name={icon} tone={tone} />
         <Column fill>
-          <Row align="flex-start">
+          <Row align="baseline">
             <AppText variant="label" style={styles.title}>
               {title}
             </AppText>
@@ -49,8 +49,12 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
               {time}
             </AppText>
           </Row>
-          {!!dealerName && <AppText numberOfLines={1}>{dealerName}</AppText>}
-          <AppText isSecondary numberOfLines={3}>
+          {!!dealerName && (
+            <AppText variant="caption" numberOfLines={1}>
+              {dealerName}
+            </AppText>
+          )}
+          <AppText variant="caption" isSecondary numberOfLines={3}>
             {body}
           </AppText>
         </Column>
