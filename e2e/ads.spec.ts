@@ -57,7 +57,7 @@ test("Promote submits an ad in four taps, and it runs after approval", async ({ 
   await openNextStep(page, "Review");
   await pressButton(page, "Send for approval");
 
-  await expect(page.getByText("Waiting for headquarters")).toBeVisible();
+  await expect(page.getByText("once headquarters approves it")).toBeVisible();
   const { items } = await callApi<ApprovalPage>(network.managerEmail, "GET", "/approvals");
   await callApi(network.managerEmail, "PATCH", `/approvals/${items[0]!.id}`, {
     decision: "approved",

@@ -13,7 +13,7 @@ test("acceptance 3: rejecting needs a comment, and notifies the dealer", async (
   await manager.getByRole("button", { name: "Reject", exact: true }).click();
 
   await manager.getByRole("button", { name: "Reject and notify" }).click();
-  await expect(manager.getByText("Add a comment, so that the dealer knows")).toBeVisible();
+  await expect(manager.getByText("Tell the dealer what to change.")).toBeVisible();
 
   await manager.getByLabel("Comment").fill("Please hide the number plate.");
   await manager.getByRole("button", { name: "Reject and notify" }).click();

@@ -36,7 +36,7 @@ export const ads = {
     total: "Total",
   },
   list: {
-    details: "{{objective}} · {{radius}} km · until {{date}}",
+    details: "{{objective}} · {{radius}} km · until\u00A0{{date}}",
     emptyTitles: {
       running: "No ads running",
       pending: "No ads waiting",
@@ -101,8 +101,8 @@ export const ads = {
   },
   notices: {
     pending: {
-      title: "Waiting for headquarters",
-      message: "The budget is reserved. The ad goes to Meta once it is approved.",
+      title: "Waiting for approval",
+      message: "The budget is reserved. The ad goes to Meta once headquarters approves it.",
     },
     submitting: {
       title: "Being set up at Meta",
@@ -198,14 +198,14 @@ export const ads = {
     sources: { post: "Published post", media: "New media" },
     text: "Ad text",
     noPostsTitle: "No published posts yet",
-    noPostsMessage: "You can advertise with a new photo or video instead.",
+    noPostsMessage: "Advertise with a new photo or video.",
     useNewMedia: "Use a photo or video",
     budgetHint: "At least {{minimum}}. Daily spend can vary, but never exceeds the total.",
     endDate: "End date",
     approvalNote:
       "Headquarters approves the ad first, then Meta reviews it. The total is reserved now.",
     reviewNote: "The ad starts spending as soon as Meta has reviewed it.",
-    feesNote: "Amounts are media spend. Meta bills its fees and tax on top.",
+    feesNote: "Meta bills its fees and tax separately.",
     totalCost: "Total cost",
     preview: "Preview",
     sendForApproval: "Send for approval",
@@ -253,13 +253,13 @@ export const ads = {
     noApp: "No app on this phone can open this.",
     retention: "Only your dealership sees these details. They are deleted after {{dayCount}} days.",
     emptyTitle: "No leads yet",
-    emptyMessage: "You are notified when someone fills in the form.",
+    emptyMessage: "You get a notification as soon as someone fills in this ad’s form.",
   },
   caps: {
     title: "Budget caps",
     monthlyCap: "Monthly cap",
     hint: "Applies per dealer, to this month and every later one.",
-    use: "Spent {{spent}} · reserved {{reserved}}",
+    use: "Spent {{spent}} · reserved\u00A0{{reserved}}",
     overCap: "Over cap",
     setForAll: "Set one cap for all ({{count, amount}})",
     setForSelected: "Set cap ({{count}})",

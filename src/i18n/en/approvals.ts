@@ -57,7 +57,10 @@ export const approvals = {
       title: "All caught up",
       message: "New posts, stories and reels appear here, most urgent first.",
     },
-    ad: { title: "No ads to review", message: "New ads and budget increases appear here." },
+    ad: {
+      title: "No ads to review",
+      message: "New ads and budget increases appear here for your decision.",
+    },
     decided: {
       title: "No decisions yet",
       message: "Approved and rejected content and ads appear here.",
@@ -70,7 +73,7 @@ export const approvals = {
   showDecided: "See past decisions",
   showQueue: "Open the queue",
   errors: {
-    comment_required: "Add a comment, so that the dealer knows what to change.",
+    comment_required: "Tell the dealer what to change.",
     already_decided: "This has already been decided.",
   },
 };

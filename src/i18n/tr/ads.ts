@@ -38,14 +38,13 @@ export const ads: typeof english = {
     total: "Toplam",
   },
   list: {
-    details: "{{objective}} · {{radius}} km · bitiş {{date}}",
+    details: "{{objective}} · {{radius}} km · bitiş\u00A0{{date}}",
     emptyTitles: {
       running: "Yayında reklam yok",
       pending: "Bekleyen reklam yok",
       ended: "Henüz sona eren reklam yok",
     },
-    emptyForDealer:
-      "Gönderinizi bir dakikada reklama dönüştürün, yakınınızdaki müşterilere ulaşın.",
+    emptyForDealer: "Bir gönderinizi reklama dönüştürün, yakınınızdaki müşterilere ulaşın.",
     emptyForHeadquarters: "Bayilerinizin reklamları burada görünür.",
     createAd: "Reklam oluştur",
   },
@@ -85,11 +84,11 @@ export const ads: typeof english = {
       message: "Harcama, {{total}} toplam bütçeye kadar yeniden başlar.",
     },
     retry: {
-      title: "Reklam yeniden denensin mi?",
+      title: "Reklam yeniden denensin\u00A0mi?",
       message: "Limitinizden en fazla {{total}} ayrılır.",
     },
     end: {
-      title: "Reklam sonlandırılsın mı?",
+      title: "Reklam sonlandırılsın\u00A0mı?",
       message:
         "Sonlandırılan reklam yeniden başlatılamaz. {{total}} bütçenin harcanmayan kısmı limitinize döner.",
     },
@@ -111,8 +110,8 @@ export const ads: typeof english = {
   },
   notices: {
     pending: {
-      title: "Genel merkez onayı bekleniyor",
-      message: "Bütçe ayrıldı. Reklam onaylanınca Meta’ya gönderilir.",
+      title: "Onay bekleniyor",
+      message: "Bütçe ayrıldı. Genel merkez onaylayınca reklam Meta’ya gönderilir.",
     },
     submitting: {
       title: "Meta’da hazırlanıyor",
@@ -166,9 +165,9 @@ export const ads: typeof english = {
       message: "Vitrin’in bu reklamı yönetebilmesi için hesapları yeniden bağlayın.",
     },
     lead_terms_required: {
-      title: "Meta’nın müşteri adayı koşulları kabul edilmemiş",
+      title: "Meta’nın form koşulları onaylanmamış",
       message:
-        "Facebook Sayfası’nın bir yöneticisi koşulları bir kez kabul etmeli. Ardından yeniden deneyin.",
+        "Facebook Sayfası’nın bir yöneticisi müşteri adayı koşullarını kabul ettikten sonra yeniden deneyin.",
     },
     payment_method_required: {
       title: "Reklam hesabında ödeme yöntemi yok",
@@ -211,12 +210,13 @@ export const ads: typeof english = {
     noPostsTitle: "Henüz yayınlanan gönderi yok",
     noPostsMessage: "Bunun yerine yeni bir fotoğraf ya da videoyla reklam verebilirsiniz.",
     useNewMedia: "Yeni içerik ekle",
-    budgetHint: "En az {{minimum}}. Günlük harcama değişebilir, toplam hiçbir zaman aşılmaz.",
+    budgetHint:
+      "En az {{minimum}}. Günlük harcama değişebilir, toplam bütçe ise hiçbir zaman aşılmaz.",
     endDate: "Bitiş tarihi",
     approvalNote:
       "Reklamı önce genel merkez onaylar, ardından Meta inceler. Toplam bütçe şimdi ayrılır.",
     reviewNote: "Meta incelemesi biter bitmez reklam harcamaya başlar.",
-    feesNote: "Tutarlar medya harcamasıdır. Meta, ücretlerini ve vergileri ayrıca faturalandırır.",
+    feesNote: "Meta, ücret ve vergileri ayrıca faturalandırır.",
     totalCost: "Toplam maliyet",
     preview: "Önizleme",
     sendForApproval: "Onaya gönder",
@@ -239,7 +239,7 @@ export const ads: typeof english = {
     estimate: "Meta’nın tahmini kitle büyüklüğü",
     noEstimate: "Şu anda tahmin alınamıyor",
     financingHint:
-      "Reklam kredi ya da taksit sunuyorsa açın. Meta kuralları gereği yaş sınırı kalkar, uzaklık en az {{radius}} km olur.",
+      "Reklam kredi ya da taksit sunuyorsa açın. Meta kuralları gereği yaş sınırı kalkar, uzaklık en az {{radius}}\u00A0km olur.",
   },
   quote: {
     duration: "Süre",
@@ -259,7 +259,7 @@ export const ads: typeof english = {
     new: "Yeni",
     unnamed: "İsim belirtilmemiş",
     contacted: "Görüşüldü",
-    markContacted: "Görüşüldü olarak işaretle",
+    markContacted: "Görüşüldü işaretle",
     call: "Ara: {{name}}",
     email: "E-posta gönder: {{name}}",
     noApp: "Bu telefonda bunu açabilecek bir uygulama yok.",
@@ -271,14 +271,15 @@ export const ads: typeof english = {
     title: "Bütçe limitleri",
     monthlyCap: "Aylık limit",
     hint: "Bayi başına, bu ay ve sonraki tüm aylar için geçerlidir.",
-    use: "Harcanan {{spent}} · ayrılan {{reserved}}",
+    use: "Harcanan {{spent}} · ayrılan\u00A0{{reserved}}",
     overCap: "Limit aşıldı",
     setForAll: "Tümü için limit belirle ({{count, amount}})",
     setForSelected: "Limit belirle ({{count}})",
     bulkTitle_one: "{{count}} bayinin limiti",
     bulkTitle_other: "{{count, amount}} bayinin limiti",
-    confirmTitle: "{{count, amount}} bayinin limiti değişsin mi?",
-    confirmMessage: "Her biri ayda en fazla {{cap}} harcayabilir. Yayındaki reklamlar durmaz.",
+    confirmTitle: "{{count, amount}} bayinin limiti değişsin\u00A0mi?",
+    confirmMessage:
+      "Her biri ayda en fazla {{cap}} harcayabilir. Yayındaki reklamlar bundan etkilenmez.",
     belowCommitted:
       "Bu ay {{committed}} harcandı ya da ayrıldı. Yayındaki reklamlar sürer, yenileri engellenir.",
     saved_one: "Limit güncellendi",

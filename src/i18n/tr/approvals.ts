@@ -68,7 +68,7 @@ export const approvals: typeof english = {
     },
     ad: {
       title: "Bekleyen reklam yok",
-      message: "Yeni reklamlar ve bütçe artışları burada listelenir.",
+      message: "Yeni reklamlar ve bütçe artışları onayınız için burada listelenir.",
     },
     decided: {
       title: "Henüz karar yok",
@@ -82,7 +82,7 @@ export const approvals: typeof english = {
   showDecided: "Geçmiş kararları gör",
   showQueue: "Bekleyenleri gör",
   errors: {
-    comment_required: "Bayinin neyi değiştireceğini bilmesi için yorum yazın.",
+    comment_required: "Bayiye neyin değişmesi gerektiğini yazın.",
     already_decided: "Bu talep daha önce sonuçlandı.",
   },
 };

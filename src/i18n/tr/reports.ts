@@ -44,8 +44,8 @@ export const reports: typeof english = {
     message: "Bayileri görmek için başka bir bölge seçin.",
   },
   empty: {
-    title: "Bu dönemde hareket yok.",
-    message: "Bağlı bir hesap paylaşım yaptığında veya reklam verdiğinde sonuçlar burada görünür.",
+    title: "Bu dönemde hareket yok",
+    message: "Gönderi ve reklamlar yayınlandıkça sonuçları burada görünür.",
     action: "Tarih aralığını değiştir",
   },
   export: {
@@ -57,7 +57,7 @@ export const reports: typeof english = {
     preparing: "Dosyanız hazırlanıyor…",
     downloading: "İndiriliyor…",
     ready: "Dosyanız hazır",
-    failed: "Dosya oluşturulamadı. Lütfen tekrar deneyin.",
+    failed: "Dosya oluşturulamadı.",
     open: "Aç",
     share: "Paylaş",
     shareFailed: "Dosya paylaşılamadı. Lütfen tekrar deneyin.",

@@ -63,3 +63,14 @@ test.each([
 
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
+
+test("an empty list of leads has no retention note", async () => {
+  const emptyPage = { items: [], nextCursor: null, retentionDayCount: 90 };
+  serveRoute<AdLeadPage>("get", "/ads/ad-1/leads", emptyPage);
+  renderAd(leadAd);
+
+  fireEvent.press(await screen.findByRole("tab", { name: "Leads (1)" }));
+
+  await screen.findByText("No leads yet");
+  expect(screen.queryByText(/deleted after 90 days/)).toBeNull();
+});

@@ -7,6 +7,7 @@ import { Column, Row } from "../../components/Layout";
 import { Thumbnail } from "../../components/Thumbnail";
 import { useFormat } from "../../hooks/useFormat";
 import { useProfile } from "../../stores/session";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 import { AdStatusBadge } from "./AdStatusBadge";
 
 export function AdHeading({ ad }: { ad: Ad }): ReactElement {
@@ -16,7 +17,7 @@ export function AdHeading({ ad }: { ad: Ad }): ReactElement {
   return (
     <Row gap="md">
       <Thumbnail uri={ad.media.thumbnailUrl} />
-      <Column fill>
+      <Column fill gap="xs">
         {isHeadquarters && (
           <AppText variant="caption" isSecondary numberOfLines={1}>
             {ad.dealer.name}
@@ -32,8 +33,7 @@ export function AdHeading({ ad }: { ad: Ad }): ReactElement {
           {t("ads.list.details", {
             objective: t(`ads.objectives.${ad.objective}`),
             radius: ad.radiusKm,
-            // Keeps the day and the month on one line.
-            date: formatDate(ad.endDate).replace(" ", "\u00A0"),
+            date: preventLineBreaks(formatDate(ad.endDate)),
           })}
         </AppText>
       </Column>

@@ -93,15 +93,15 @@ function LeadCard({ lead }: { lead: AdLead }): ReactElement {
 export function LeadList({ adId }: { adId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useLeads(adId);
-  const dayCount = query.data?.pages[0]?.retentionDayCount;
+  const firstPage = query.data?.pages[0];
   return (
     <PagedList
       query={query}
       header={
-        dayCount !== undefined && (
+        !!firstPage?.items.length && (
           <>
             <AppText variant="caption" isSecondary>
-              {t("ads.leads.retention", { dayCount })}
+              {t("ads.leads.retention", { dayCount: firstPage.retentionDayCount })}
             </AppText>
             <OfflineHint />
           </>

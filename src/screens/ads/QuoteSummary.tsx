@@ -7,6 +7,7 @@ import { AppText } from "../../components/AppText";
 import { Column, Divider, Row } from "../../components/Layout";
 import { Notice } from "../../components/Notice";
 import { useFormat } from "../../hooks/useFormat";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 
 const CAP_ERROR_CODE = "monthly_cap_exceeded";
 
@@ -46,7 +47,7 @@ export function QuoteSummary({ quote, durationLabel, onChoose }: Props): ReactEl
             choice
               ? t("ads.quote.largestBudget", {
                   amount: formatMoney(choice.dailyBudget),
-                  date: formatDate(choice.endDate),
+                  date: preventLineBreaks(formatDate(choice.endDate)),
                 })
               : t("ads.quote.noBudget")
           }

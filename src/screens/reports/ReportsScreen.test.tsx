@@ -38,7 +38,7 @@ test("touching the chart shows the value of the nearest point", async () => {
 
   fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 280 } });
 
-  expect(chart).toHaveAccessibilityValue({ text: "15 Dec 2026, 5,000, Previous: —" });
+  expect(chart).toHaveAccessibilityValue({ text: "15\u00A0Dec\u00A02026, 5,000, Previous: —" });
 });
 
 test("choosing weeks keeps the totals on screen while they load", async () => {

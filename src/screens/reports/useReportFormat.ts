@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Report, ReportMetric, ReportPeriod } from "../../api/generated";
 import { useFormat } from "../../hooks/useFormat";
 import { formatNumber, type NumericValue } from "../../utils/numbers";
+import { preventLineBreaks } from "../../utils/preventLineBreaks";
 
 export const REPORT_METRICS = ["reach", "engagementRate", "spend"] satisfies ReportMetric[];
 
@@ -20,9 +21,9 @@ export function useReportFormat() {
   };
 
   function formatPeriod({ startDate, endDate }: ReportPeriod): string {
-    const end = format.formatDate(endDate, "medium");
+    const end = preventLineBreaks(format.formatDate(endDate, "medium"));
     const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-    const start = format.formatDate(startDate, isSameYear ? "short" : "medium");
+    const start = preventLineBreaks(format.formatDate(startDate, isSameYear ? "short" : "medium"));
     return startDate === endDate ? end : `${start} – ${end}`;
   }
 

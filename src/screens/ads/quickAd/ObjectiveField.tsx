@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   group: { flexWrap: "wrap" },
   tile: {
     flexGrow: 1,
+    minWidth: "30%",
     alignItems: "center",
     gap: spacing.xs,
     padding: spacing.sm,
