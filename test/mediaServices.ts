@@ -1,5 +1,6 @@
+import { act } from "@testing-library/react-native";
 import type { AppServices } from "../src/services/AppServices";
-import type { PickedMedia } from "../src/services/mediaPicker";
+import type { PickedMedia, PickResult } from "../src/services/mediaPicker";
 import { NativeRichTextInput } from "../src/services/RichTextInput";
 
 export function buildPickedMedia(overrides: Partial<PickedMedia> = {}): PickedMedia {
@@ -35,4 +36,11 @@ export function createMediaServices() {
       createFormPart: async (uri: string) => uri as unknown as Blob,
     },
   } satisfies Partial<AppServices>;
+}
+
+/** Keeps every pick pending until the returned function ends it. */
+export function deferPick({ mediaPicker }: ReturnType<typeof createMediaServices>) {
+  let resolvePick: (result: PickResult) => void;
+  mediaPicker.pickMedia.mockReturnValue(new Promise((resolve) => (resolvePick = resolve)));
+  return (result: PickResult) => act(async () => resolvePick(result));
 }

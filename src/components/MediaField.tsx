@@ -1,20 +1,19 @@
 import { selectionAsync } from "expo-haptics";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Linking, StyleSheet } from "react-native";
 import { useContentLimits } from "../api/content";
 import type { FieldError, MediaKind } from "../api/generated";
 import { colors, spacing } from "../constants/theme";
+import type { ImportProps } from "../hooks/usePendingImport";
 import type { MediaSource } from "../services/mediaPicker";
 import {
-  appendAttachments,
   applyRatio,
   getSharedRatio,
   listAllowedRatios,
   type Attachment,
   type MediaTarget,
 } from "../utils/attachments";
-import type { ImportResult } from "../utils/mediaImport";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
 import { Card } from "./Card";
@@ -32,13 +31,9 @@ import { Notice } from "./Notice";
 // Applies until the server's limits have loaded once.
 const DEFAULT_POST_MEDIA_COUNT = 10;
 
-interface Props extends MediaTarget {
+interface Props extends MediaTarget, ImportProps {
   value: Attachment[];
   onChange(attachments: Attachment[]): void;
-  /** For a form that outlives the field: it adds the imported files to `value` itself. */
-  onImport?(pendingImport: Promise<ImportResult>): void;
-  /** An import that was handed to `onImport` is still running. */
-  isImporting?: boolean;
   /** The server's errors on "mediaIds" and "mediaIds.N". */
   errors?: FieldError[];
   /** Overrides the format's limit. */
@@ -55,11 +50,6 @@ export function MediaField(props: Props): ReactElement {
   const { state, importMedia } = useMediaImport();
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The user can change the selection while picked files are being imported.
-  const latestProps = useRef(props);
-  useEffect(() => {
-    latestProps.current = props;
-  });
 
   const postMediaCount = limits?.maxPostMediaCount ?? DEFAULT_POST_MEDIA_COUNT;
   const maxCount = props.maxCount ?? (format === "post" ? postMediaCount : 1);
@@ -68,7 +58,7 @@ export function MediaField(props: Props): ReactElement {
   const ratio = getSharedRatio(value);
   const index = Math.min(requestedIndex, value.length - 1);
   const selected = value[index];
-  const isImporting = !!props.isImporting || state.status === "importing";
+  const isImporting = props.isImporting || state.status === "importing";
   const visibleErrors =
     errors.length > 0 || !limits ? errors : predictDurationErrors(value, format, limits);
 
@@ -76,15 +66,10 @@ export function MediaField(props: Props): ReactElement {
     setIsSheetOpen(false);
     const request = { source, kinds: requestedKinds, limit: maxCount - value.length };
     const pendingImport = importMedia(request);
-    props.onImport?.(pendingImport);
+    props.onImport(pendingImport);
     const { attachments } = await pendingImport;
-    if (attachments.length === 0) {
-      return;
-    }
-    setRequestedIndex(value.length);
-    if (!props.onImport) {
-      const latest = latestProps.current;
-      latest.onChange(appendAttachments(latest.value, attachments, latest));
+    if (attachments.length > 0) {
+      setRequestedIndex(value.length);
     }
   }
 

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
 import { serveDraftRoutes } from "../../../test/draftServer";
 import { buildDraft } from "../../../test/factories/drafts";
-import { buildPickedMedia, createMediaServices } from "../../../test/mediaServices";
+import { buildPickedMedia, createMediaServices, deferPick } from "../../../test/mediaServices";
 import { renderScreen } from "../../../test/render";
 import { Button } from "../../components/Button";
 import type { PickResult } from "../../services/mediaPicker";
@@ -30,12 +30,11 @@ function ClosableComposer() {
 
 /** Returns a function that ends the pick. */
 async function closeComposerDuringPick(): Promise<(result: PickResult) => Promise<void>> {
-  let resolvePick: (result: PickResult) => void;
-  services.mediaPicker.pickMedia.mockReturnValue(new Promise((resolve) => (resolvePick = resolve)));
+  const endPick = deferPick(services);
   renderScreen(<ClosableComposer />, { services });
   fireEvent.press(await screen.findByRole("button", { name: /Choose from gallery/ }));
   fireEvent.press(screen.getByRole("button", { name: "Leave" }));
-  return (result) => act(async () => resolvePick(result));
+  return endPick;
 }
 
 /** Stores the empty story that a kill behind the camera leaves. */

@@ -16,11 +16,9 @@ import { ScreenScrollView } from "../../../components/Screen";
 import { Thumbnail } from "../../../components/Thumbnail";
 import { Touchable } from "../../../components/Touchable";
 import { colors, spacing } from "../../../constants/theme";
-import type { MediaTarget } from "../../../utils/attachments";
+import type { ImportProps } from "../../../hooks/usePendingImport";
 import { describeFieldError } from "../QuoteSummary";
-import type { StepProps } from "./formValues";
-
-const FEED_TARGET: MediaTarget = { format: "post", platforms: ["facebook", "instagram"] };
+import { FEED_TARGET, type StepProps } from "./formValues";
 
 function PostSummary({ post }: { post: PromotablePost }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +40,11 @@ function PostSummary({ post }: { post: PromotablePost }): ReactElement {
   );
 }
 
-export function PostStep({ values, onChange, quote }: StepProps): ReactElement {
+interface Props extends StepProps {
+  importProps: ImportProps;
+}
+
+export function PostStep({ values, onChange, quote, importProps }: Props): ReactElement {
   const { t } = useTranslation();
   const query = usePromotablePosts();
   const textError = describeFieldError(quote, "text");
@@ -65,6 +67,7 @@ export function PostStep({ values, onChange, quote }: StepProps): ReactElement {
         {sourceChips}
         <MediaField
           {...FEED_TARGET}
+          {...importProps}
           maxCount={1}
           value={values.attachments}
           onChange={(attachments) => onChange({ attachments })}

@@ -16,15 +16,18 @@ import { StepIndicator } from "../../../components/StepIndicator";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { useIsStepSettled } from "../../../hooks/useIsStepSettled";
+import { usePendingImport } from "../../../hooks/usePendingImport";
 import { useUploadedMedia } from "../../../hooks/useUploadedMedia";
 import { useAppNavigation } from "../../../navigation/routes";
 import { useIsOnline } from "../../../stores/connection";
 import { showSnackbar } from "../../../stores/feedback";
+import { appendAttachments } from "../../../utils/attachments";
 import { AudienceStep } from "./AudienceStep";
 import { BudgetStep } from "./BudgetStep";
 import {
   buildDraft,
   buildInitialValues,
+  FEED_TARGET,
   findInvalidStep,
   STEPS,
   type QuickAdValues,
@@ -52,6 +55,12 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
   const check = useAdQuoteCheck();
   const creation = useCreateAd();
   const isPending = check.isPending || creation.isPending;
+  const importProps = usePendingImport((added) =>
+    setValues((current) => ({
+      ...current,
+      attachments: appendAttachments(current.attachments, added, FEED_TARGET),
+    })),
+  );
   const uploadedFile = useUploadedMedia(values.attachments)?.[0];
   const post = values.source === "post" ? values.post : null;
   const media = values.source === "post" ? post?.media : uploadedFile;
@@ -153,7 +162,7 @@ export function QuickAdForm({ setup }: { setup: QuickAdSetup }): ReactElement {
         </>
       }
     >
-      {step === "post" && <PostStep {...stepProps} />}
+      {step === "post" && <PostStep {...stepProps} importProps={importProps} />}
       {step === "audience" && <AudienceStep {...stepProps} />}
       {step === "budget" && <BudgetStep {...stepProps} />}
       {step === "review" && check.data && check.variables && media && (

@@ -1,5 +1,5 @@
 import type { AdDraft, AdQuote, PromotablePost, QuickAdSetup } from "../../../api/generated";
-import { convertToAttachment, type Attachment } from "../../../utils/attachments";
+import { convertToAttachment, type Attachment, type MediaTarget } from "../../../utils/attachments";
 import { formatAmount, parseAmount } from "../../../utils/numbers";
 
 export interface QuickAdValues extends Required<Omit<AdDraft, "contentItemId" | "dailyBudget">> {
@@ -17,6 +17,8 @@ export interface StepProps {
   /** Holds only the errors that the user should see by now. */
   quote: AdQuote | undefined;
 }
+
+export const FEED_TARGET: MediaTarget = { format: "post", platforms: ["facebook", "instagram"] };
 
 export const STEPS = [
   { name: "post", fields: ["text"] },

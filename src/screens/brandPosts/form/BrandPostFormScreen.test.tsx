@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { buildManagerProfile } from "../../../../test/factories/profiles";
-import { createMediaServices } from "../../../../test/mediaServices";
+import { createMediaServices, deferPick } from "../../../../test/mediaServices";
 import { renderScreen } from "../../../../test/render";
 import { serveError, serveRoute } from "../../../../test/server";
 import type { BrandPostPreview } from "../../../api/generated";
@@ -19,7 +19,9 @@ const PREVIEW: BrandPostPreview = {
   dealerPreview: null,
 };
 
-const pressButton = async (name: string) =>
+let services: ReturnType<typeof createMediaServices>;
+
+const pressButton = async (name: string | RegExp) =>
   userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 
 async function openCaptionStep(): Promise<void> {
@@ -40,16 +42,24 @@ beforeEach(() => {
   serveRoute("get", "/suspensions/active", { items: [] });
   serveRoute("post", "/content/validate", { fieldErrors: [], bannedWords: [], captionLength: 0 });
   serveRoute("post", "/brand-posts/preview", PREVIEW);
-  renderScreen(<BrandPostFormScreen />, {
-    profile: buildManagerProfile(),
-    services: createMediaServices(),
-  });
+  services = createMediaServices();
+  renderScreen(<BrandPostFormScreen />, { profile: buildManagerProfile(), services });
 });
 
 test("a missing title keeps the first step open", async () => {
   await pressButton("Next");
 
   expect(await screen.findByText("This field is required.")).toBeOnTheScreen();
+});
+
+test("Next is disabled until an import has ended", async () => {
+  const endPick = deferPick(services);
+
+  await pressButton(/Choose from gallery/);
+  expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
+
+  await endPick({ status: "cancelled" });
+  expect(screen.getByRole("button", { name: "Next" })).toBeEnabled();
 });
 
 test("consecutive chips insert their variables at the cursor", async () => {

@@ -32,9 +32,9 @@ export function BrandPostFormScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const form = useBrandPostForm();
-  const { values, errors, stepIndex } = form;
+  const { values, errors, stepIndex, importProps } = form;
   const isStepSettled = useIsStepSettled(stepIndex);
-  const isUploaded = useUploadedMedia(values.attachments) !== null;
+  const isMediaReady = useUploadedMedia(values.attachments) !== null && !importProps.isImporting;
   const markSaved = useDiscardConfirmation(
     values.title !== "" || values.caption !== "" || values.attachments.length > 0,
   );
@@ -81,7 +81,7 @@ export function BrandPostFormScreen(): ReactElement {
               label={
                 isLastStep ? t(`brandPosts.form.${values.distribution}.confirm`) : t("common.next")
               }
-              disabled={!isOnline || !isUploaded || (isLastStep && !isStepSettled)}
+              disabled={!isOnline || !isMediaReady || (isLastStep && !isStepSettled)}
               isLoading={form.isPending}
               onPress={isLastStep ? () => form.sendPost(openResults) : form.openNextStep}
             />
@@ -91,7 +91,12 @@ export function BrandPostFormScreen(): ReactElement {
     >
       {isLastStep && <SuspensionBanner />}
       <ScreenScrollView key={stepIndex}>
-        <Step values={values} errors={errors} onChange={form.changeValues} />
+        <Step
+          values={values}
+          errors={errors}
+          importProps={importProps}
+          onChange={form.changeValues}
+        />
         {stepIndex > 0 && <UploadStatusList attachments={values.attachments} />}
       </ScreenScrollView>
     </Screen>

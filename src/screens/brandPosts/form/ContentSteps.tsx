@@ -8,7 +8,7 @@ import { TextField } from "../../../components/TextField";
 import { VARIABLES } from "../variables";
 import { describeFieldError, type StepProps } from "./formValues";
 
-export function MediaStep({ values, errors, onChange }: StepProps): ReactElement {
+export function MediaStep({ values, errors, importProps, onChange }: StepProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -21,6 +21,7 @@ export function MediaStep({ values, errors, onChange }: StepProps): ReactElement
       />
       <FormatField value={values.format} onChange={(format) => onChange({ format })} />
       <MediaField
+        {...importProps}
         format={values.format}
         platforms={values.platforms}
         value={values.attachments}

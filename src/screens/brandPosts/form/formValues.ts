@@ -6,6 +6,7 @@ import type {
   FieldError,
   Platform,
 } from "../../../api/generated";
+import type { ImportProps } from "../../../hooks/usePendingImport";
 import type { Attachment } from "../../../utils/attachments";
 import { suggestLocalTime } from "../../../utils/suggestLocalTime";
 
@@ -25,6 +26,7 @@ export interface FormValues {
 export interface StepProps {
   values: FormValues;
   errors: FieldError[];
+  importProps: ImportProps;
   onChange(changes: Partial<FormValues>): void;
 }
 

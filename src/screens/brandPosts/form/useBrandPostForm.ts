@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useSendBrandPost, useValidateBrandPost } from "../../../api/brandPosts";
 import { parseApiError } from "../../../api/errors";
 import type { BrandPostDetail, FieldError } from "../../../api/generated";
+import { usePendingImport } from "../../../hooks/usePendingImport";
 import { useLocalTime } from "../../../hooks/useToday";
-import { conformAttachments } from "../../../utils/attachments";
+import { appendAttachments, conformAttachments } from "../../../utils/attachments";
 import { buildFields, createFormValues, getStepIndex, STEPS, type FormValues } from "./formValues";
 
 const MISSING_TITLE: FieldError = { field: "title", code: "required", params: {} };
@@ -18,6 +19,13 @@ export function useBrandPostForm() {
   const [errors, setErrors] = useState<FieldError[]>([]);
   const validate = useValidateBrandPost();
   const send = useSendBrandPost();
+  const importProps = usePendingImport((added) => {
+    setErrors([]);
+    setValues((previous) => ({
+      ...previous,
+      attachments: appendAttachments(previous.attachments, added, previous),
+    }));
+  });
 
   function changeValues(changes: Partial<FormValues>): void {
     setErrors([]);
@@ -60,5 +68,15 @@ export function useBrandPostForm() {
   }
 
   const isPending = validate.isPending || send.isPending;
-  return { values, errors, stepIndex, isPending, changeValues, openStep, openNextStep, sendPost };
+  return {
+    values,
+    errors,
+    stepIndex,
+    isPending,
+    importProps,
+    changeValues,
+    openStep,
+    openNextStep,
+    sendPost,
+  };
 }
