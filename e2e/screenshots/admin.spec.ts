@@ -47,7 +47,7 @@ test("admin lists and forms", async ({ openApp, capture, t }) => {
   await pressButton(page, "Bodrum");
   await page.getByLabel(t("admin.dealers.name"), { exact: true }).waitFor();
   await capture(page, "admin-dealer-edit");
-  await page.getByRole("button", { name: t("admin.fields.timezone") }).scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: t("admin.location.useCurrent") }).scrollIntoViewIfNeeded();
   await capture(page, "admin-dealer-location");
   await pressButton(page, t("admin.fields.timezone"));
   await page.getByRole("dialog").getByRole("textbox").fill("europe");
