@@ -14,7 +14,7 @@ export const brandRules = {
     words: "Banned words (optional)",
     wordsHint: "Separate words and phrases with commas.",
     matching:
-      "Whole words match in any letter case, also as hashtags. End a word with * to match every ending: cheap* also blocks cheapest.",
+      "Whole words match in any letter case, also as hashtags. End a word with * to match every ending: “cheap*” also blocks “cheapest”.",
     outdated: "Someone else changed this rule while you were editing.",
     loadLatest: "Load their version",
   },

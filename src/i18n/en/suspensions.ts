@@ -1,6 +1,7 @@
 export const suspensions = {
   title: "Publishing control",
   suspend: "Suspend publishing",
+  suspendRegion: "Suspend a region",
   suspended: "Suspended",
   resumed: "Resumed",
   wholeNetwork: "Whole network",
@@ -23,7 +24,7 @@ export const suspensions = {
   },
   form: {
     effect:
-      "No new post starts publishing and running ads are paused until you resume. Dealers can still prepare drafts.",
+      "New posts are held and running ads are paused until you resume. Dealers can still prepare drafts.",
     reason: "Reason",
     reasonHint: "Dealers see this on their Home screen.",
     noReason: "Tell dealers why publishing is suspended.",
@@ -37,13 +38,14 @@ export const suspensions = {
     progress: "{{pausedCount, amount}} of {{totalCount, amount}} paused",
     done: "Meta has confirmed that they are no longer spending.",
     waiting: "Waiting for Meta to confirm the rest.",
-    failed: "These ads may still be spending. Vitrin keeps trying to pause them.",
+    failed: "The ads below may still be spending. Vitrin keeps trying to pause them.",
     reconnect: "The dealer must reconnect its accounts.",
     unavailable: "Meta did not accept the request.",
   },
   resume: {
     action: "Resume publishing",
-    title: "{{name}}: resume publishing?",
+    networkTitle: "Resume the whole network?",
+    regionTitle: "Resume publishing in {{name}}?",
     message:
       "Ads that the suspension paused start spending again. Posts that are more than an hour late are not published until someone retries them.",
     confirm: "Resume",

@@ -6,17 +6,17 @@ export const admin: typeof english = {
   no: "Hayır",
   optional: "{{label}} (isteğe bağlı)",
   checkFields: "İşaretli alanları kontrol edin.",
-  deleteQuestion: "{{name}} silinsin mi?",
+  deleteQuestion: "{{name}} silinsin\u00A0mi?",
   noMatches: {
     title: "Sonuç bulunamadı",
-    message: "Yazımı kontrol edin veya başka bir filtre seçin.",
+    message: "Başka bir arama veya filtre deneyin.",
   },
   menu: {
     network: "Bayi ağı",
     oversight: "Denetim",
     brandRules: "Marka kuralları",
     budgetCaps: "Bütçe limitleri",
-    importDescription: "Excel veya CSV'den bayi ve kullanıcı",
+    importDescription: "Excel veya CSV ile toplu ekleme",
     auditDescription: "Kim, neyi, ne zaman değiştirdi",
     organizationDescription: "Kendi yöneticisi olan ayrı bir bayi ağı",
     setUpTitle: "Bayi ağınızı kurun",
@@ -80,10 +80,10 @@ export const admin: typeof english = {
     name: "Bayi adı",
     emptyTitle: "Henüz bayi yok",
     cap: "Aylık {{amount}}",
-    withApproval: "Onay gerekli",
-    withoutApproval: "Onaysız yayın",
+    withApproval: "Onaylı\u00A0yayın",
+    withoutApproval: "Doğrudan\u00A0yayın",
     capHint: "Reklam verilmeyecekse 0 yazın.",
-    approvalHint: "Gönderi ve reklamları önce genel merkez inceler.",
+    approvalHint: "Gönderi ve reklamlar önce onaya gider.",
     timezoneHint: "Gönderiler bu saat dilimine göre planlanır.",
     contact: "İletişim",
     websiteHint: "Reklamlar varsayılan olarak bu adrese yönlendirir.",
@@ -93,7 +93,7 @@ export const admin: typeof english = {
     deleted: "Bayi silindi",
     removing: "Reklamları sonlandırılıyor",
     removingMessage:
-      "Meta reklamların durduğunu onaylayınca bayi arşivlenecek. Uzun sürerse reklamları Reklam sekmesinden ve Meta Reklam Yöneticisi'nden kontrol edin.",
+      "Meta, reklamların durduğunu onaylayınca bayi arşivlenir. Uzun sürerse durumu Reklam sekmesinden ve Meta Reklam Yöneticisi'nden kontrol edin.",
   },
   location: {
     title: "Konum",
@@ -136,8 +136,7 @@ export const admin: typeof english = {
   },
   organization: {
     title: "Yeni kuruluş",
-    explanation:
-      "İlk yöneticisine davet gönderilir. Yeni kuruluşun verilerine sizin erişiminiz olmaz.",
+    explanation: "İlk yöneticiye davet gönderilir. Siz bu kuruluşun verilerine erişemezsiniz.",
     name: "Kuruluş adı",
     currency: "Para birimi",
     currencyHint: "TRY, EUR gibi. Sonradan değiştirilemez.",
@@ -155,9 +154,8 @@ export const admin: typeof english = {
           "Her satıra bir bayi ve kullanıcısını yazın. Sütun başlıkları aynıysa kendi listenizi de kullanabilirsiniz.",
       },
       preview: {
-        title: "2. Önizlemeyi kontrol edin",
-        message:
-          "Yeni kayıtları, değişiklikleri ve hataları görün. Bu adımda hiçbir şey kaydedilmez.",
+        title: "2. Önizlemeye bakın",
+        message: "Yeni kayıtları, değişiklikleri ve hataları görün. Henüz kayıt yapılmaz.",
       },
       confirm: {
         title: "3. Onaylayın",
@@ -196,7 +194,7 @@ export const admin: typeof english = {
     firstErrors: "Yalnızca ilk {{total, amount}} hata listeleniyor.",
     ignoredColumns: "Şu sütunlar tanınmadığı için aktarılmayacak: {{names}}",
     unchangedTitle: "Her şey güncel",
-    unchangedMessage: "Bu dosyadaki tüm bilgiler Vitrin'de zaten kayıtlı.",
+    unchangedMessage: "Dosyadaki tüm bilgiler zaten kayıtlı.",
     doneTitle: "Aktarım tamamlandı",
     doneMessage: "Dosyadaki tüm bilgiler kaydedildi.",
     doneWithInvitations: "Davetler gönderiliyor. Yeni kullanıcılar hemen giriş yapabilir.",
@@ -262,7 +260,7 @@ export const admin: typeof english = {
     import_unsupported_file:
       "Bu dosya okunamıyor. Parolasız olarak .xlsx veya CSV UTF-8 biçiminde kaydedin.",
     import_not_utf8:
-      "Bu CSV, UTF-8 olmadığı için ş ve İ gibi harfler bozulur. Excel'de “CSV UTF-8” veya .xlsx olarak kaydedin.",
+      "Bu dosyadaki Türkçe karakterler okunamıyor. Excel'de “CSV UTF-8” veya .xlsx olarak kaydedin.",
     import_header_missing:
       "Sütun başlıkları bulunamadı. Dosyada “Bayi” sütunu ve şablondaki en az bir sütun daha olmalı.",
     import_no_rows: "Dosyada başlıkların altında hiç satır yok.",

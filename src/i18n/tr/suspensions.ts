@@ -3,6 +3,7 @@ import type { suspensions as english } from "../en/suspensions";
 export const suspensions: typeof english = {
   title: "Yayın kontrolü",
   suspend: "Yayınları durdur",
+  suspendRegion: "Bir bölgeyi ayrıca durdur",
   suspended: "Durduruldu",
   resumed: "Sona erdi",
   wholeNetwork: "Tüm bayi ağı",
@@ -14,7 +15,7 @@ export const suspensions: typeof english = {
   },
   noHistory: {
     title: "Geçmiş kayıt yok",
-    message: "Yayınlar durdurulup yeniden başlatıldığında kaydı burada görünür.",
+    message: "Sona eren yayın durdurma kararları burada listelenir.",
   },
   banner: {
     title: "Yayınlar durduruldu",
@@ -28,7 +29,7 @@ export const suspensions: typeof english = {
       "Siz yeniden başlatana kadar yeni paylaşım yapılmaz ve yayındaki reklamlar duraklatılır. Bayiler taslak hazırlamaya devam edebilir.",
     reason: "Gerekçe",
     reasonHint: "Bayiler bu metni ana sayfalarında görür.",
-    noReason: "Bayilere yayınların neden durdurulduğunu yazın.",
+    noReason: "Bayiler için kısa bir gerekçe yazın.",
     scope: "Kapsam",
     noScope: "Yayınların nerede durdurulacağını seçin.",
     confirm: "Şimdi durdur",
@@ -40,15 +41,16 @@ export const suspensions: typeof english = {
     done: "Meta, harcamanın durduğunu onayladı.",
     waiting: "Kalan reklamlar için Meta onayı bekleniyor.",
     failed:
-      "Bu reklamlar hâlâ harcama yapıyor olabilir. Vitrin duraklatmak için denemeye devam ediyor.",
-    reconnect: "Bayinin hesaplarını yeniden bağlaması gerekiyor.",
+      "Aşağıdaki reklamlar hâlâ harcama yapıyor olabilir. Vitrin bunları duraklatmayı denemeye devam ediyor.",
+    reconnect: "Bayi, hesaplarını yeniden bağlamalı.",
     unavailable: "Meta isteği kabul etmedi.",
   },
   resume: {
     action: "Yayınları başlat",
-    title: "{{name}}: yayınlar başlatılsın mı?",
+    networkTitle: "Tüm bayi ağında yayınlar başlatılsın\u00A0mı?",
+    regionTitle: "{{name}} için yayınlar başlatılsın\u00A0mı?",
     message:
-      "Durdurma sırasında duraklatılan reklamlar yeniden harcamaya başlar. Bir saatten fazla geciken içerikler, yeniden denenmedikçe yayınlanmaz.",
+      "Bu kararla duraklatılan reklamlar yeniden harcamaya başlar. Bir saatten fazla geciken içerikler, yeniden denenmedikçe yayınlanmaz.",
     confirm: "Başlat",
     done: "Durdurma kararı kaldırıldı.",
   },

@@ -6,6 +6,7 @@ import { Column } from "../../components/Layout";
 import { LANGUAGES } from "../../constants/languages";
 import { useFormat } from "../../hooks/useFormat";
 import { admin } from "../../i18n/en/admin";
+import { getTimezoneCity } from "../../utils/dates";
 import { MISSING_VALUE } from "../../utils/numbers";
 
 type FieldName = keyof typeof admin.fields;
@@ -16,7 +17,7 @@ const FIELD_NAMES = Object.keys(admin.fields) as FieldName[];
 
 /** One line per field: its new value, after the previous one if it had any. */
 export function ValueChanges({ values, previousValues }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatMoney, formatNumber } = useFormat();
   const displayNames: Partial<Record<FieldName, Record<string, string>>> = {
     role: t("common.roles", { returnObjects: true }),
@@ -34,6 +35,9 @@ export function ValueChanges({ values, previousValues }: Props): ReactElement | 
     if (name === "monthlyAdCap") {
       return formatMoney(value);
     }
+    if (name === "timezone") {
+      return getTimezoneCity(value, i18n.language);
+    }
     return name.endsWith("Count") ? formatNumber(value) : (displayNames[name]?.[value] ?? value);
   }
 
@@ -50,7 +54,7 @@ export function ValueChanges({ values, previousValues }: Props): ReactElement | 
         return (
           <AppText key={name} variant="caption" isSecondary>
             {t(`admin.fields.${name}`)}:{" "}
-            {previousValue !== null && `${formatValue(name, previousValue)} → `}
+            {previousValue !== null && `${formatValue(name, previousValue)}\u00A0→\u00A0`}
             <AppText variant="captionStrong">{formatValue(name, values[name] ?? null)}</AppText>
           </AppText>
         );

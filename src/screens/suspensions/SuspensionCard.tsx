@@ -41,7 +41,7 @@ export function SuspensionCard({ suspension }: { suspension: SuspensionSummary }
       <AppText variant="caption" isSecondary>
         {period.join(" – ")}
       </AppText>
-      {suspension.canResume && <ResumeButton suspensionId={suspension.id} name={name} />}
+      {suspension.canResume && <ResumeButton suspension={suspension} />}
       {!suspension.canResume && !resumedAt && (
         <AppText variant="captionStrong" isSecondary>
           {t("suspensions.adminOnly")}
@@ -51,21 +51,23 @@ export function SuspensionCard({ suspension }: { suspension: SuspensionSummary }
   );
 }
 
-function ResumeButton(props: { suspensionId: string; name: string }): ReactElement {
-  const { suspensionId, name } = props;
+function ResumeButton({ suspension }: { suspension: SuspensionSummary }): ReactElement {
+  const { id, region } = suspension;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const resume = useResumePublishing(() => showSnackbar(t("suspensions.resume.done")));
 
   async function confirmResume(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t("suspensions.resume.title", { name }),
+      title: region
+        ? t("suspensions.resume.regionTitle", { name: region.name })
+        : t("suspensions.resume.networkTitle"),
       message: t("suspensions.resume.message"),
       confirmLabel: t("suspensions.resume.confirm"),
     });
     if (isConfirmed) {
       void Haptics.selectionAsync();
-      resume.mutate({ path: { suspension_id: suspensionId } });
+      resume.mutate({ path: { suspension_id: id } });
     }
   }
 

@@ -20,6 +20,12 @@ test("a manager is told that only an admin can resume the network", async () => 
   expect(screen.queryByRole("button", { name: "Resume publishing" })).toBeNull();
 });
 
+test("while the network is suspended, the main button offers a regional suspension", async () => {
+  renderSuspensions({ totalCount: 0, pausedCount: 0, failures: [] });
+
+  expect(await screen.findByRole("button", { name: "Suspend a region" })).toBeEnabled();
+});
+
 test("an ad that could not be paused is listed with Meta's message", async () => {
   renderSuspensions({
     totalCount: 3,

@@ -45,7 +45,7 @@ export function SuspensionsScreen(): ReactElement {
           <Button
             icon="pause"
             variant={isNetworkSuspended ? "secondary" : "primary"}
-            label={t("suspensions.suspend")}
+            label={t(isNetworkSuspended ? "suspensions.suspendRegion" : "suspensions.suspend")}
             disabled={!isOnline}
             onPress={() => navigation.navigate("Suspend")}
           />

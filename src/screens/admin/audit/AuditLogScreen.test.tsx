@@ -9,6 +9,7 @@ test.each<[string, AuditLogEntry["values"], AuditLogEntry["values"]]>([
   ["Monthly ad cap: ₺5,000 → ₺7,500.50", { monthlyAdCap: "5000.00" }, { monthlyAdCap: "7500.50" }],
   ["Role: Dealer → HQ manager", { role: "dealer" }, { role: "hq_manager" }],
   ["Active: No → Yes", { active: false }, { active: true }],
+  ["Timezone: Istanbul → Berlin", { timezone: "Europe/Istanbul" }, { timezone: "Europe/Berlin" }],
   ["City: İzmir → —", { city: "İzmir" }, { city: null }],
 ])("a change reads as %s", async (expectedText, previousValues, values) => {
   const entry: AuditLogEntry = {

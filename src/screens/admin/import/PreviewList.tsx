@@ -26,6 +26,7 @@ export function PreviewList({ preview }: { preview: ImportPreview }): ReactEleme
   const { t } = useTranslation();
   const tabs = TABS.filter((name) => preview[name].length > 0);
   const [tab, setTab] = useState(tabs.at(0));
+  const hasSummary = !!tab || preview.ignoredColumns.length > 0;
   const getCount = (name: (typeof TABS)[number]) =>
     name === "errors" ? preview.errorCount : preview[name].length;
   return (
@@ -48,7 +49,9 @@ export function PreviewList({ preview }: { preview: ImportPreview }): ReactEleme
             {"code" in item ? <ErrorCard error={item} /> : <EntryCard entry={item} />}
           </View>
         )}
-        ListHeaderComponent={<PreviewSummary preview={preview} hasRows={!!tab} />}
+        ListHeaderComponent={
+          hasSummary ? <PreviewSummary preview={preview} hasRows={!!tab} /> : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done-outline"

@@ -9,7 +9,7 @@ import { BottomSheet } from "../../../components/BottomSheet";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
-import { Column, Row } from "../../../components/Layout";
+import { Column, Divider, Row } from "../../../components/Layout";
 import { spacing, tones } from "../../../constants/theme";
 
 const INLINE_ROW_COUNT = 3;
@@ -36,7 +36,12 @@ export function BlockedDealers({ dealers }: { dealers: BlockedDealer[] }): React
         <FlashList
           data={dealers}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <BlockedRow dealer={item} />}
+          renderItem={({ item }) => (
+            <Column style={styles.listItem}>
+              <BlockedRow dealer={item} />
+            </Column>
+          )}
+          ItemSeparatorComponent={Divider}
           contentContainerStyle={styles.list}
         />
       </BottomSheet>
@@ -56,5 +61,6 @@ function BlockedRow({ dealer }: { dealer: BlockedDealer }): ReactElement {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   row: { paddingVertical: spacing.xs },
+  listItem: { paddingVertical: spacing.sm },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -85,7 +85,7 @@ function LegendEntry({ status, count }: { status: AdoptionStatus; count: number 
       <AppText variant="caption" isSecondary>
         {label}
       </AppText>
-      <AppText variant="label">{value}</AppText>
+      <AppText variant="captionStrong">{value}</AppText>
     </Row>
   );
 }

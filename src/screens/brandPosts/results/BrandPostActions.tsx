@@ -24,6 +24,7 @@ export function BrandPostActions({ post, scope }: Props): ReactElement {
   const retry = useRetryBrandPost();
   const cancel = useCancelBrandPost(() => showSnackbar(t("brandPosts.results.cancelled")));
   const { total, published, skipped, cancelled, failed } = post.counts;
+  const actionLabel = t(`brandPosts.results.${published > 0 ? "cancel" : "cancelAll"}`);
 
   function showRetryResult({ retriedCount, skippedCount }: BrandPostRetryResult): void {
     const message =
@@ -39,7 +40,7 @@ export function BrandPostActions({ post, scope }: Props): ReactElement {
         count: total - published - skipped - cancelled,
       }),
       message: t("brandPosts.results.cancelMessage"),
-      confirmLabel: t("brandPosts.results.cancel"),
+      confirmLabel: actionLabel,
       cancelLabel: t("brandPosts.results.keep"),
     });
     if (isConfirmed) {
@@ -55,7 +56,7 @@ export function BrandPostActions({ post, scope }: Props): ReactElement {
         <Button
           fill
           variant="secondary"
-          label={t("brandPosts.results.cancel")}
+          label={actionLabel}
           disabled={!isOnline || retry.isPending}
           isLoading={cancel.isPending}
           onPress={confirmCancellation}
