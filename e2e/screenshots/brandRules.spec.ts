@@ -33,7 +33,6 @@ test("editing brand rules", async ({ openApp, capture, t }) => {
   );
   await page.getByRole("button", { name: LONG_CAPTION }).waitFor();
   await capture(page, "brand-rules-done");
-  await page.getByTestId("snackbar").waitFor({ state: "detached" });
 
   await rule.click();
   await findTopButton(page, t("common.delete")).click();

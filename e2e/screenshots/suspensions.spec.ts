@@ -52,7 +52,6 @@ test("suspension", async ({ openApp, capture, t }) => {
     await capture(home, `suspension-${name}`);
   }
 
-  await page.getByTestId("snackbar").waitFor({ state: "detached" });
   await pressButton(page, t("suspensions.resume.action"));
   await capture(page, "suspension-resume");
 

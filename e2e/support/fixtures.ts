@@ -4,6 +4,7 @@ import type { Language, SignInResult } from "../../src/api/generated";
 import * as english from "../../src/i18n/en";
 import * as turkish from "../../src/i18n/tr";
 import { getPreviewUrl, runScenario } from "./control";
+import { waitForImages } from "./loadStates";
 import { findBrokenWords, runWithFontScale } from "./textLayout";
 
 export { expect } from "@playwright/test";
@@ -100,15 +101,7 @@ export const test = base.extend<TestOptions & Fixtures>({
       if (!isLoading) {
         const skeletons = page.getByRole("progressbar", { name: t("common.loading") });
         await base.expect(skeletons).toHaveCount(0);
-        // A lazy image on a covered screen or far below the viewport never loads.
-        await page.waitForFunction(() =>
-          [...document.images].every(
-            (image) =>
-              image.complete ||
-              !image.checkVisibility() ||
-              image.getBoundingClientRect().top > innerHeight,
-          ),
-        );
+        await waitForImages(page);
       }
       // Sheets and snackbars fade in through inline styles, so wait until their opacity is final.
       await page.waitForFunction(() =>

@@ -17,6 +17,18 @@ export async function reloadWithoutCache(page: Page): Promise<void> {
   await page.reload();
 }
 
+export async function waitForImages(page: Page): Promise<void> {
+  // A lazy image on a covered screen or far below the viewport never loads.
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      (image) =>
+        image.complete ||
+        !image.checkVisibility() ||
+        image.getBoundingClientRect().top > innerHeight,
+    ),
+  );
+}
+
 /** Passes the server's responses from `url` through `transform`. */
 export async function patchResponse<Body>(
   page: Page,
@@ -81,6 +93,7 @@ export async function captureOfflineState(
   { page, capture, t }: Context,
   name: string,
 ): Promise<void> {
+  await waitForImages(page);
   await page.context().setOffline(true);
   await page
     .getByText(`${t("common.offline.title")}.`)
