@@ -11,7 +11,7 @@ export const composer = {
   format: {
     label: "Format",
     hints: {
-      post: "Photos or video that stay on your profile.",
+      post: "Photos or video that stay on the profile.",
       story: "One photo or short video, visible for 24 hours.",
       reel: "One vertical video that reaches beyond your followers.",
     },

@@ -81,7 +81,7 @@ export const admin: typeof english = {
     emptyTitle: "Henüz bayi yok",
     cap: "Aylık {{amount}}",
     withApproval: "Onaylı\u00A0yayın",
-    withoutApproval: "Doğrudan\u00A0yayın",
+    withoutApproval: "Onaysız\u00A0yayın",
     capHint: "Reklam verilmeyecekse 0 yazın.",
     approvalHint: "Gönderi ve reklamlar önce onaya gider.",
     timezoneHint: "Gönderiler bu saat dilimine göre planlanır.",

@@ -16,7 +16,7 @@ export const brandRules: typeof english = {
     words: "Yasaklı kelimeler (isteğe bağlı)",
     wordsHint: "Kelime ve ifadeleri virgülle ayırın.",
     matching:
-      "Büyük-küçük harf fark etmez, etiketler de denetlenir. Ekli hâlleri için sonuna yıldız koyun: “ucuz*” yazarsanız “ucuzluk” da engellenir.",
+      "Büyük-küçük harf fark etmez, etiketler de denetlenir. Yıldız, tüm ekleri kapsar: “ucuz*” ile “ucuzluk” da engellenir.",
     outdated: "Siz düzenlerken bu kuralı başka biri değiştirdi.",
     loadLatest: "Güncel hâlini yükle",
   },

@@ -13,7 +13,7 @@ export const composer: typeof english = {
   format: {
     label: "İçerik türü",
     hints: {
-      post: "Profilinizde kalıcı olarak görünen fotoğraf veya video.",
+      post: "Profilde kalıcı olarak görünen fotoğraf veya video.",
       story: "24 saat yayında kalan tek bir fotoğraf veya kısa video.",
       reel: "Takipçiniz olmayanlara da ulaşan tek bir dikey video.",
     },

@@ -40,8 +40,7 @@ export const suspensions: typeof english = {
     progress: "{{pausedCount, amount}} / {{totalCount, amount}} duraklatıldı",
     done: "Meta, harcamanın durduğunu onayladı.",
     waiting: "Kalan reklamlar için Meta onayı bekleniyor.",
-    failed:
-      "Aşağıdaki reklamlar hâlâ harcama yapıyor olabilir. Vitrin bunları duraklatmayı denemeye devam ediyor.",
+    failed: "Aşağıdaki reklamlar hâlâ harcama yapıyor olabilir. Duraklatma yeniden deneniyor.",
     reconnect: "Bayi, hesaplarını yeniden bağlamalı.",
     unavailable: "Meta isteği kabul etmedi.",
   },

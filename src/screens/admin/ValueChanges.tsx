@@ -54,7 +54,7 @@ export function ValueChanges({ values, previousValues }: Props): ReactElement | 
         return (
           <AppText key={name} variant="caption" isSecondary>
             {t(`admin.fields.${name}`)}:{" "}
-            {previousValue !== null && `${formatValue(name, previousValue)}\u00A0→\u00A0`}
+            {previousValue !== null && `${formatValue(name, previousValue)} →\u00A0`}
             <AppText variant="captionStrong">{formatValue(name, values[name] ?? null)}</AppText>
           </AppText>
         );
