@@ -1,5 +1,6 @@
 export const content = {
   title: "Content",
+  unconfirmed: "Unconfirmed",
   partlyFailed: "Failed on {{failed}} of {{total}}",
   noMedia: "No photo or video yet",
   storyCaption: "Stories do not show a caption.",

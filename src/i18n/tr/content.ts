@@ -2,6 +2,7 @@ import type { content as english } from "../en/content";
 
 export const content: typeof english = {
   title: "İçerik",
+  unconfirmed: "Doğrulanamadı",
   partlyFailed: "{{failed}}/{{total}} başarısız",
   noMedia: "Henüz fotoğraf veya video yok",
   storyCaption: "Hikâyelerde açıklama görünmez.",

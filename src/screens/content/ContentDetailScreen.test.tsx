@@ -199,3 +199,12 @@ test("the age of the metrics advances while the screen stays open", async () => 
 
   expect(screen.getByText(/5 min ago/)).toBeVisible();
 });
+
+test("a post that may be live is labelled as unconfirmed", async () => {
+  renderDetail({
+    state: "failed",
+    publications: [{ ...REFUSED, failureCode: "could_not_confirm" }],
+  });
+
+  expect(await screen.findByText("Unconfirmed")).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -14,18 +15,23 @@ import { CONTENT_STATE_TONES } from "../../constants/contentStates";
 import { spacing } from "../../constants/theme";
 import { useFormat } from "../../hooks/useFormat";
 
+function describeState(t: TFunction, { state, publications }: ContentDetail): string {
+  const failures =
+    state === "failed" ? publications.filter((entry) => entry.state === "failed") : [];
+  if (failures.some(({ failureCode }) => failureCode === "could_not_confirm")) {
+    return t("content.unconfirmed");
+  }
+  return failures.length > 0 && failures.length < publications.length
+    ? t("content.partlyFailed", { failed: failures.length, total: publications.length })
+    : t(`common.contentStates.${state}`);
+}
+
 export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatZonedTime } = useFormat();
   const account =
     item.accounts.find(({ platform }) => platform === "instagram") ?? item.accounts.at(0);
   const undatedLabel = t(item.publishNow ? "common.publishNow" : "common.noDate");
-  const failedCount = item.publications.filter(({ state }) => state === "failed").length;
-  const total = item.publications.length;
-  const stateLabel =
-    item.state === "failed" && failedCount < total
-      ? t("content.partlyFailed", { failed: failedCount, total })
-      : t(`common.contentStates.${item.state}`);
   const notes = [
     item.media.length === 0 && t("content.noMedia"),
     item.caption === ""
@@ -51,7 +57,7 @@ export function ContentPreviewCard({ item }: { item: ContentDetail }): ReactElem
             </Row>
           </Column>
         </Row>
-        <StatusBadge label={stateLabel} tone={CONTENT_STATE_TONES[item.state]} />
+        <StatusBadge label={describeState(t, item)} tone={CONTENT_STATE_TONES[item.state]} />
       </Row>
       <FramedMedia media={item.media} />
       <Column gap="xs" style={styles.section}>
