@@ -97,9 +97,16 @@ function ReachCard({ reach, onPress }: { reach: HomeReach; onPress(): void }): R
           <AppText variant="caption" isSecondary>
             {change !== null && (
               <>
-                <AppText variant="captionStrong" color={change < 0 ? colors.error : colors.success}>
-                  {change < 0 ? "▼" : "▲"} {formatPercent(Math.abs(change))}
-                </AppText>
+                {change === 0 ? (
+                  formatPercent(0)
+                ) : (
+                  <AppText
+                    variant="captionStrong"
+                    color={change < 0 ? colors.error : colors.success}
+                  >
+                    {change < 0 ? "▼" : "▲"} {formatPercent(Math.abs(change))}
+                  </AppText>
+                )}
                 {" · "}
               </>
             )}

@@ -72,3 +72,12 @@ test("the age of the reach advances while the screen stays open", async () => {
 
   expect(screen.getByText(/5 min ago/)).toBeVisible();
 });
+
+test("unchanged reach has no trend arrow", async () => {
+  const pulledAt = new Date().toISOString();
+  serveHome({ reach: { total: 10, dailyValues: [5, 5], changePercentage: 0, pulledAt } });
+
+  renderScreen(<HomeScreen />);
+
+  expect(await screen.findByText(/^0\.0% · /)).toBeVisible();
+});
